@@ -1,0 +1,73 @@
+import { setHours, subDays } from 'date-fns';
+
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatDayAndMonth,
+  formatWeekday,
+  parseCalendarDate,
+  toCalendarDate,
+} from '../utils/dates';
+
+export const REMINDER_TYPE = 'vaccine_reminder';
+
+const REMINDER_HOUR = 9;
+// iOS keeps at most 64 pending local notifications for an app.
+const MAX_SCHEDULED_REMINDERS = 64;
+// Longer than the largest remind_days_before, so a record outlasts its due date.
+const FIRED_RETENTION_DAYS = 30;
+
+export const getReminderId = (dose) => `${REMINDER_TYPE}:${dose.id}:${dose.due_on}`;
+
+const getReminderTime = (date) => setHours(parseCalendarDate(date), REMINDER_HOUR).getTime();
+
+/** Returns the first 09:00 after now from the reminder day to due_on, or undefined. */
+const findFireTime = (dose, now) => {
+  const today = toCalendarDate(now);
+  const earliestDay = getReminderTime(today) > now.getTime() ? today : addCalendarDays(today, 1);
+  const reminderDay = addCalendarDays(dose.due_on, -dose.remind_days_before);
+  const fireDay = reminderDay > earliestDay ? reminderDay : earliestDay;
+  return fireDay <= dose.due_on ? getReminderTime(fireDay) : undefined;
+};
+
+const formatDueDay = (dueOn, fireDay) => {
+  const dayCount = countDaysBetween(fireDay, dueOn);
+  if (dayCount === 0) return 'today';
+  if (dayCount === 1) return 'tomorrow';
+  return `on ${formatWeekday(dueOn)} ${formatDayAndMonth(dueOn)}`;
+};
+
+const buildReminder = (dose, date) => ({
+  id: getReminderId(dose),
+  title: `${dose.child_name}’s vaccination`,
+  body: `${dose.name} is due ${formatDueDay(dose.due_on, toCalendarDate(date))}.`,
+  data: { type: REMINDER_TYPE, childId: dose.child_id },
+  date,
+});
+
+/**
+ * Computes the notifications that must be pending for doses that are not given.
+ *
+ * fireTimes maps the id of each reminder that this phone has scheduled to its epoch time in
+ * milliseconds. A time that has passed means that the reminder has fired, and it is not repeated.
+ * The returned fireTimes is the input of the next call.
+ */
+export const planReminders = ({ doses, fireTimes, now }) => {
+  const retentionStart = subDays(now, FIRED_RETENTION_DAYS).getTime();
+  const firedTimes = Object.fromEntries(
+    Object.entries(fireTimes).filter(([, time]) => time > retentionStart && time <= now.getTime()),
+  );
+
+  const reminders = doses
+    .filter((dose) => !(getReminderId(dose) in firedTimes))
+    .flatMap((dose) => {
+      // After a time zone change skips the last 09:00, the reminder keeps its previous time.
+      const fireTime = findFireTime(dose, now) ?? fireTimes[getReminderId(dose)];
+      return fireTime > now.getTime() ? [buildReminder(dose, new Date(fireTime))] : [];
+    })
+    .sort((first, second) => first.date - second.date)
+    .slice(0, MAX_SCHEDULED_REMINDERS);
+
+  const pendingTimes = Object.fromEntries(reminders.map(({ id, date }) => [id, date.getTime()]));
+  return { reminders, fireTimes: { ...firedTimes, ...pendingTimes } };
+};

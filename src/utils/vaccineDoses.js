@@ -1,0 +1,74 @@
+import { formatAgeSinceBirth, isBornBy } from './ages';
+import { formatCount } from './counts';
+import {
+  addCalendarMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  formatCompactDate,
+  formatRelativeDate,
+} from './dates';
+
+// Schedules give ages in weeks up to 16 weeks, or else in whole months.
+const MAX_AGE_IN_WEEKS = 16;
+const NEXT_DOSE_STATUS_ORDER = ['due', 'overdue', 'upcoming'];
+
+const formatDoseAge = (child, dueOn) => {
+  if (!isBornBy(child, dueOn)) return child.birth_date ? 'Before birth' : 'Planned';
+
+  const weekCount = Math.floor(countDaysBetween(child.birth_date, dueOn) / 7);
+  if (weekCount === 0) return 'At birth';
+
+  const monthCount = countMonthsBetween(child.birth_date, dueOn);
+  const monthAnniversary = addCalendarMonths(child.birth_date, monthCount);
+  if (weekCount > MAX_AGE_IN_WEEKS) return formatAgeSinceBirth(child.birth_date, monthAnniversary);
+  return monthAnniversary === dueOn
+    ? formatCount(monthCount, 'month')
+    : formatCount(weekCount, 'week');
+};
+
+/** Groups doses, which are ordered by due_on, by the child's age on that date. */
+export const groupDosesByAge = (doses, child) => {
+  const dosesByAge = new Map();
+  for (const dose of doses) {
+    const age = formatDoseAge(child, dose.due_on);
+    dosesByAge.set(age, [...(dosesByAge.get(age) ?? []), dose]);
+  }
+  return Array.from(dosesByAge, ([age, ageDoses]) => ({ age, doses: ageDoses }));
+};
+
+export const isGroupComplete = (group) => group.doses.every(({ status }) => status === 'given');
+
+/** Returns the earliest dose that is due, or else overdue, or else upcoming. */
+export const findNextDose = (doses) =>
+  NEXT_DOSE_STATUS_ORDER.map((status) => doses.find((dose) => dose.status === status)).find(
+    Boolean,
+  );
+
+/** 'today', 'tomorrow', 'yesterday' or '14 March', for use inside a sentence. */
+export const formatDateInSentence = (date, today) =>
+  Math.abs(countDaysBetween(today, date)) <= 1
+    ? formatRelativeDate(date, today).toLowerCase()
+    : formatCompactDate(date, today);
+
+export const formatDoseDate = (dose, today) => {
+  if (dose.status === 'given') return `Given ${formatDateInSentence(dose.given_on, today)}`;
+  if (dose.status === 'overdue') return `Was due ${formatDateInSentence(dose.due_on, today)}`;
+  return formatRelativeDate(dose.due_on, today);
+};
+
+export const formatRemindDays = (dayCount) =>
+  dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
+
+/** '1 due tomorrow', '2 overdue', 'Next on 14 September' or 'All given'. */
+export const formatDoseSummary = (doses, today) => {
+  if (doses.length === 0) return 'Start a schedule';
+  const nextDose = findNextDose(doses);
+  if (!nextDose) return 'All given';
+  if (nextDose.status === 'upcoming') return `Next on ${formatCompactDate(nextDose.due_on, today)}`;
+
+  const matchingDoses = doses.filter(({ status }) => status === nextDose.status);
+  if (nextDose.status === 'overdue') return `${matchingDoses.length} overdue`;
+  const isSameDay = matchingDoses.every(({ due_on }) => due_on === nextDose.due_on);
+  const dueDay = isSameDay ? formatDateInSentence(nextDose.due_on, today) : 'soon';
+  return `${matchingDoses.length} due ${dueDay}`;
+};
