@@ -1,0 +1,4 @@
+export const haptics = {
+  playLightImpact: async () => {},
+  playSuccess: async () => {},
+};

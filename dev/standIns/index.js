@@ -1,0 +1,46 @@
+import { clipboard } from '../../src/device/clipboard';
+import { crypto } from '../../src/device/crypto';
+import { imageCache } from '../../src/device/imageCache';
+import { locale } from '../../src/device/locale';
+import { splashScreen } from '../../src/device/splashScreen';
+import { backgroundTasks } from './backgroundTasks';
+import DatePicker from './DatePicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { links } from './links';
+import { mediaCompressor } from './mediaCompressor';
+import { mediaLibrary } from './mediaLibrary';
+import { mediaPicker } from './mediaPicker';
+import { network } from './network';
+import { notifications } from './notifications';
+import { printer } from './printer';
+import { pushService } from './pushService';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+import { uploader } from './uploader';
+import VideoPlayer from './VideoPlayer';
+
+/** The phone's adapters where their library also runs in a browser, and stand-ins for the rest. */
+export const browserAdapters = {
+  backgroundTasks,
+  clipboard,
+  crypto,
+  DatePicker,
+  files,
+  haptics,
+  imageCache,
+  links,
+  locale,
+  mediaCompressor,
+  mediaLibrary,
+  mediaPicker,
+  network,
+  notifications,
+  printer,
+  pushService,
+  secureStorage,
+  sharing,
+  splashScreen,
+  uploader,
+  VideoPlayer,
+};

@@ -1,0 +1,33 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    // The compiled build reads every export of react-native, which loads absent native modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockLibraries.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/resetState.js'],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+};

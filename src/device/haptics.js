@@ -1,0 +1,6 @@
+import * as Haptics from 'expo-haptics';
+
+export const haptics = {
+  playLightImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+};

@@ -1,0 +1,66 @@
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+
+import { queryClient } from '../api/queryClient';
+import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
+import { useSelectedChildStore } from '../stores/selectedChildStore';
+
+export const childKeys = {
+  list: ['children'],
+  /** The prefix of every query that holds one child's data. */
+  detail: (childId) => ['child', childId],
+};
+
+export const childrenQueryOptions = queryOptions({
+  queryKey: childKeys.list,
+  queryFn: listChildren,
+  meta: { persist: true },
+});
+
+export const refreshChildren = () => queryClient.invalidateQueries({ queryKey: childKeys.list });
+
+/** Adds `child` to the cached list, or replaces its earlier version. */
+export const applyChildChange = (child) =>
+  queryClient.setQueryData(childKeys.list, (children = []) =>
+    children.some(({ id }) => id === child.id)
+      ? children.map((cachedChild) => (cachedChild.id === child.id ? child : cachedChild))
+      : [...children, child],
+  );
+
+export const applyChildRemoval = (childId) =>
+  queryClient.setQueryData(childKeys.list, (children) =>
+    children?.filter(({ id }) => id !== childId),
+  );
+
+export const useChildrenQuery = () => useQuery(childrenQueryOptions);
+
+// Many components read the list, and the navigator's useChildrenQuery keeps it current.
+const useCachedChildren = () => useQuery({ ...childrenQueryOptions, refetchOnMount: false }).data;
+
+/** Returns undefined when the user has no access to `childId`. */
+export const useChild = (childId) => useCachedChildren()?.find(({ id }) => id === childId);
+
+/** Returns the chosen child, otherwise the first one. Returns undefined when there is none. */
+export const useSelectedChild = () => {
+  const children = useCachedChildren();
+  const childId = useSelectedChildStore((state) => state.childId);
+  return children?.find(({ id }) => id === childId) ?? children?.[0];
+};
+
+export const useCreateChildMutation = () =>
+  useMutation({ mutationFn: createChild, onSuccess: applyChildChange });
+
+export const useUpdateChildMutation = (childId) =>
+  useMutation({
+    mutationFn: (changes) => updateChild(childId, changes),
+    onSuccess: (child) => {
+      applyChildChange(child);
+      // Percentiles and schedules derive from the child's dates and sex.
+      queryClient.invalidateQueries({ queryKey: childKeys.detail(childId) });
+    },
+  });
+
+export const useDeleteChildMutation = (childId) =>
+  useMutation({
+    mutationFn: (confirmationName) => deleteChild(childId, confirmationName),
+    onSuccess: () => applyChildRemoval(childId),
+  });

@@ -1,0 +1,38 @@
+import { apiClient } from '../api/client';
+
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['ChildRead'][]>} */
+export const listChildren = async () => {
+  const response = await apiClient.get('/children');
+  return response.data.items;
+};
+
+/**
+ * @param {Schemas['ChildCreate']} fields
+ * @returns {Promise<Schemas['ChildRead']>}
+ */
+export const createChild = async (fields) => {
+  const response = await apiClient.post('/children', fields);
+  return response.data;
+};
+
+/**
+ * @param {string} childId
+ * @param {Schemas['ChildUpdate']} changes
+ * @returns {Promise<Schemas['ChildRead']>}
+ */
+export const updateChild = async (childId, changes) => {
+  const response = await apiClient.patch(`/children/${childId}`, changes);
+  return response.data;
+};
+
+export const deleteChild = async (childId, confirmationName) => {
+  await apiClient.delete(`/children/${childId}`, {
+    params: { confirmation_name: confirmationName },
+  });
+};
+
+export const deleteChildPhoto = async (childId) => {
+  await apiClient.delete(`/children/${childId}/photo`);
+};

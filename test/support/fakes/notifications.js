@@ -1,0 +1,1 @@
+export const createNotificationFakes = () => ({ notifications: { clearAll: jest.fn() } });
