@@ -69,6 +69,6 @@ export const endSession = async (device, { isExpired = false } = {}) => {
     device.secureStorage.removeItem(SESSION_STORAGE_KEY),
     clearQueryCache(),
     device.imageCache.clear(),
-    device.notifications.clearAll(),
+    device.notifications.clearNotifications(),
   ]);
 };
