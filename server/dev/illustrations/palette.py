@@ -1,0 +1,29 @@
+"""Colours that several scenes share. A colour of one scene is written where it is used."""
+
+INK = "#3A2B35"
+WHITE = "#FFFFFF"
+CREAM = "#FFF6E6"
+SHADOW = "#3A2B3520"
+HIGHLIGHT = "#FFFFFF40"
+
+SKIN = "#EDB78F"
+SKIN_SHADE = "#DC9870"
+BLUSH = "#F0706A60"
+HAIR = "#5B3727"
+
+CORAL = "#F2705E"
+BERRY = "#C93F6B"
+PINK = "#F9B3BF"
+ORANGE = "#F29441"
+YELLOW = "#FBCB50"
+GREEN = "#5FA86F"
+MINT = "#A9DFC6"
+TEAL = "#2F9C9A"
+SKY = "#A9D8F0"
+BLUE = "#4A86C9"
+NAVY = "#28356A"
+LILAC = "#B5A6E8"
+WOOD = "#D9A066"
+BROWN = "#8B5A3C"
+
+PARTY_COLORS = (CORAL, YELLOW, TEAL, WHITE, BERRY, BLUE)
