@@ -1,0 +1,72 @@
+import { queryClient } from '../api/queryClient';
+import { getMemory } from '../services/memoryService';
+import { listTiles, removeTile, upsertTile } from '../utils/tilePages';
+import { matchesFilters, toTile } from '../utils/tiles';
+import { albumKeys } from './useAlbums';
+import { memoryKeys } from './useMemories';
+
+const updateLists = (queryKeyPrefix, updatePages) => {
+  for (const [queryKey, pages] of queryClient.getQueriesData({ queryKey: queryKeyPrefix })) {
+    if (pages) queryClient.setQueryData(queryKey, updatePages(pages, queryKey.at(-1)));
+  }
+};
+
+// A response that is already in flight can predate the change, and would undo it.
+const restartListFetches = async (childId) => {
+  const queryKey = memoryKeys.lists(childId);
+  if (queryClient.isFetching({ queryKey }) === 0) return;
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+};
+
+const invalidateDerivedQueries = (childId) => {
+  restartListFetches(childId);
+  queryClient.invalidateQueries({ queryKey: memoryKeys.summaries(childId) });
+  queryClient.invalidateQueries({ queryKey: memoryKeys.searches });
+  queryClient.invalidateQueries({ queryKey: albumKeys.list(childId) });
+};
+
+/** Writes a MemoryRead to its detail query and to its tile in every cached list. */
+export const storeMemory = (memory) => {
+  queryClient.setQueryData(memoryKeys.detail(memory.id), memory);
+  if (memory.upload_state !== 'ready') return;
+
+  const tile = toTile(memory);
+  updateLists(memoryKeys.lists(memory.child_id), (pages, filters) =>
+    matchesFilters(tile, filters) ? upsertTile(pages, tile) : removeTile(pages, tile.id),
+  );
+  // Only the server can match search_text, so search results are updated but never extended.
+  updateLists(memoryKeys.searches, (pages) =>
+    listTiles(pages).some(({ id }) => id === tile.id) ? upsertTile(pages, tile) : pages,
+  );
+};
+
+/** Updates the cache after a memory was created, edited or restored. */
+export const applyMemoryChange = (memory) => {
+  storeMemory(memory);
+  invalidateDerivedQueries(memory.child_id);
+};
+
+/** Updates the cache after a memory was deleted or hidden from the user. */
+export const applyMemoryRemoval = (memory) => {
+  updateLists(memoryKeys.lists(memory.child_id), (pages) => removeTile(pages, memory.id));
+  updateLists(memoryKeys.searches, (pages) => removeTile(pages, memory.id));
+  queryClient.resetQueries({ queryKey: memoryKeys.detail(memory.id) });
+  invalidateDerivedQueries(memory.child_id);
+};
+
+/** Refetches one memory that changed on the server, with its likes and comments. */
+export const refreshMemory = async ({ memoryId, childId }) => {
+  try {
+    applyMemoryChange(await getMemory(memoryId));
+    queryClient.invalidateQueries({ queryKey: memoryKeys.comments(memoryId) });
+    queryClient.invalidateQueries({ queryKey: memoryKeys.likers(memoryId) });
+  } catch (error) {
+    if (error.status === 403) {
+      applyMemoryRemoval({ id: memoryId, child_id: childId });
+    } else {
+      queryClient.invalidateQueries({ queryKey: memoryKeys.detail(memoryId) });
+      queryClient.invalidateQueries({ queryKey: memoryKeys.lists(childId) });
+    }
+  }
+};

@@ -1,0 +1,46 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { createComment, deleteComment, listComments } from '../services/commentService';
+import { storeMemory } from './memoryCache';
+import { memoryKeys } from './useMemories';
+
+// The newest comment is on the last page, and a reply is shown after it.
+const listAllComments = async (memoryId, cursor) => {
+  const page = await listComments(memoryId, cursor);
+  if (page.next_cursor === null) return page.items;
+  return [...page.items, ...(await listAllComments(memoryId, page.next_cursor))];
+};
+
+export const useCommentsQuery = (memoryId) =>
+  useQuery({ queryKey: memoryKeys.comments(memoryId), queryFn: () => listAllComments(memoryId) });
+
+const updateComments = (queryClient, memoryId, update) => {
+  const queryKey = memoryKeys.comments(memoryId);
+  const comments = queryClient.setQueryData(queryKey, (cached) => cached && update(cached));
+  const memory = queryClient.getQueryData(memoryKeys.detail(memoryId));
+  if (memory && comments) storeMemory({ ...memory, comment_count: comments.length });
+  queryClient.invalidateQueries({ queryKey });
+};
+
+const omitComment = (comments, commentId) => comments.filter(({ id }) => id !== commentId);
+
+export const useCreateCommentMutation = (memoryId) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (comment) => createComment(memoryId, comment),
+    onSuccess: (comment) =>
+      updateComments(queryClient, memoryId, (comments) => [
+        ...omitComment(comments, comment.id),
+        comment,
+      ]),
+  });
+};
+
+export const useDeleteCommentMutation = (memoryId) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (commentId) => deleteComment(commentId),
+    onSuccess: (_result, commentId) =>
+      updateComments(queryClient, memoryId, (comments) => omitComment(comments, commentId)),
+  });
+};

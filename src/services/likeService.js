@@ -1,0 +1,15 @@
+import { apiClient } from '../api/client';
+
+/** @returns {Promise<import('../api/schema').components['schemas']['Author'][]>} */
+export const listLikers = async (memoryId) => {
+  const response = await apiClient.get(`/memories/${memoryId}/likes`);
+  return response.data.items;
+};
+
+export const likeMemory = async (memoryId) => {
+  await apiClient.put(`/memories/${memoryId}/like`);
+};
+
+export const unlikeMemory = async (memoryId) => {
+  await apiClient.delete(`/memories/${memoryId}/like`);
+};
