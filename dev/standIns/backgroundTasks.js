@@ -1,1 +1,7 @@
-export const backgroundTasks = {};
+/** A browser runs nothing in the background. `window.runBackgroundTask()` runs the task once. */
+export const backgroundTasks = {
+  defineTask: (_taskName, runTask) => {
+    window.runBackgroundTask = runTask;
+  },
+  registerTask: async () => {},
+};

@@ -1,1 +1,1 @@
-export const pushService = {};
+export { pushService } from '../../src/device/pushService';
