@@ -1,0 +1,91 @@
+import unicodedata
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.children.models import Child
+from dandle.children.schemas import ChildCreate, ChildUpdate
+from dandle.errors import FieldError, ForbiddenError
+from dandle.fields import apply_changes
+from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP
+from dandle.memberships.models import Membership, Role
+
+
+async def list_children(db: AsyncSession) -> Sequence[tuple[Child, Membership]]:
+    """Return the caller's own children first, then the ones that the caller follows."""
+    result = await db.execute(
+        select(Child, Membership)
+        .join(Membership)
+        .where(IS_OWN_ACTIVE_MEMBERSHIP)
+        .order_by(Membership.role != Role.PARENT, Membership.joined_at, Child.id)
+    )
+    return result.all()
+
+
+async def get_child(db: AsyncSession, *, child_id: UUID) -> Child:
+    child = await db.get(Child, child_id)
+    if child is None:
+        raise ForbiddenError(f"the caller is not an active member of child_id={child_id}")
+    return child
+
+
+async def lock_child(db: AsyncSession, *, child_id: UUID) -> Child:
+    """Lock the row until the transaction ends. The update policy lets only a parent do so."""
+    child = await db.get(
+        Child, child_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if child is None:
+        raise ForbiddenError(f"the caller is not a parent of child_id={child_id}")
+    return child
+
+
+def validate_dates(child: Child, *, today: date) -> None:
+    if child.birth_date is None and child.due_date is None:
+        raise FieldError(
+            "birth_date", "birth_date or due_date is required", error_type="date_required"
+        )
+    if child.birth_date is not None and child.birth_date > today:
+        raise FieldError(
+            "birth_date", "birth_date must not be after today", error_type="date_in_future"
+        )
+
+
+async def create_child(
+    db: AsyncSession, *, payload: ChildCreate, creator_id: UUID, today: date
+) -> tuple[Child, Membership]:
+    child = Child(**payload.model_dump(), photo_key=None, created_by=creator_id)
+    validate_dates(child, today=today)
+    db.add(child)
+    await db.flush()
+    membership = Membership(child_id=child.id, user_id=creator_id, role=Role.PARENT, can_add=True)
+    db.add(membership)
+    await db.flush()
+    return child, membership
+
+
+async def update_child(
+    db: AsyncSession, *, child_id: UUID, changes: ChildUpdate, today: date
+) -> Child:
+    child = await lock_child(db, child_id=child_id)
+    apply_changes(child, changes)
+    validate_dates(child, today=today)
+    return child
+
+
+def normalize_name(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("’", "'").split())
+
+
+async def delete_child(db: AsyncSession, *, child_id: UUID, confirmation_name: str) -> None:
+    child = await lock_child(db, child_id=child_id)
+    if normalize_name(confirmation_name) != normalize_name(child.name):
+        raise FieldError(
+            "confirmation_name",
+            "confirmation_name must match the child's name",
+            error_type="name_mismatch",
+            location="query",
+        )
+    await db.execute(delete(Child).where(Child.id == child_id))

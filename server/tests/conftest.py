@@ -1,0 +1,157 @@
+"""Each test gets an empty database, an empty media directory, new fakes and named actors."""
+
+from contextlib import contextmanager
+from functools import partial
+
+import pytest
+from sqlalchemy import event, text
+
+from dandle.app import create_app
+from dandle.config import Settings
+from dandle.database import Base
+from dev.databases import create_temporary_database
+from dev.fake_mailer import FakeMailer
+from dev.fake_push_service import FakePushService
+from dev.fake_sms import FakeSmsSender
+from tests.support import actors
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("dandle_test") as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    media_directory = tmp_path / "media"
+    media_directory.mkdir()
+    return Settings(
+        database_url=database_url,
+        secret_key="test-only-secret-key-0123456789abcdef",
+        media_directory=media_directory,
+        public_url="https://dandle.test",
+    )
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def sms_sender():
+    return FakeSmsSender()
+
+
+@pytest.fixture
+def push_service():
+    return FakePushService()
+
+
+@pytest.fixture
+async def app(settings, mailer, sms_sender, push_service):
+    app = create_app(settings, mailer=mailer, sms_sender=sms_sender, push_service=push_service)
+    async with app.router.lifespan_context(app):
+        await delete_all_rows(app.state.database)
+        yield app
+
+
+async def delete_all_rows(database):
+    # Children go first because the cascade's triggers queue files in another table.
+    table_names = ["children", *Base.metadata.tables]
+    async with database.open_privileged_session() as db:
+        await db.execute(text("; ".join(f"DELETE FROM {name}" for name in table_names)))
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+def execute_owner_sql(database):
+    """Run and commit one statement as the database's owner, without row-level security."""
+
+    async def execute(statement, **parameters):
+        async with database.open_privileged_session() as db:
+            return await db.execute(text(statement), parameters)
+
+    return execute
+
+
+@pytest.fixture
+def record_queries(database):
+    """`with record_queries() as statements` collects the SQL that the block sends."""
+
+    @contextmanager
+    def record():
+        statements = []
+
+        def append_statement(statement, **_):
+            statements.append(statement)
+
+        engine = database.engine.sync_engine
+        event.listen(engine, "before_cursor_execute", append_statement, named=True)
+        yield statements
+        event.remove(engine, "before_cursor_execute", append_statement)
+
+    return record
+
+
+@pytest.fixture
+def create_actor(app):
+    return partial(actors.create_actor, app)
+
+
+@pytest.fixture
+def create_member(create_actor, child):
+    async def create(display_name, **membership_fields):
+        actor = await create_actor(display_name)
+        await actor.join_child(child, **membership_fields)
+        return actor
+
+    return create
+
+
+@pytest.fixture
+def anonymous(app):
+    return actors.ApiClient(app)
+
+
+@pytest.fixture
+async def parent(create_actor):
+    return await create_actor("Mum")
+
+
+@pytest.fixture
+async def child(parent):
+    """Mia, a girl born on 2024-01-15, as the API returns her to parent, who created her."""
+    child = await actors.create_child(parent)
+    parent.membership_id = child["membership_id"]
+    return child
+
+
+@pytest.fixture
+async def co_parent(create_member):
+    return await create_member("Dad", role="parent")
+
+
+@pytest.fixture
+async def family(create_member):
+    return await create_member("Grandma", role="family")
+
+
+@pytest.fixture
+async def friend(create_member):
+    return await create_member("Alex", role="friend")
+
+
+@pytest.fixture
+async def removed_member(create_member):
+    return await create_member("Sam", role="family", can_add=True, status="removed")
+
+
+@pytest.fixture
+async def stranger(create_actor):
+    return await create_actor("Stranger")
