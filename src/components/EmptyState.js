@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import AppText from './AppText';
+import Button from './Button';
+import Illustration from './Illustration';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** An illustration, a title, one sentence and one action, centred in the available space. */
+const EmptyState = ({ illustration, title, message, actionLabel, onAction, children }) => {
+  const { height } = useWindowDimensions();
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <Illustration name={illustration} width={height < SHORT_WINDOW_HEIGHT ? 200 : 310} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {Boolean(actionLabel) && <Button label={actionLabel} onPress={() => onAction()} />}
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  text: { width: '100%', maxWidth: 300, gap: SPACING.sm },
+  actions: { width: '100%', maxWidth: 294, gap: SPACING.sm, marginTop: SPACING.sm },
+});
+
+export default EmptyState;

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
+import { useIsOnline } from '../hooks/useIsOnline';
+import useThemedStyles from '../hooks/useThemedStyles';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** Shows `message` while the phone is offline. `Screen` renders it below the header. */
+const OfflineBanner = ({ message = 'You’re offline. Changes need a connection.' }) => {
+  const styles = useThemedStyles(createStyles);
+  const isOnline = useIsOnline();
+
+  if (isOnline) {
+    return null;
+  }
+
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-off-outline" size={20} color="inverseOnSurface" />
+      <AppText
+        variant="labelMedium"
+        color="inverseOnSurface"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+};
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      marginHorizontal: SPACING.lg,
+      marginVertical: SPACING.xs,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: 10,
+      borderRadius: RADIUS.control,
+      backgroundColor: colors.inverseSurface,
+    },
+    message: { flex: 1 },
+  });
+
+export default OfflineBanner;

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+/** Returns `RefreshControl` props whose spinner follows a pull, never a background refetch. */
+const usePullToRefresh = (refresh) => {
+  const [refreshing, setRefreshing] = useState(false);
+
+  const onRefresh = async () => {
+    setRefreshing(true);
+    try {
+      await refresh();
+    } finally {
+      setRefreshing(false);
+    }
+  };
+
+  return { refreshing, onRefresh };
+};
+
+export default usePullToRefresh;

@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { tabRoutes } from './routes';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_OPTIONS = {
+  Home: { title: 'Home', iconName: 'home-heart' },
+  Albums: { title: 'Albums', iconName: 'image-multiple' },
+  BabyBook: { title: 'Baby book', iconName: 'book-open-page-variant' },
+  Family: { title: 'Family', iconName: 'account-group' },
+  FollowingTab: { title: 'Following', iconName: 'account-heart' },
+  Settings: { title: 'Settings', iconName: 'cog' },
+};
+
+const PARENT_TABS = ['Home', 'Albums', 'BabyBook', 'Family', 'Settings'];
+const FOLLOWER_TABS = ['Home', 'Albums', 'FollowingTab', 'Settings'];
+
+const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
+
+const TabNavigator = ({ isParent }) => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    {(isParent ? PARENT_TABS : FOLLOWER_TABS)
+      .filter((name) => tabRoutes[name])
+      .map((name) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={tabRoutes[name]}
+          options={TAB_OPTIONS[name]}
+        />
+      ))}
+  </Tab.Navigator>
+);
+
+export default TabNavigator;
