@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import Touchable from './Touchable';
 
 /** A rounded surface. With `onPress` it is a button that screen readers name by `label`. */

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useSelectedChild } from '../hooks/useChildren';
-import useDisclosure from '../hooks/useDisclosure';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useDisclosure } from '../hooks/useDisclosure';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useToday } from '../hooks/useToday';
 import { formatAge } from '../utils/ages';
 import AppText from './AppText';

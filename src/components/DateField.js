@@ -2,7 +2,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { useDevice } from '../context/DeviceContext';
-import useDisclosure from '../hooks/useDisclosure';
+import { useDisclosure } from '../hooks/useDisclosure';
 import { formatDate } from '../utils/dates';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';

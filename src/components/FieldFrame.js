@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 

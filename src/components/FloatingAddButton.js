@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import Icon from './Icon';
 import Touchable from './Touchable';
 

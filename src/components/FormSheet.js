@@ -1,5 +1,5 @@
 import { DISCARD_CHANGES_PROMPT } from '../constants/prompts';
-import useDisclosure from '../hooks/useDisclosure';
+import { useDisclosure } from '../hooks/useDisclosure';
 import ConfirmSheet from './ConfirmSheet';
 import Sheet from './Sheet';
 

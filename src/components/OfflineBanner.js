@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { resolveMediaUrl } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useIsOnline } from '../hooks/useIsOnline';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import Icon from './Icon';
 
 const FADE_DURATION_MS = 120;

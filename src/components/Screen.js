@@ -9,8 +9,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../constants/theme';
-import usePullToRefresh from '../hooks/usePullToRefresh';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import OfflineBanner from './OfflineBanner';
 import ScreenBackground from './ScreenBackground';
 import ScreenHeader from './ScreenHeader';

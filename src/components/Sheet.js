@@ -5,7 +5,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
 import SheetContext from './SheetContext';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import ListRow from './ListRow';
 
 const THUMB_TRAVEL = 18;

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { FONTS, RADIUS, SPACING } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';

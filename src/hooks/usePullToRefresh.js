@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** Returns `RefreshControl` props whose spinner follows a pull, never a background refetch. */
-const usePullToRefresh = (refresh) => {
+export const usePullToRefresh = (refresh) => {
   const [refreshing, setRefreshing] = useState(false);
 
   const onRefresh = async () => {

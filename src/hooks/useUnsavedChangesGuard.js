@@ -7,7 +7,7 @@ import { DISCARD_CHANGES_PROMPT } from '../constants/prompts';
  * Intercepts every way of leaving the screen while `isDirty` is true.
  * Render `<ConfirmSheet {...sheetProps} />`, and call `allowLeaving` before navigating after a save.
  */
-const useUnsavedChangesGuard = (isDirty) => {
+export const useUnsavedChangesGuard = (isDirty) => {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);

@@ -4,7 +4,7 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { RADIUS, SPACING } from '../constants/theme';
-import useThemedStyles from '../hooks/useThemedStyles';
+import { useThemedStyles } from '../hooks/useThemedStyles';
 
 /** The bottom tab bar. Each tab's options give its `title` and `iconName`. */
 const TabBar = ({ state, descriptors, navigation, insets }) => {
