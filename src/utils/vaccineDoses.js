@@ -1,3 +1,5 @@
+import { format } from 'date-fns';
+
 import { formatAgeSinceBirth, isBornBy } from './ages';
 import { formatCount } from './counts';
 import {
@@ -6,6 +8,7 @@ import {
   countMonthsBetween,
   formatCompactDate,
   formatRelativeDate,
+  toCalendarDate,
 } from './dates';
 
 // Schedules give ages in weeks up to 16 weeks, or else in whole months.
@@ -59,9 +62,17 @@ export const formatDoseDate = (dose, today) => {
 export const formatRemindDays = (dayCount) =>
   dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
 
+/** 'Reminder at 09:00' on the due date, otherwise with its day. Null once it has fired. */
+export const formatReminderTime = (fireTime, dueOn, now = new Date()) => {
+  if (fireTime === undefined || fireTime <= now.getTime()) return null;
+  const fireDay = toCalendarDate(fireTime);
+  const day = fireDay === dueOn ? '' : ` ${formatDateInSentence(fireDay, toCalendarDate(now))}`;
+  return `Reminder${day} at ${format(fireTime, 'HH:mm')}`;
+};
+
 /** '1 due tomorrow', '2 overdue', 'Next on 14 September' or 'All given'. */
 export const formatDoseSummary = (doses, today) => {
-  if (doses.length === 0) return 'Start a schedule';
+  if (doses.length === 0) return 'Doses and reminders';
   const nextDose = findNextDose(doses);
   if (!nextDose) return 'All given';
   if (nextDose.status === 'upcoming') return `Next on ${formatCompactDate(nextDose.due_on, today)}`;
