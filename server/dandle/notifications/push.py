@@ -110,6 +110,7 @@ class PostgresPushService(PushService):
                 self._deliver_event(message.user_id, message.event)
 
 
-def get_push_service(db: AsyncSession) -> PushService:
+async def send_event(db: AsyncSession, *, user_ids: Sequence[UUID], event: PushEvent) -> None:
+    """Send through the application's PushService, which every session carries in its info."""
     push_service: PushService = db.info["push_service"]
-    return push_service
+    await push_service.send(db, user_ids=user_ids, event=event)
