@@ -1,0 +1,27 @@
+import RemoteImage from '../RemoteImage';
+
+const getSourceProps = (media, isFullSize) => {
+  const thumbnailKey = `${media.id}:thumbnail`;
+  if (!media.thumbnail_url) {
+    return { source: media.local_uri };
+  }
+  if (isFullSize && media.kind === 'image') {
+    return {
+      path: media.url,
+      cacheKey: `${media.id}:full`,
+      placeholderPath: media.thumbnail_url,
+      placeholderCacheKey: thumbnailKey,
+    };
+  }
+  return { path: media.thumbnail_url, cacheKey: thumbnailKey };
+};
+
+/**
+ * A photo or a video's poster, from the server or from the upload queue. recyclingKey does not
+ * change when the upload ends, so the local file stays on screen until the served one has loaded.
+ */
+const MediaImage = ({ media, isFullSize = false, ...imageProps }) => (
+  <RemoteImage recyclingKey={media.id} {...getSourceProps(media, isFullSize)} {...imageProps} />
+);
+
+export default MediaImage;
