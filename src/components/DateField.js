@@ -3,13 +3,20 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useDevice } from '../context/DeviceContext';
 import { useDisclosure } from '../hooks/useDisclosure';
-import { formatDate } from '../utils/dates';
+import { formatDate, getToday } from '../utils/dates';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import ListRow from './ListRow';
 import RoundIconButton from './RoundIconButton';
 import Touchable from './Touchable';
+
+const clampDate = (date, minimumDate, maximumDate) => {
+  if (minimumDate && date < minimumDate) {
+    return minimumDate;
+  }
+  return maximumDate && date > maximumDate ? maximumDate : date;
+};
 
 /**
  * A `YYYY-MM-DD` date, or null, that opens the system's date picker.
@@ -75,7 +82,7 @@ const DateField = ({
       <DatePicker
         visible={picker.visible}
         title={label}
-        value={value}
+        value={clampDate(value || getToday(), minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onConfirm={handleConfirm}

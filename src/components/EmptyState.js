@@ -1,15 +1,14 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import AppText from './AppText';
 import Button from './Button';
 import Illustration from './Illustration';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** An illustration, a title, one sentence and one action, centred in the available space. */
 const EmptyState = ({ illustration, title, message, actionLabel, onAction, children }) => {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ScrollView
@@ -17,7 +16,7 @@ const EmptyState = ({ illustration, title, message, actionLabel, onAction, child
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <Illustration name={illustration} width={height < SHORT_WINDOW_HEIGHT ? 200 : 310} />
+      <Illustration name={illustration} width={isShortWindow ? 200 : 310} />
       <View style={styles.text}>
         <AppText role="heading" variant="title" align="center">
           {title}

@@ -1,9 +1,8 @@
 import { getErrorMessage } from '../utils/getErrorMessage';
-import Button from './Button';
 import EmptyState from './EmptyState';
 
 /** A failed load: the cause in plain words, and a retry button. */
-const ErrorState = ({ error, onRetry, isRetrying = false, children }) => {
+const ErrorState = ({ error, onRetry, children }) => {
   const isUnreachable = error?.status === null;
 
   return (
@@ -11,8 +10,9 @@ const ErrorState = ({ error, onRetry, isRetrying = false, children }) => {
       illustration={isUnreachable ? 'offline' : 'error'}
       title={isUnreachable ? 'No connection' : 'This didn’t load'}
       message={getErrorMessage(error)}
+      actionLabel="Try again"
+      onAction={onRetry}
     >
-      <Button label="Try again" loading={isRetrying} onPress={() => onRetry()} />
       {children}
     </EmptyState>
   );

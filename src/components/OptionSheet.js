@@ -1,14 +1,7 @@
-import Icon from './Icon';
 import ListCard from './ListCard';
 import ListRow from './ListRow';
+import RadioRow from './RadioRow';
 import Sheet from './Sheet';
-
-const RadioMark = ({ isSelected }) => (
-  <Icon
-    name={isSelected ? 'check-circle' : 'circle-outline'}
-    color={isSelected ? 'primary' : 'outlineStrong'}
-  />
-);
 
 /**
  * A sheet of `options`, each `{ value, label, description, icon, tone, left, destructive, onPress }`.
@@ -17,6 +10,7 @@ const RadioMark = ({ isSelected }) => (
  */
 const OptionSheet = ({ options, value, onSelect, onDismiss, children, ...sheetProps }) => {
   const isRadioGroup = value !== undefined;
+  const Row = isRadioGroup ? RadioRow : ListRow;
 
   const handleOptionPress = (option) => {
     onDismiss();
@@ -24,18 +18,12 @@ const OptionSheet = ({ options, value, onSelect, onDismiss, children, ...sheetPr
     onSelect?.(option.value);
   };
 
-  const getRadioProps = (option) => ({
-    role: 'radio',
-    'aria-checked': option.value === value,
-    right: <RadioMark isSelected={option.value === value} />,
-  });
-
   return (
     <Sheet onDismiss={onDismiss} {...sheetProps}>
       {options.length > 0 && (
         <ListCard role={isRadioGroup ? 'radiogroup' : undefined}>
           {options.map((option) => (
-            <ListRow
+            <Row
               key={option.value ?? option.label}
               title={option.label}
               subtitle={option.description}
@@ -47,7 +35,7 @@ const OptionSheet = ({ options, value, onSelect, onDismiss, children, ...sheetPr
               titleColor={option.destructive ? 'error' : 'text'}
               showChevron={false}
               onPress={() => handleOptionPress(option)}
-              {...(isRadioGroup && getRadioProps(option))}
+              {...(isRadioGroup && { selected: option.value === value })}
             />
           ))}
         </ListCard>

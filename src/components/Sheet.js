@@ -69,6 +69,7 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={swipeToDismiss}
+      enableContentPanningGesture={swipeToDismiss}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}

@@ -1,0 +1,58 @@
+import StepHeading from '../StepHeading';
+import ChildDateFields from './ChildDateFields';
+import ChildNameField from './ChildNameField';
+import ChildPhotoButton from './ChildPhotoButton';
+import ChildSexField from './ChildSexField';
+
+const NameStep = ({ control, onSubmit }) => (
+  <>
+    <StepHeading
+      illustration="memories"
+      title="Who is this album for?"
+      message="A bump’s nickname is fine. You can change it whenever you like."
+    />
+    <ChildNameField control={control} returnKeyType="next" onSubmitEditing={onSubmit} />
+  </>
+);
+
+const DatesStep = ({ control, name }) => (
+  <>
+    <StepHeading illustration="calendar" title={`Has ${name} arrived?`} />
+    <ChildDateFields control={control} />
+  </>
+);
+
+const SexStep = ({ control }) => (
+  <>
+    <StepHeading
+      illustration="following"
+      title="A girl or a boy?"
+      message="We only use this to choose the right growth chart."
+    />
+    <ChildSexField control={control} />
+  </>
+);
+
+const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
+  <>
+    <StepHeading
+      title={`A picture of ${name}`}
+      message="A scan counts too. You can always add one later."
+    />
+    <ChildPhotoButton
+      child={{ name, photo: null }}
+      localUri={photoUri}
+      size={168}
+      onPick={onPhotoChange}
+      onRemove={() => onPhotoChange(null)}
+    />
+  </>
+);
+
+/** The steps of Add Child, each with the form fields that must be valid before the next. */
+export const ADD_CHILD_STEPS = [
+  { Content: NameStep, fieldNames: ['name'] },
+  { Content: DatesStep, fieldNames: ['birthDate', 'dueDate'] },
+  { Content: SexStep, fieldNames: ['sex'] },
+  { Content: PhotoStep, fieldNames: [] },
+];

@@ -1,0 +1,45 @@
+import Screen from '../components/Screen';
+import UnavailableState from '../components/UnavailableState';
+import { useChildrenQuery } from '../hooks/useChildren';
+import ChildrenLoadingScreen from '../screens/children/ChildrenLoadingScreen';
+
+const CHILD_INDEPENDENT_ROUTES = [
+  'About',
+  'AcceptInvite',
+  'AddChild',
+  'ChangePassword',
+  'DeleteAccount',
+  'EmailAddress',
+  'Following',
+  'Profile',
+  'Settings',
+  'Uploads',
+];
+
+const hasChildAccess = ({ name, params }, accessibleChildren) =>
+  name === 'Main' || accessibleChildren.some(({ id }) => id === (params?.childId ?? id));
+
+/**
+ * Renders a screen only while the user has access to `route.params.childId`, or to any child
+ * when the route names none. No screen has to handle an undefined child.
+ */
+const ChildAccessGuard = ({ route, children: screen }) => {
+  const childrenQuery = useChildrenQuery();
+
+  if (CHILD_INDEPENDENT_ROUTES.includes(route.name)) {
+    return screen;
+  }
+  if (!childrenQuery.data) {
+    return <ChildrenLoadingScreen query={childrenQuery} />;
+  }
+  if (!hasChildAccess(route, childrenQuery.data)) {
+    return (
+      <Screen>
+        <UnavailableState />
+      </Screen>
+    );
+  }
+  return screen;
+};
+
+export default ChildAccessGuard;
