@@ -14,10 +14,6 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test', '<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: {
-    // The compiled build reads every export of react-native, which loads absent native modules.
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',

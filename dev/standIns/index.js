@@ -1,7 +1,10 @@
+import { TextInput } from 'react-native';
+
 import { clipboard } from '../../src/device/clipboard';
 import { crypto } from '../../src/device/crypto';
 import { imageCache } from '../../src/device/imageCache';
 import { locale } from '../../src/device/locale';
+import { pushService } from '../../src/device/pushService';
 import { splashScreen } from '../../src/device/splashScreen';
 import { backgroundTasks } from './backgroundTasks';
 import DatePicker from './DatePicker';
@@ -14,11 +17,13 @@ import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { notifications } from './notifications';
 import { printer } from './printer';
-import { pushService } from './pushService';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { uploader } from './uploader';
 import VideoPlayer from './VideoPlayer';
+
+// BottomSheetTextInput calls currentlyFocusedInput, which react-native-web has under its old name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 /** The phone's adapters where their library also runs in a browser, and stand-ins for the rest. */
 export const browserAdapters = {

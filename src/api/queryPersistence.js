@@ -14,20 +14,15 @@ export const MAX_PERSISTED_PAGE_COUNT = 3;
 
 let stopPersistence = null;
 
-const trimPages = (data) =>
-  data?.pageParams
-    ? {
-        pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-      }
-    : data;
+const trimPages = ({ meta, state }) =>
+  meta.isPageArray ? state.data.slice(0, MAX_PERSISTED_PAGE_COUNT) : state.data;
 
 // A query whose last refetch failed is stored with its last data. Every restored query is stale.
 const toStoredQuery = (query) => ({
   ...query,
   state: {
     ...query.state,
-    data: trimPages(query.state.data),
+    data: trimPages(query),
     status: 'success',
     error: null,
     fetchFailureReason: null,

@@ -7,7 +7,7 @@ import { UPLOAD_ERROR_MESSAGES } from './uploads';
 
 export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
-/** The users' words for each error code. */
+/** The users' words for each error code: a string, or a function of the error. */
 export const ERROR_MESSAGES = {
   network_error: 'We can’t reach Dandle. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',

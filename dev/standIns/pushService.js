@@ -1,1 +1,0 @@
-export { pushService } from '../../src/device/pushService';
