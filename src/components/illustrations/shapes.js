@@ -1,5 +1,7 @@
 import { useTheme } from 'react-native-paper';
-import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { HEART_PATH } from '../../constants/logo';
 
 // Each shape is drawn around its own origin, and `Transform` positions it in a scene.
 
@@ -23,10 +25,7 @@ export const Stroke = ({ d, color, width = 3, dotted = false }) => (
 
 export const Heart = ({ color, ...transform }) => (
   <Transform {...transform}>
-    <Path
-      fill={color}
-      d="M0 9C-3 6.5-10 2-10-3.5A5.4 5.4 0 0 1 0-6A5.4 5.4 0 0 1 10-3.5C10 2 3 6.5 0 9Z"
-    />
+    <Path fill={color} d={HEART_PATH} />
   </Transform>
 );
 
@@ -48,38 +47,23 @@ export const Cloud = ({ color, ...transform }) => (
   </Transform>
 );
 
-/** One dandelion seed, drifting. */
-export const Seed = ({ color, ...transform }) => {
-  const art = useArtColors();
-  return (
-    <Transform {...transform}>
-      <Line y2={-20} stroke={art.rose} strokeWidth={1.5} strokeLinecap="round" />
-      <Circle cy={-24} r={4.3} fill={color} />
-    </Transform>
-  );
-};
+const PathGroup = ({ paths, ...transform }) => (
+  <Transform {...transform}>
+    {paths.map((path, index) => (
+      <Path key={index} strokeLinecap="round" {...path} />
+    ))}
+  </Transform>
+);
 
-// The seed at 58 degrees is missing: it has left as the heart.
-const CORAL_SEED_ANGLES = [-116, -58, 0, 116];
-const LILAC_SEED_ANGLES = [-145, -87, -29, 29, 87, 145];
+/** One dandelion seed, drifting. */
+export const Seed = ({ color, ...transform }) => (
+  <PathGroup paths={buildSeedPaths(useArtColors(), color)} {...transform} />
+);
 
 /** The logo, about 76 units high, with its origin at the centre of the seed head. */
-export const Dandelion = (transform) => {
-  const art = useArtColors();
-  return (
-    <Transform {...transform}>
-      <Stroke d="M0 0Q2 24-5 43" color={art.leaf} />
-      {CORAL_SEED_ANGLES.map((angle) => (
-        <Seed key={angle} angle={angle} color={art.coral} />
-      ))}
-      {LILAC_SEED_ANGLES.map((angle) => (
-        <Seed key={angle} angle={angle} color={art.lilac} />
-      ))}
-      <Circle r={5.2} fill={art.berry} />
-      <Heart x={29} y={-22} angle={24} scale={0.58} color={art.berry} />
-    </Transform>
-  );
-};
+export const Dandelion = (transform) => (
+  <PathGroup paths={buildLogoPaths(useArtColors())} {...transform} />
+);
 
 /** A rounded rectangle with a soft shadow, centred on its origin. */
 export const Panel = ({ width, height, radius = 10, color, children, ...transform }) => {

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import Screen from '../Screen';
+import StepHeading from '../StepHeading';
+import SubmitButton from '../SubmitButton';
+
+/** A short account form on the gradient: a heading, the fields, and the button of `mutation`. */
+const AccountFormScreen = ({
+  illustration,
+  title,
+  message,
+  submitLabel,
+  mutation,
+  onSubmit,
+  children,
+}) => (
+  <Screen
+    background="gradient"
+    offlineMessage="You’re offline. Connect to carry on."
+    contentStyle={styles.inset}
+    footerStyle={styles.inset}
+    footer={<SubmitButton label={submitLabel} mutation={mutation} onPress={onSubmit} />}
+  >
+    <StepHeading illustration={illustration} title={title} message={message} />
+    {children}
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACING.xl },
+});
+
+export default AccountFormScreen;
