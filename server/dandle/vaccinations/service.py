@@ -1,0 +1,114 @@
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.children.models import Child
+from dandle.children.service import lock_child
+from dandle.errors import FieldError, ForbiddenError
+from dandle.fields import apply_changes
+from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
+from dandle.memberships.models import Membership
+from dandle.notifications.live_updates import publish_child_change
+from dandle.vaccinations.models import VaccineDose
+from dandle.vaccinations.schemas import (
+    PendingDoseRead,
+    VaccineDoseCreate,
+    VaccineDoseRead,
+    VaccineDoseUpdate,
+)
+from dandle.vaccinations.status import derive_status
+
+DOSE_ORDER = (VaccineDose.due_on, VaccineDose.name, VaccineDose.id)
+
+
+def build_dose_read(dose: VaccineDose, *, today: date) -> VaccineDoseRead:
+    return VaccineDoseRead(
+        id=dose.id,
+        child_id=dose.child_id,
+        name=dose.name,
+        due_on=dose.due_on,
+        given_on=dose.given_on,
+        remind_days_before=dose.remind_days_before,
+        note=dose.note,
+        status=derive_status(dose, today=today),
+    )
+
+
+async def list_doses(db: AsyncSession, *, child_id: UUID, today: date) -> list[VaccineDoseRead]:
+    await require_parent(db, child_id=child_id)
+    doses = await db.scalars(
+        select(VaccineDose).where(VaccineDose.child_id == child_id).order_by(*DOSE_ORDER)
+    )
+    return [build_dose_read(dose, today=today) for dose in doses]
+
+
+async def list_pending_doses(db: AsyncSession, *, today: date) -> list[PendingDoseRead]:
+    """Return the doses of all of the caller's children that can still get a reminder."""
+    # The phone's date is a day behind today when it has moved west and not yet sent its time zone.
+    earliest_due_on = today - timedelta(days=1)
+    rows = await db.execute(
+        select(
+            VaccineDose.id,
+            VaccineDose.child_id,
+            Child.name.label("child_name"),
+            VaccineDose.name,
+            VaccineDose.due_on,
+            VaccineDose.remind_days_before,
+        )
+        .join_from(Membership, Child)
+        .join(VaccineDose)
+        .where(
+            IS_OWN_ACTIVE_MEMBERSHIP,
+            VaccineDose.given_on.is_(None),
+            VaccineDose.due_on >= earliest_due_on,
+        )
+        .order_by(*DOSE_ORDER)
+    )
+    return [PendingDoseRead.model_validate(row) for row in rows]
+
+
+async def save_dose(db: AsyncSession, *, dose: VaccineDose, today: date) -> VaccineDoseRead:
+    db.add(dose)
+    await db.flush()
+    await publish_child_change(db, child_id=dose.child_id, resource="vaccine_dose")
+    return build_dose_read(dose, today=today)
+
+
+def validate_given_on(given_on: date | None, *, today: date) -> None:
+    if given_on is not None and given_on > today:
+        raise FieldError(
+            "given_on", "given_on must not be after today", error_type="date_in_future"
+        )
+
+
+async def create_dose(
+    db: AsyncSession, *, child_id: UUID, payload: VaccineDoseCreate, today: date
+) -> VaccineDoseRead:
+    await lock_child(db, child_id=child_id)
+    validate_given_on(payload.given_on, today=today)
+    dose = VaccineDose(child_id=child_id, **payload.model_dump())
+    return await save_dose(db, dose=dose, today=today)
+
+
+async def lock_dose(db: AsyncSession, *, dose_id: UUID) -> VaccineDose:
+    dose = await db.get(VaccineDose, dose_id, with_for_update=True)
+    if dose is None:
+        raise ForbiddenError(f"the caller has no access to vaccine dose id={dose_id}")
+    return dose
+
+
+async def update_dose(
+    db: AsyncSession, *, dose_id: UUID, changes: VaccineDoseUpdate, today: date
+) -> VaccineDoseRead:
+    dose = await lock_dose(db, dose_id=dose_id)
+    validate_given_on(changes.given_on, today=today)
+    apply_changes(dose, changes)
+    return await save_dose(db, dose=dose, today=today)
+
+
+async def delete_dose(db: AsyncSession, *, dose_id: UUID) -> None:
+    dose = await lock_dose(db, dose_id=dose_id)
+    await db.delete(dose)
+    await publish_child_change(db, child_id=dose.child_id, resource="vaccine_dose")
