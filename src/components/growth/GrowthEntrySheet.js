@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useDevice } from '../../context/DeviceContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useDeleteGrowthEntryMutation, useSaveGrowthEntryMutation } from '../../hooks/useGrowth';
+import { useToday } from '../../hooks/useToday';
+import {
+  createGrowthEntrySchema,
+  getGrowthFormValues,
+  pickGrowthChanges,
+} from '../../schemas/growthEntrySchema';
+import { formatDate } from '../../utils/dates';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { formatEntryMeasurements } from '../../utils/growthLabels';
+import Button from '../Button';
+import ConfirmSheet from '../ConfirmSheet';
+import FormDateField from '../FormDateField';
+import FormSheet from '../FormSheet';
+import Notice from '../Notice';
+import MeasurementFields from './MeasurementFields';
+
+/** Edits entry, or adds a measurement when entry is undefined. */
+const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
+  const { haptics } = useDevice();
+  const today = useToday();
+  const deletePrompt = useDisclosure();
+  const saveMutation = useSaveGrowthEntryMutation(child.id, entry?.id);
+  const deleteMutation = useDeleteGrowthEntryMutation(child.id);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useForm({
+    defaultValues: getGrowthFormValues(entry ?? { measured_on: today }, unitSystem),
+    resolver: zodResolver(
+      createGrowthEntrySchema({ unitSystem, birthDate: child.birth_date, today }),
+    ),
+  });
+
+  const handleSaved = () => {
+    haptics.playSuccess();
+    onDismiss();
+  };
+
+  const handleSave = handleSubmit((fields) =>
+    saveMutation.mutate(entry ? pickGrowthChanges(fields, dirtyFields) : fields, {
+      onSuccess: handleSaved,
+    }),
+  );
+
+  return (
+    <>
+      <FormSheet
+        visible
+        title={entry ? 'Edit measurement' : 'New measurement'}
+        subtitle={`${child.name}’s weight, height or both.`}
+        isDirty={isDirty}
+        onDismiss={onDismiss}
+      >
+        <MeasurementFields control={control} unitSystem={unitSystem} />
+        <FormDateField
+          control={control}
+          name="measured_on"
+          label="Measured on"
+          minimumDate={child.birth_date}
+          maximumDate={today}
+        />
+        {saveMutation.isError && (
+          <Notice tone="error" message={getErrorMessage(saveMutation.error)} />
+        )}
+        <Button label="Save" loading={saveMutation.isPending} onPress={handleSave} />
+        {entry && (
+          <Button variant="dangerText" label="Delete measurement" onPress={deletePrompt.open} />
+        )}
+      </FormSheet>
+      {entry && (
+        <ConfirmSheet
+          visible={deletePrompt.visible}
+          title="Delete this measurement?"
+          message={`${formatEntryMeasurements(entry, unitSystem)} from ${formatDate(entry.measured_on)} will be removed from the charts for good.`}
+          confirmLabel="Delete"
+          loading={deleteMutation.isPending}
+          error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
+          onConfirm={() => deleteMutation.mutate(entry.id, { onSuccess: onDismiss })}
+          onDismiss={deletePrompt.close}
+        />
+      )}
+    </>
+  );
+};
+
+export default GrowthEntrySheet;

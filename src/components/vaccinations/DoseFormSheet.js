@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useDevice } from '../../context/DeviceContext';
+import { useToday } from '../../hooks/useToday';
+import { useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
+import { createVaccineDoseSchema, getDoseFormValues } from '../../schemas/vaccineDoseSchema';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import Button from '../Button';
+import FormDateField from '../FormDateField';
+import FormSheet from '../FormSheet';
+import FormTextField from '../FormTextField';
+import Notice from '../Notice';
+import RemindDaysField from './RemindDaysField';
+
+/** Edits dose, or adds one when dose is undefined. */
+const DoseFormSheet = ({ childId, dose, onDismiss }) => {
+  const { haptics } = useDevice();
+  const today = useToday();
+  const promptForPermission = useReminderPermissionPrompt();
+  const mutation = useSaveDoseMutation(childId);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields },
+  } = useForm({
+    defaultValues: getDoseFormValues(dose),
+    resolver: zodResolver(createVaccineDoseSchema(today)),
+  });
+
+  const handleSaved = () => {
+    haptics.playSuccess();
+    promptForPermission();
+    onDismiss();
+  };
+
+  // An edit sends only the changed fields, so that it keeps a co-parent's change to the others.
+  const handleSave = handleSubmit((values) => {
+    const fields = Object.entries(values).filter(([name]) => !dose || dirtyFields[name]);
+    mutation.mutate({ id: dose?.id, ...Object.fromEntries(fields) }, { onSuccess: handleSaved });
+  });
+
+  return (
+    <FormSheet
+      visible
+      title={dose ? 'Edit dose' : 'New dose'}
+      isDirty={isDirty}
+      onDismiss={onDismiss}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Vaccine"
+        placeholder="For example, Flu"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <FormDateField control={control} name="due_on" label="Due on" />
+      {dose?.given_on ? (
+        <FormDateField control={control} name="given_on" label="Given on" maximumDate={today} />
+      ) : (
+        <RemindDaysField control={control} />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="The clinic, a batch number, how it went"
+        multiline
+      />
+      {mutation.isError && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
+      <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
+    </FormSheet>
+  );
+};
+
+export default DoseFormSheet;

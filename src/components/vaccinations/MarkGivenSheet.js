@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { useDevice } from '../../context/DeviceContext';
+import { useToday } from '../../hooks/useToday';
+import { useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { showToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import Button from '../Button';
+import DateField from '../DateField';
+import Notice from '../Notice';
+import Sheet from '../Sheet';
+
+const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
+  const { haptics } = useDevice();
+  const today = useToday();
+  const [givenOn, setGivenOn] = useState(today);
+  const mutation = useSaveDoseMutation(dose.child_id);
+
+  const handleSaved = () => {
+    haptics.playSuccess();
+    showToast(`${dose.name} marked as given`, { actionLabel: 'Undo', onAction: onUndo });
+    onDismiss();
+  };
+
+  const handleSave = () =>
+    mutation.mutate({ id: dose.id, given_on: givenOn }, { onSuccess: handleSaved });
+
+  return (
+    <Sheet visible title="Mark as given" subtitle={dose.name} onDismiss={onDismiss}>
+      <DateField label="Given on" value={givenOn} maximumDate={today} onChange={setGivenOn} />
+      {mutation.isError && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
+      <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
+    </Sheet>
+  );
+};
+
+export default MarkGivenSheet;
