@@ -1,3 +1,1 @@
-const VideoPlayer = () => null;
-
-export default VideoPlayer;
+export { default } from '../../src/device/VideoPlayer';

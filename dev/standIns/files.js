@@ -1,1 +1,64 @@
-export const files = {};
+// Documents live in the browser's Cache Storage, so that they survive a reload. A uri is a blob URL.
+const documentUris = new Map();
+
+const openDocuments = () => caches.open('dandle-documents');
+
+export const readBlob = async (uri) => {
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`Reading a file failed with status=${response.status}`);
+  return response.blob();
+};
+
+const writeDocument = async (uri, relativePath) => {
+  const blob = await readBlob(uri);
+  await (await openDocuments()).put(`/${relativePath}`, new Response(blob));
+  documentUris.set(relativePath, URL.createObjectURL(blob));
+};
+
+export const files = {
+  /** Knows the documents that were written or listed since the page loaded. */
+  getDocumentUri: (relativePath) => documentUris.get(relativePath) ?? `blob:${relativePath}`,
+
+  moveToDocuments: writeDocument,
+
+  copyToDocuments: writeDocument,
+
+  listDocuments: async (directoryPath) => {
+    const documents = await openDocuments();
+    const relativePaths = (await documents.keys())
+      .map((request) => new URL(request.url).pathname.slice(1))
+      .filter((relativePath) => relativePath.startsWith(`${directoryPath}/`));
+    for (const relativePath of relativePaths.filter((path) => !documentUris.has(path))) {
+      const response = await documents.match(`/${relativePath}`);
+      documentUris.set(relativePath, URL.createObjectURL(await response.blob()));
+    }
+    return relativePaths;
+  },
+
+  deleteFile: async (uri) => {
+    const [relativePath] = [...documentUris].find(([, documentUri]) => documentUri === uri) ?? [];
+    if (!relativePath) return;
+    documentUris.delete(relativePath);
+    await (await openDocuments()).delete(`/${relativePath}`);
+  },
+
+  getFileSize: async (uri) => (await readBlob(uri)).size,
+
+  readBase64: async (uri) => {
+    const blob = await readBlob(uri);
+    return new Promise((resolve, reject) => {
+      const reader = new FileReader();
+      reader.onload = () => resolve(reader.result.split(',')[1]);
+      reader.onerror = () => reject(reader.error);
+      reader.readAsDataURL(blob);
+    });
+  },
+
+  // The browser caches images by URL only.
+  copyToImageCache: async () => {},
+
+  downloadToCache: async (url) => URL.createObjectURL(await readBlob(url)),
+
+  // A blob URL has no name to change.
+  renameCachedFile: async (uri) => uri,
+};

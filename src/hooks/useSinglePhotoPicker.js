@@ -1,0 +1,54 @@
+import OptionSheet from '../components/OptionSheet';
+import { UPLOAD_ERROR_MESSAGES } from '../constants/errorMessages/uploads';
+import { PHOTO_CAMERA, PHOTO_LIBRARY } from '../constants/mediaSources';
+import { useDevice } from '../context/DeviceContext';
+import { showToast } from '../stores/toastStore';
+import { compressImage } from '../uploads/compressItem';
+import { useAssetPicker } from './useAssetPicker';
+import { useDisclosure } from './useDisclosure';
+
+/**
+ * Lets the user take or choose one photo. `onPick` receives `{ uri, width, height }` of a resized
+ * copy in the cache directory. `onRemove` adds a Remove option. Render `photoPickerSheets`.
+ */
+export const useSinglePhotoPicker = ({ title = 'Add a photo', onPick, onRemove }) => {
+  const { mediaCompressor } = useDevice();
+  const { pickAssets, permissionSheet } = useAssetPicker();
+  const sourceSheet = useDisclosure();
+
+  const pickPhoto = async (mediaSource) => {
+    const [asset] = await pickAssets(mediaSource, 1);
+    if (!asset) return;
+    await compressImage(mediaCompressor, asset.uri).then(onPick, () =>
+      showToast(UPLOAD_ERROR_MESSAGES.compression_failed),
+    );
+  };
+
+  const options = [PHOTO_CAMERA, PHOTO_LIBRARY].map((mediaSource) => ({
+    ...mediaSource,
+    onPress: () => pickPhoto(mediaSource),
+  }));
+  if (onRemove) {
+    options.push({
+      label: 'Remove photo',
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: onRemove,
+    });
+  }
+
+  return {
+    openPhotoPicker: sourceSheet.open,
+    photoPickerSheets: (
+      <>
+        <OptionSheet
+          visible={sourceSheet.visible}
+          onDismiss={sourceSheet.close}
+          title={title}
+          options={options}
+        />
+        {permissionSheet}
+      </>
+    ),
+  };
+};

@@ -1,0 +1,42 @@
+import { isValid, parseISO } from 'date-fns';
+
+import { getToday, isCalendarDate, toCalendarDate } from '../utils/dates';
+
+// A container whose clock was never set reports the QuickTime or the Unix epoch.
+const UNSET_TIMESTAMP_PATTERN = /^(1904|1970)-?01-?01/;
+const LEADING_DATE_PATTERN = /^(\d{4})[:-]?(\d{2})[:-]?(\d{2})/;
+const UTC_SUFFIX_PATTERN = /(Z|\+00:?00)$/;
+const EARLIEST_CAPTURE_DATE = '1900-01-01';
+
+const readLeadingDate = (text) => LEADING_DATE_PATTERN.exec(text)?.slice(1).join('-') ?? '';
+
+const validateCaptureDate = (date) =>
+  isCalendarDate(date) && date >= EARLIEST_CAPTURE_DATE && date <= getToday() ? date : null;
+
+/**
+ * @param {string | null} exifDate the camera's wall-clock time, 'YYYY:MM:DD HH:MM:SS'
+ * @returns {string | null} null for a missing, zero, malformed or future date
+ */
+export const parsePhotoCaptureDate = (exifDate) => validateCaptureDate(readLeadingDate(exifDate));
+
+/**
+ * A timestamp with an offset is the camera's wall-clock time. One in UTC is converted to the
+ * device's time zone.
+ * @param {string | null} timestamp '2019-07-24T11:25:40+0300' or '20190327T121558.000Z'
+ * @returns {string | null} null for a missing, unset, malformed or future date
+ */
+export const parseVideoCaptureDate = (timestamp) => {
+  if (UNSET_TIMESTAMP_PATTERN.test(timestamp)) return null;
+  if (!UTC_SUFFIX_PATTERN.test(timestamp)) return validateCaptureDate(readLeadingDate(timestamp));
+  const instant = parseISO(timestamp);
+  return isValid(instant) ? validateCaptureDate(toCalendarDate(instant)) : null;
+};
+
+/** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'today' }} */
+export const resolveTakenOn = ({ takenOn, items }, today) => {
+  if (takenOn) return { date: takenOn, source: 'user' };
+  const datedItem = items.find((item) => item.capturedOn);
+  return datedItem
+    ? { date: datedItem.capturedOn, source: datedItem.kind }
+    : { date: today, source: 'today' };
+};

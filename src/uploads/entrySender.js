@@ -1,0 +1,115 @@
+import { uploadMediaItem } from '../services/mediaService';
+import { createMemory, deleteMediaItem, getMemory } from '../services/memoryService';
+import { compressItem } from './compressItem';
+import { attributeToItem } from './failures';
+
+// The part of an item's progress that compression takes; uploading takes the rest.
+const COMPRESSION_FRACTIONS = { image: 0.1, video: 0.5 };
+
+// React Native's AbortSignal has no throwIfAborted.
+const throwIfAborted = (signal) => {
+  if (signal.aborted) throw new Error('The upload attempt was aborted');
+};
+
+/** Returns the server's row, which lists the items that an earlier attempt stored. */
+const createOrGetMemory = async (entry, signal) => {
+  if (entry.action === 'append') return getMemory(entry.memory.id);
+  const body = { ...entry.memory, media_count: entry.items.length };
+  try {
+    return await createMemory(body);
+  } catch (error) {
+    // Deleting an album keeps its memories, including those that are still queued.
+    if (error.code !== 'album_unavailable') throw error;
+    throwIfAborted(signal);
+    return createMemory({ ...body, album_id: null });
+  }
+};
+
+const listUnsentItems = (entry, memory) => {
+  // An item that is missing from a finished memory has since been removed by an edit.
+  if (entry.action === 'create' && memory.upload_state === 'ready') return [];
+  return entry.items.filter((item) => !memory.media.some((media) => media.id === item.id));
+};
+
+const getNextPosition = (memory) => Math.max(-1, ...memory.media.map((item) => item.position)) + 1;
+
+/** Lets the server's tile replace the queued one without a download. A failure only costs that. */
+const seedImageCache = (files, item) => {
+  const path = item.kind === 'image' ? item.compressedPath : item.posterPath;
+  const cacheKeys = path ? [`${item.id}:thumbnail`, `${item.id}:full`] : [];
+  return Promise.allSettled(
+    cacheKeys.map((cacheKey) => files.copyToImageCache(files.getDocumentUri(path), cacheKey)),
+  );
+};
+
+/**
+ * Returns the processor's `sendEntry`. Every request is idempotent, so an attempt can end at any
+ * step. `signal` is checked before each request, because the session may belong to another user
+ * once it has aborted. `onSent(memory)` receives the ready memory.
+ */
+export const createEntrySender = ({ device, queue, onSent }) => {
+  /** Keeps the compressed file, so that a retry does not encode a video again. */
+  const storeCompressedFile = async (entry, item, { signal, onProgress }) => {
+    const uri = await compressItem(device, item, onProgress);
+    if (signal.aborted) await device.files.deleteFile(uri);
+    throwIfAborted(signal);
+    const compressedPath = await queue.itemFiles.storeFile(uri, item.kind);
+    await queue.updateEntry(entry.id, ({ items }) => ({
+      items: items.map((other) => (other.id === item.id ? { ...other, compressedPath } : other)),
+    }));
+    return compressedPath;
+  };
+
+  const sendItem = async (entry, item, { position, signal, onProgress }) => {
+    const compressionFraction = COMPRESSION_FRACTIONS[item.kind];
+    const compressedPath =
+      item.compressedPath ??
+      (await storeCompressedFile(entry, item, {
+        signal,
+        onProgress: (fraction) => onProgress(fraction * compressionFraction),
+      }));
+    throwIfAborted(signal);
+    await uploadMediaItem(device, entry.memory.id, {
+      id: item.id,
+      position,
+      uri: device.files.getDocumentUri(compressedPath),
+      signal,
+      onProgress: (fraction) =>
+        onProgress(compressionFraction + fraction * (1 - compressionFraction)),
+    }).catch((error) => {
+      throw attributeToItem(error, item.id);
+    });
+    throwIfAborted(signal);
+    await seedImageCache(device.files, { ...item, compressedPath });
+  };
+
+  return async (entry, { signal, onProgress }) => {
+    const memory = await createOrGetMemory(entry, signal);
+    const unsentItems = listUnsentItems(entry, memory);
+    let position = getNextPosition(memory);
+
+    for (const [index, item] of entry.items.entries()) {
+      throwIfAborted(signal);
+      if (unsentItems.includes(item)) {
+        await sendItem(entry, item, {
+          position,
+          signal,
+          onProgress: (fraction) => onProgress((index + fraction) / entry.items.length),
+        });
+        position += 1;
+      }
+      if (index === 0 && entry.replacedMediaId) {
+        throwIfAborted(signal);
+        await deleteMediaItem(memory.id, entry.replacedMediaId);
+      }
+    }
+
+    throwIfAborted(signal);
+    const sentMemory = entry.items.length > 0 ? await getMemory(memory.id) : memory;
+    if (sentMemory.upload_state !== 'ready') {
+      throw new Error(`Memory id=${memory.id} has upload_state=${sentMemory.upload_state}`);
+    }
+    throwIfAborted(signal);
+    onSent(sentMemory);
+  };
+};

@@ -1,0 +1,26 @@
+const PERMANENT_STATUSES = [403, 409, 413, 415, 422];
+const ITEM_REFUSAL_STATUSES = [409, 413, 415];
+
+/** A failure that one item causes, so that removing the item lets the rest of its memory upload. */
+export class ItemError extends Error {
+  constructor({ itemId, code, status, cause }) {
+    super(`Item id=${itemId} failed with code=${code}`, { cause });
+    this.itemId = itemId;
+    this.code = code;
+    this.status = status;
+  }
+}
+
+/** Attributes an upload's `error` to its item if the server refused that file. */
+export const attributeToItem = (error, itemId) =>
+  ITEM_REFUSAL_STATUSES.includes(error.status)
+    ? new ItemError({ itemId, code: error.code, status: error.status, cause: error })
+    : error;
+
+export const isPermanentFailure = (error) => PERMANENT_STATUSES.includes(error.status);
+
+/** @returns {{ code: string, itemId: string | null }} the `failure` field of a queue entry */
+export const describeFailure = (error) => ({
+  code: String(error.code ?? 'unknown'),
+  itemId: error.itemId ?? null,
+});

@@ -1,0 +1,37 @@
+import { PHONE_STORAGE_ERROR_MESSAGE } from '../constants/errorMessages/uploads';
+import { VISIBILITIES } from '../constants/visibility';
+import { showToast } from '../stores/toastStore';
+import { formatCount } from './counts';
+
+export const showStorageErrorToast = () => showToast(PHONE_STORAGE_ERROR_MESSAGE);
+
+/** '3 photos', '1 video' or '3 photos and 1 video' */
+export const formatItemCounts = (items) => {
+  const videoCount = items.filter((item) => item.kind === 'video').length;
+  const photoCount = items.length - videoCount;
+  return [
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+    videoCount > 0 && formatCount(videoCount, 'video'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+};
+
+export const formatSaveLabel = (visibility) =>
+  visibility === 'parents'
+    ? 'Save for parents only'
+    : `Save and share with ${VISIBILITIES[visibility].label}`;
+
+const REFUSAL_FORMATTERS = {
+  tooLong: (count) =>
+    `${formatCount(count, 'video was', 'videos were')} left out. Videos can be up to 3 minutes long, so trim a longer one first.`,
+  unsupported: (count) =>
+    `${formatCount(count, 'file was', 'files were')} left out. Only photos and videos can be added.`,
+  overLimit: (count) => `There wasn’t room for ${count} of them. Add the rest after saving these.`,
+};
+
+/** Explains the reasons that `addAssetsToDraft` returned. Returns '' when there is none. */
+export const formatRefusals = (reasons) =>
+  [...new Set(reasons)]
+    .map((reason) => REFUSAL_FORMATTERS[reason](reasons.filter((other) => other === reason).length))
+    .join('\n');
