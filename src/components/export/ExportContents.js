@@ -1,0 +1,29 @@
+import { formatCount, formatMemoryCount } from '../../utils/counts';
+import ListCard from '../ListCard';
+import ListRow from '../ListRow';
+
+/** What an export holds, from its `summary`. */
+const ExportContents = ({ summary }) => (
+  <ListCard>
+    <ListRow
+      icon="image-multiple-outline"
+      tone="accent"
+      title={`${formatCount(summary.photo_count, 'photo')} and ${formatCount(summary.video_count, 'video')}`}
+      subtitle="Dated, and sorted by year and month"
+    />
+    <ListRow
+      icon="format-quote-open"
+      tone="note"
+      title={formatMemoryCount(summary.memory_count)}
+      subtitle="With stories, comments and albums"
+    />
+    <ListRow
+      icon="book-open-page-variant-outline"
+      tone="success"
+      title="The baby book"
+      subtitle="Record book, growth and vaccinations"
+    />
+  </ListCard>
+);
+
+export default ExportContents;

@@ -1,0 +1,52 @@
+import { focusManager } from '@tanstack/react-query';
+
+import { queryClient } from '../api/queryClient';
+import { refreshMemory } from '../hooks/memoryCache';
+import { albumKeys } from '../hooks/useAlbums';
+import { childKeys, refreshChildren } from '../hooks/useChildren';
+import { growthKeys } from '../hooks/useGrowth';
+import { inviteKeys } from '../hooks/useInvites';
+import { membershipKeys } from '../hooks/useMemberships';
+import { refreshNotifications } from '../hooks/useNotifications';
+import { refreshCurrentUser } from '../hooks/useUser';
+import { vaccinationKeys } from '../hooks/useVaccinations';
+import { reconcileVaccineReminders } from '../reminders/reconcileVaccineReminders';
+import { alertNewNotifications, recordNewNotifications } from './alerts';
+import { storePushToken } from './pushToken';
+
+const invalidateKey = (queryKey) => queryClient.invalidateQueries({ queryKey });
+
+/** The work that each event type starts, as a list of promises. */
+const EVENT_HANDLERS = {
+  resync: ({ device }) => [
+    queryClient.invalidateQueries({}, { cancelRefetch: false }),
+    // Someone who has just opened the app sees the bell's badge and needs no alerts.
+    focusManager.isFocused() ? recordNewNotifications() : alertNewNotifications(device),
+    reconcileVaccineReminders(device),
+    storePushToken(device),
+  ],
+  session_revocation: () => [refreshCurrentUser()],
+  notification: ({ device }) => [refreshNotifications(), alertNewNotifications(device)],
+  // Hiding or deleting a memory or a comment also changes the inbox.
+  memory: ({ childId, memoryId }) => [refreshMemory({ childId, memoryId }), refreshNotifications()],
+  child: ({ childId }) => [refreshChildren(), invalidateKey(childKeys.detail(childId))],
+  membership: ({ childId }) => [
+    refreshChildren(),
+    invalidateKey(membershipKeys.list(childId)),
+    invalidateKey(inviteKeys.list(childId)),
+  ],
+  album: ({ childId }) => [invalidateKey(albumKeys.list(childId))],
+  record_answer: ({ childId }) => [invalidateKey([...childKeys.detail(childId), 'record-answers'])],
+  growth_entry: ({ childId }) => [invalidateKey(growthKeys.all(childId))],
+  vaccine_dose: ({ device, childId }) => [
+    invalidateKey(vaccinationKeys.all(childId)),
+    reconcileVaccineReminders(device),
+  ],
+};
+
+/**
+ * Refetches what `event` names. The next `resync` repeats a request that fails here, and an event
+ * type that only a newer server knows is ignored.
+ */
+export const handlePushEvent = (device, { type, child_id: childId, memory_id: memoryId }) =>
+  Promise.allSettled(EVENT_HANDLERS[type]?.({ device, childId, memoryId }) ?? []);

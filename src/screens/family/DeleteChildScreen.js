@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import Button from '../../components/Button';
+import DeletionWarning from '../../components/family/DeletionWarning';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import ErrorNotice from '../../components/ErrorNotice';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import TextField from '../../components/TextField';
+import { useChild, useDeleteChildMutation } from '../../hooks/useChildren';
+import { useMembershipsQuery } from '../../hooks/useMemberships';
+import { showToast } from '../../stores/toastStore';
+import { isSameName } from '../../utils/isSameName';
+
+const DeleteChildScreen = ({ navigation, route }) => {
+  const child = useChild(route.params.childId);
+  const membershipsQuery = useMembershipsQuery(child.id);
+  const deleteMutation = useDeleteChildMutation(child.id);
+  const [typedName, setTypedName] = useState('');
+
+  const handleDeleted = () => {
+    navigation.popTo('Main', { screen: 'Home' });
+    showToast(`${child.name}’s album was deleted`);
+  };
+
+  return (
+    <Screen
+      title="Delete everything"
+      footer={
+        <>
+          <ErrorNotice error={deleteMutation.error} />
+          <Button
+            variant="danger"
+            label="Delete for ever"
+            disabled={!isSameName(typedName, child.name)}
+            loading={deleteMutation.isPending}
+            onPress={() => deleteMutation.mutate(child.name, { onSuccess: handleDeleted })}
+          />
+        </>
+      }
+    >
+      <QueryBoundary query={membershipsQuery}>
+        {(memberships) => (
+          <>
+            <DeletionWarning child={child} memberships={memberships} />
+            <ListCard>
+              <ListRow
+                icon="tray-arrow-down"
+                title="Export a copy first"
+                subtitle="Keep every photo, video and story."
+                onPress={() => navigation.navigate('ExportChild', { childId: child.id })}
+              />
+            </ListCard>
+            <TextField
+              label={`Type “${child.name}” to confirm`}
+              value={typedName}
+              onChangeText={setTypedName}
+              autoCapitalize="words"
+              autoComplete="off"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
+
+export default DeleteChildScreen;

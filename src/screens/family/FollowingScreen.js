@@ -1,0 +1,53 @@
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import FollowedChildRow from '../../components/family/FollowedChildRow';
+import ListCard from '../../components/ListCard';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import { useChildrenQuery } from '../../hooks/useChildren';
+
+const INVITE_CODE_LABEL = 'I have an invite code';
+
+const FollowedChildren = ({ followedChildren, onInviteCodePress }) =>
+  followedChildren.length === 0 ? (
+    <EmptyState
+      illustration="following"
+      title="You’re not following anyone yet"
+      message="When a parent invites you, their child will appear here."
+      actionLabel={INVITE_CODE_LABEL}
+      onAction={onInviteCodePress}
+    />
+  ) : (
+    <>
+      <ListCard>
+        {followedChildren.map((child) => (
+          <FollowedChildRow key={child.id} child={child} />
+        ))}
+      </ListCard>
+      <Button
+        variant="tonal"
+        icon="ticket-confirmation-outline"
+        label={INVITE_CODE_LABEL}
+        onPress={onInviteCodePress}
+      />
+    </>
+  );
+
+const FollowingScreen = ({ navigation }) => {
+  const childrenQuery = useChildrenQuery();
+
+  return (
+    <Screen title="Following" onRefresh={childrenQuery.refetch}>
+      <QueryBoundary query={childrenQuery}>
+        {(children) => (
+          <FollowedChildren
+            followedChildren={children.filter(({ role }) => role !== 'parent')}
+            onInviteCodePress={() => navigation.navigate('AcceptInvite')}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
+
+export default FollowingScreen;
