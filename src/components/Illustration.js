@@ -1,7 +1,13 @@
 import Svg from 'react-native-svg';
 
 import { GrowthScene, ScrapbookScene, VaccinationsScene } from './illustrations/babyBookScenes';
-import { FamilyScene, FollowingScene, InboxScene, InviteScene } from './illustrations/familyScenes';
+import {
+  FamilyScene,
+  FollowingScene,
+  InboxScene,
+  InviteScene,
+  TextMessageScene,
+} from './illustrations/familyScenes';
 import {
   AlbumsScene,
   CalendarScene,
@@ -38,6 +44,7 @@ export const SCENES = {
   permission: PermissionScene,
   scrapbook: ScrapbookScene,
   search: SearchScene,
+  textMessage: TextMessageScene,
   trash: TrashScene,
   unavailable: UnavailableScene,
   uploads: UploadsScene,

@@ -44,6 +44,7 @@ const Screen = ({
   footerStyle,
   floatingAction,
   offlineMessage,
+  caretClearance = CARET_CLEARANCE,
   contentStyle,
   children,
 }) => {
@@ -81,7 +82,7 @@ const Screen = ({
         <View style={styles.fill}>
           {scroll ? (
             <KeyboardAwareScrollView
-              bottomOffset={footerHeight + CARET_CLEARANCE}
+              bottomOffset={footerHeight + caretClearance}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
               contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -8,24 +8,34 @@ import { useSessionStore } from '../stores/sessionStore';
 import AuthNavigator from './AuthNavigator';
 import MainNavigator from './MainNavigator';
 import { navigationRef } from './navigationRef';
+import NewAccountNavigator from './NewAccountNavigator';
 
 const buildNavigationTheme = ({ dark, colors }) => {
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 };
 
+const NAVIGATORS = {
+  signedOut: AuthNavigator,
+  unnamed: NewAccountNavigator,
+  signedIn: MainNavigator,
+};
+
+const getAccountStage = ({ status, user }) => (user?.needs_display_name ? 'unnamed' : status);
+
 const AppNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
+  const accountStage = useSessionStore(getAccountStage);
+  const Navigator = NAVIGATORS[accountStage];
 
   useDeepLinks();
 
   // The key removes a sheet of the previous session at once, before it can render without a user.
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <BottomSheetModalProvider key={isSignedIn}>
-        {isSignedIn ? <MainNavigator /> : <AuthNavigator />}
+      <BottomSheetModalProvider key={accountStage}>
+        <Navigator />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,5 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
+import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen';
+import PhoneCodeScreen from '../screens/auth/PhoneCodeScreen';
+import PhoneNumberScreen from '../screens/auth/PhoneNumberScreen';
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import { STACK_OPTIONS } from './stackOptions';
@@ -10,6 +14,10 @@ const AuthNavigator = () => (
   <Stack.Navigator screenOptions={STACK_OPTIONS}>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />
+    <Stack.Screen name="PhoneCode" component={PhoneCodeScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </Stack.Navigator>
 );
 

@@ -13,10 +13,12 @@ const AccountFormScreen = ({
   submitLabel,
   mutation,
   onSubmit,
+  onBack,
   children,
 }) => (
   <Screen
     background="gradient"
+    onLeadingPress={onBack}
     offlineMessage="You’re offline. Connect to carry on."
     contentStyle={styles.inset}
     footerStyle={styles.inset}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -11,17 +10,18 @@ import Button from '../Button';
 
 const RESEND_DELAY_S = 30;
 
-/** A countdown that turns into a button, which calls `requestCode` and starts it again. */
-const ResendCodeButton = ({ requestCode }) => {
+/** A countdown that turns into a button, which runs `mutation` and starts it again. */
+const ResendCodeButton = ({ mutation, variables }) => {
   const { remainingS, restartCountdown } = useCountdown(RESEND_DELAY_S);
-  const resendMutation = useMutation({
-    mutationFn: () => requestCode(),
-    onSuccess: () => {
-      restartCountdown();
-      showToast('A new code is on its way.');
-    },
-    onError: (error) => showToast(getErrorMessage(error)),
-  });
+
+  const handlePress = () =>
+    mutation.mutate(variables, {
+      onSuccess: () => {
+        restartCountdown();
+        showToast('A new code is on its way.');
+      },
+      onError: (error) => showToast(getErrorMessage(error)),
+    });
 
   if (remainingS > 0) {
     return (
@@ -37,8 +37,8 @@ const ResendCodeButton = ({ requestCode }) => {
       variant="plainText"
       icon="refresh"
       label="Send a new code"
-      loading={resendMutation.isPending}
-      onPress={() => resendMutation.mutate()}
+      loading={mutation.isPending}
+      onPress={handlePress}
     />
   );
 };

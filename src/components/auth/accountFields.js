@@ -43,6 +43,7 @@ export const PasswordField = (fieldProps) => (
 
 export const NewPasswordField = (fieldProps) => (
   <PasswordField
+    name="new_password"
     label="New password"
     hint={`At least ${MIN_PASSWORD_LENGTH} characters. A few words work well.`}
     autoComplete="new-password"

@@ -1,4 +1,4 @@
-import { Circle, Ellipse, Path } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import { Backdrop, Dandelion, Heart, Panel, Stroke, Transform, useArtColors } from './shapes';
 
@@ -89,6 +89,24 @@ export const InboxScene = () => {
         <Stroke d="M-23-4Q-16 3-9-4M9-4Q16 3 23-4M-4 14Q0 17 4 14" color={art.card} width={3.5} />
       </Transform>
       <Stroke d="M194 54h10l-10 12h10M211 32h14l-14 16h14" color={art.lilac} />
+    </>
+  );
+};
+
+export const TextMessageScene = () => {
+  const art = useArtColors();
+  return (
+    <>
+      <Backdrop tint={art.mintTint} />
+      <Panel x={132} y={92} width={76} height={132} radius={15} angle={-8} color={art.lilac}>
+        <Rect x={-31} y={-59} width={62} height={118} rx={9} fill={art.card} />
+        <Stroke d="M-8-52H8" color={art.lilac} width={4} />
+        <Dandelion y={4} scale={0.75} />
+      </Panel>
+      <Panel x={198} y={54} width={84} height={40} radius={20} color={art.coral}>
+        <Path d="M-32 14L-36 30L-14 18Z" fill={art.coral} />
+        <Stroke d="M-25 0h.1M-15 0h.1M-5 0h.1M5 0h.1M15 0h.1M25 0h.1" color={art.card} width={7} />
+      </Panel>
     </>
   );
 };

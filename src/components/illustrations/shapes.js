@@ -1,7 +1,7 @@
 import { useTheme } from 'react-native-paper';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { HEART_PATH } from '../../constants/logo';
+import { buildLogoPaths, buildSeedPaths, HEART_PATH } from '../../constants/logo';
 
 // Each shape is drawn around its own origin, and `Transform` positions it in a scene.
 

@@ -5,10 +5,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import Button from '../../components/Button';
 import { ADD_CHILD_STEPS } from '../../components/children/AddChildSteps';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import ErrorNotice from '../../components/ErrorNotice';
 import ProgressBar from '../../components/ProgressBar';
 import RoundIconButton from '../../components/RoundIconButton';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import { useDevice } from '../../context/DeviceContext';
 import { useSetChildPhotoMutation } from '../../hooks/useChildPhoto';
 import { useCreateChildMutation } from '../../hooks/useChildren';
@@ -77,14 +77,11 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
         )
       }
       footer={
-        <>
-          <ErrorNotice error={createMutation.error} />
-          <Button
-            label={isLastStep ? 'Start the album' : 'Continue'}
-            loading={createMutation.isPending}
-            onPress={isLastStep ? handleCreate : handleContinue}
-          />
-        </>
+        <SubmitButton
+          label={isLastStep ? 'Start the album' : 'Continue'}
+          mutation={createMutation}
+          onPress={isLastStep ? handleCreate : handleContinue}
+        />
       }
     >
       <Content

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSignOut } from '../../hooks/useSession';
+import { useUnsentMemoryCount } from '../../hooks/useUploadQueue';
+import { useCurrentUser } from '../../hooks/useUser';
+import { formatCount } from '../../utils/counts';
+import Button from '../Button';
+import ConfirmSheet from '../ConfirmSheet';
+import ListCard from '../ListCard';
+import ListRow from '../ListRow';
+import Notice from '../Notice';
+import SectionTitle from '../SectionTitle';
+
+const AccountSection = () => {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const signOutPrompt = useDisclosure();
+  const unsentCount = useUnsentMemoryCount();
+
+  return (
+    <>
+      <SectionTitle>Account</SectionTitle>
+      <ListCard>
+        {user.has_password && (
+          <ListRow
+            icon="email-outline"
+            title="Change email"
+            onPress={() => navigation.navigate('ChangeEmail')}
+          />
+        )}
+        {user.has_password && (
+          <ListRow
+            icon="lock-outline"
+            tone="note"
+            title="Change password"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+        <ListRow
+          icon="shield-check-outline"
+          tone="success"
+          title="About and privacy"
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListCard>
+      <Button variant="secondary" icon="logout" label="Sign out" onPress={signOutPrompt.open} />
+      <Button
+        compact
+        variant="dangerText"
+        label="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+      <ConfirmSheet
+        visible={signOutPrompt.visible}
+        onDismiss={signOutPrompt.close}
+        title="Sign out?"
+        message="Your albums stay safe. This phone won’t get notifications or reminders until you sign in again."
+        confirmLabel="Sign out of Dandle"
+        destructive={false}
+        onConfirm={signOut}
+      >
+        {unsentCount > 0 && (
+          <Notice
+            icon="cloud-upload-outline"
+            message={`${formatCount(unsentCount, 'unsent memory', 'unsent memories')} will wait on this phone until you’re back.`}
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+};
+
+export default AccountSection;

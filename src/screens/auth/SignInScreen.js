@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '../../components/AppText';
+import { EmailField, PasswordField } from '../../components/auth/accountFields';
+import BrandHeading from '../../components/auth/BrandHeading';
+import PendingInviteNotice from '../../components/auth/PendingInviteNotice';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
+import Touchable from '../../components/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useAuthMethods, useSignInMutation } from '../../hooks/useAuth';
+import { useMutationForm } from '../../hooks/useMutationForm';
+import { credentialsSchema } from '../../schemas/accountSchemas';
+import { useSessionStore } from '../../stores/sessionStore';
+
+/** From the password field's caret to the bottom of the Sign in button. */
+const SUBMIT_BUTTON_CLEARANCE = 140;
+
+const SignInScreen = ({ navigation }) => {
+  const insets = useSafeAreaInsets();
+  const isSessionExpired = useSessionStore((state) => state.isExpired);
+  const methods = useAuthMethods();
+  const signInMutation = useSignInMutation();
+  const { control, getValues, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
+    schema: credentialsSchema,
+    defaultValues: { email: '', password: '' },
+    mutation: signInMutation,
+  });
+
+  const handleForgotPassword = () =>
+    navigation.navigate('ForgotPassword', { email: getValues('email') });
+
+  return (
+    <Screen
+      background="gradient"
+      showHeader={false}
+      caretClearance={SUBMIT_BUTTON_CLEARANCE}
+      contentStyle={[styles.content, { paddingTop: insets.top + SPACING.sm }]}
+    >
+      <BrandHeading />
+      {isSessionExpired && (
+        <Notice message="You’ve been signed out. Sign in again to carry on: your drafts and unsent memories are safe." />
+      )}
+      <PendingInviteNotice />
+      <EmailField control={control} pill hideLabel {...getNextFieldProps('password')} />
+      <PasswordField control={control} pill hideLabel {...lastFieldProps} />
+      {methods.password_reset && (
+        <Button
+          compact
+          variant="plainText"
+          label="Forgot password?"
+          onPress={handleForgotPassword}
+          style={styles.forgotPassword}
+        />
+      )}
+      <SubmitButton label="Sign in" mutation={signInMutation} onPress={submitForm} />
+      {methods.phone_code && (
+        <Button
+          variant="secondary"
+          icon="cellphone-message"
+          label="Use a phone code"
+          onPress={() => navigation.navigate('PhoneNumber')}
+        />
+      )}
+      <Touchable onPress={() => navigation.navigate('SignUp')} style={styles.signUp}>
+        <AppText variant="bodyMedium" align="center">
+          New here?{' '}
+          <AppText variant="bodyStrong" style={styles.underlined}>
+            Create an account
+          </AppText>
+        </AppText>
+      </Touchable>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  forgotPassword: { alignSelf: 'flex-end', marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+  signUp: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});
+
+export default SignInScreen;

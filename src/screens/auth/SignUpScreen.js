@@ -1,0 +1,38 @@
+import {
+  DisplayNameField,
+  EmailField,
+  NewPasswordField,
+} from '../../components/auth/accountFields';
+import AccountFormScreen from '../../components/auth/AccountFormScreen';
+import PendingInviteNotice from '../../components/auth/PendingInviteNotice';
+import { useSignUpMutation } from '../../hooks/useAuth';
+import { useMutationForm } from '../../hooks/useMutationForm';
+import { signUpSchema } from '../../schemas/accountSchemas';
+
+const SignUpScreen = () => {
+  const signUpMutation = useSignUpMutation();
+  const { control, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
+    schema: signUpSchema,
+    defaultValues: { display_name: '', email: '', password: '' },
+    mutation: signUpMutation,
+    fieldsByErrorCode: { email_taken: 'email' },
+  });
+
+  return (
+    <AccountFormScreen
+      illustration="family"
+      title="Create your account"
+      message="Only the people you invite will ever see your family’s memories."
+      submitLabel="Create account"
+      mutation={signUpMutation}
+      onSubmit={submitForm}
+    >
+      <PendingInviteNotice />
+      <DisplayNameField control={control} {...getNextFieldProps('email')} />
+      <EmailField control={control} {...getNextFieldProps('password')} />
+      <NewPasswordField control={control} name="password" label="Password" {...lastFieldProps} />
+    </AccountFormScreen>
+  );
+};
+
+export default SignUpScreen;

@@ -1,0 +1,74 @@
+import AccountFormScreen from '../../components/auth/AccountFormScreen';
+import CodeField from '../../components/auth/CodeField';
+import ResendCodeButton from '../../components/auth/ResendCodeButton';
+import Button from '../../components/Button';
+import { useConfirmEmailMutation, useRequestEmailCodeMutation } from '../../hooks/useAccount';
+import { useMutationForm } from '../../hooks/useMutationForm';
+import { useCurrentUser } from '../../hooks/useUser';
+import { codeSchema } from '../../schemas/accountSchemas';
+import { showToast } from '../../stores/toastStore';
+
+const EmailConfirmation = ({ email, navigation }) => {
+  const requestMutation = useRequestEmailCodeMutation();
+  const resendMutation = useRequestEmailCodeMutation();
+  const confirmMutation = useConfirmEmailMutation();
+  const { control, submitForm } = useMutationForm({
+    schema: codeSchema,
+    defaultValues: { code: '' },
+    mutation: confirmMutation,
+    fieldsByErrorCode: { code_invalid: 'code' },
+    onSuccess: () => {
+      showToast('Your email is confirmed.');
+      navigation.goBack();
+    },
+  });
+
+  const changeEmailButton = (
+    <Button
+      compact
+      variant="plainText"
+      icon="pencil-outline"
+      label="Wrong address? Change it"
+      onPress={() => navigation.navigate('ChangeEmail')}
+    />
+  );
+
+  if (!requestMutation.isSuccess) {
+    return (
+      <AccountFormScreen
+        illustration="invite"
+        title="Confirm your email"
+        message={`We’ll send a code to ${email}. Once it’s confirmed, you can use it to reset your password.`}
+        submitLabel="Email me a code"
+        mutation={requestMutation}
+        onSubmit={() => requestMutation.mutate()}
+      >
+        {changeEmailButton}
+      </AccountFormScreen>
+    );
+  }
+
+  return (
+    <AccountFormScreen
+      illustration="invite"
+      title="Check your email"
+      message={`We’ve sent a code to ${email}. It works for 10 minutes.`}
+      submitLabel="Confirm"
+      mutation={confirmMutation}
+      onSubmit={submitForm}
+    >
+      <CodeField control={control} onComplete={submitForm} />
+      <ResendCodeButton mutation={resendMutation} />
+      {changeEmailButton}
+    </AccountFormScreen>
+  );
+};
+
+const ConfirmEmailScreen = ({ navigation }) => {
+  const { email } = useCurrentUser();
+
+  // A code belongs to one address, so a corrected address starts again.
+  return <EmailConfirmation key={email} email={email} navigation={navigation} />;
+};
+
+export default ConfirmEmailScreen;

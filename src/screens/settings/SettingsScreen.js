@@ -1,0 +1,47 @@
+import Avatar from '../../components/Avatar';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import AccountSection from '../../components/settings/AccountSection';
+import AlbumSection from '../../components/settings/AlbumSection';
+import NotificationSection from '../../components/settings/NotificationSection';
+import UnitSection from '../../components/settings/UnitSection';
+import { useNeedsEmailConfirmation } from '../../hooks/useAccount';
+import { useCurrentUser } from '../../hooks/useUser';
+
+const SettingsScreen = ({ navigation }) => {
+  const user = useCurrentUser();
+  const needsEmailConfirmation = useNeedsEmailConfirmation();
+
+  return (
+    <Screen title="Settings">
+      <ListCard>
+        <ListRow
+          left={<Avatar name={user.display_name} size={56} />}
+          title={user.display_name}
+          titleVariant="titleSmall"
+          subtitle={user.email ?? user.phone}
+          label={`${user.display_name}, edit your profile`}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </ListCard>
+      {needsEmailConfirmation && (
+        <Notice
+          tone="warning"
+          icon="email-alert-outline"
+          title="Your email isn’t confirmed yet"
+          message="Until it is, we can’t help if you forget your password."
+          actionLabel="Confirm email"
+          onAction={() => navigation.navigate('ConfirmEmail')}
+        />
+      )}
+      <AlbumSection />
+      <NotificationSection />
+      <UnitSection />
+      <AccountSection />
+    </Screen>
+  );
+};
+
+export default SettingsScreen;
