@@ -1,0 +1,94 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.albums.models import Album
+from dandle.albums.schemas import AlbumCreate, AlbumRead, AlbumUpdate
+from dandle.errors import FieldError, ForbiddenError
+from dandle.fields import apply_changes
+from dandle.media.serialization import build_cover_media, select_cover
+from dandle.media.signing import MediaUrlSigner
+from dandle.memories.models import IS_PUBLISHED, NEWEST_FIRST, Memory
+from dandle.notifications.live_updates import publish_child_change
+
+IS_IN_ALBUM = and_(Memory.child_id == Album.child_id, Memory.album_id == Album.id, IS_PUBLISHED)
+
+SELECT_COVER_CANDIDATES = (
+    select(Memory.id).where(IS_IN_ALBUM, Memory.media_count > 0).correlate(Album)
+)
+CHOSEN_COVER_ID = SELECT_COVER_CANDIDATES.where(
+    Memory.id == Album.cover_memory_id
+).scalar_subquery()
+NEWEST_COVER_ID = SELECT_COVER_CANDIDATES.order_by(*NEWEST_FIRST.order).limit(1).scalar_subquery()
+
+SELECT_ALBUMS = select(
+    Album.id,
+    Album.child_id,
+    Album.title,
+    Album.created_at,
+    CHOSEN_COVER_ID.label("cover_memory_id"),
+    select(func.count()).select_from(Memory).where(IS_IN_ALBUM).label("memory_count"),
+    select_cover(func.coalesce(CHOSEN_COVER_ID, NEWEST_COVER_ID)),
+).order_by(Album.created_at.desc(), Album.id)
+
+
+async def find_albums(
+    db: AsyncSession, *, condition: ColumnElement[bool], signer: MediaUrlSigner
+) -> list[AlbumRead]:
+    return [
+        AlbumRead(**row._asdict(), cover_media=build_cover_media(row.cover, signer))
+        for row in await db.execute(SELECT_ALBUMS.where(condition))
+    ]
+
+
+async def list_albums(
+    db: AsyncSession, *, child_id: UUID, signer: MediaUrlSigner
+) -> list[AlbumRead]:
+    return await find_albums(db, condition=Album.child_id == child_id, signer=signer)
+
+
+async def get_album(db: AsyncSession, *, album_id: UUID, signer: MediaUrlSigner) -> AlbumRead:
+    albums = await find_albums(db, condition=Album.id == album_id, signer=signer)
+    if not albums:
+        raise ForbiddenError(f"album_id={album_id} is not visible to the caller")
+    return albums[0]
+
+
+async def lock_album(db: AsyncSession, *, album_id: UUID) -> Album:
+    """A locking SELECT applies the update policy, which admits parents only."""
+    album = await db.get(Album, album_id, with_for_update={"key_share": True})
+    if album is None:
+        raise ForbiddenError(f"album_id={album_id} is not editable by the caller")
+    return album
+
+
+async def create_album(db: AsyncSession, *, child_id: UUID, payload: AlbumCreate) -> Album:
+    album = Album(child_id=child_id, title=payload.title)
+    db.add(album)
+    await db.flush()
+    await publish_child_change(db, child_id=child_id, resource="album")
+    return album
+
+
+async def validate_cover(db: AsyncSession, *, album_id: UUID, memory_id: UUID) -> None:
+    statement = SELECT_COVER_CANDIDATES.where(Album.id == album_id, Memory.id == memory_id)
+    if await db.scalar(statement) is None:
+        raise FieldError(
+            "cover_memory_id", "cover_memory_id must be a photo or video memory in this album"
+        )
+
+
+async def update_album(db: AsyncSession, *, album_id: UUID, changes: AlbumUpdate) -> None:
+    album = await lock_album(db, album_id=album_id)
+    if changes.cover_memory_id is not None:
+        await validate_cover(db, album_id=album_id, memory_id=changes.cover_memory_id)
+    apply_changes(album, changes)
+    await publish_child_change(db, child_id=album.child_id, resource="album")
+
+
+async def delete_album(db: AsyncSession, *, album_id: UUID) -> None:
+    """The album's memories stay; the foreign key clears their album_id."""
+    album = await lock_album(db, album_id=album_id)
+    await db.delete(album)
+    await publish_child_change(db, child_id=album.child_id, resource="album")

@@ -1,0 +1,72 @@
+"""Adds media items to a memory and removes them."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.errors import ForbiddenError
+from dandle.media.errors import NoteHasNoMediaError
+from dandle.media.models import MediaItem, MediaKind
+from dandle.media.processing import StoredMedia
+from dandle.memberships.access import require_can_add
+from dandle.memories.access import lock_editable_memory
+from dandle.memories.models import Memory, MemoryType
+from dandle.memories.upload_state import reconcile_with_media_items
+
+
+async def require_can_add_media(db: AsyncSession, *, memory_id: UUID) -> Memory:
+    memory = await lock_editable_memory(db, memory_id=memory_id)
+    await require_can_add(db, child_id=memory.child_id)
+    if memory.type == MemoryType.NOTE:
+        raise NoteHasNoMediaError(f"memory_id={memory_id} has type=note")
+    return memory
+
+
+async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:
+    media_item = await db.scalar(select(MediaItem).where(MediaItem.id == media_id))
+    if media_item is None:
+        raise ForbiddenError(f"media_id={media_id} is not visible to the caller")
+    return media_item
+
+
+async def add_media_item(
+    db: AsyncSession, *, memory_id: UUID, media_id: UUID, position: int, stored_media: StoredMedia
+) -> MediaItem:
+    """Return the new item, or the existing one if media_id was uploaded before."""
+    memory = await lock_editable_memory(db, memory_id=memory_id)
+    new_item = await db.scalar(
+        insert(MediaItem)
+        .values(
+            id=media_id,
+            memory_id=memory_id,
+            kind=MediaKind.IMAGE if stored_media.duration_s is None else MediaKind.VIDEO,
+            object_key=stored_media.object_key,
+            thumb_key=stored_media.thumb_key,
+            width=stored_media.width,
+            height=stored_media.height,
+            duration_s=stored_media.duration_s,
+            bytes=stored_media.byte_count,
+            position=position,
+        )
+        .on_conflict_do_nothing()
+        .returning(MediaItem)
+    )
+    if new_item is not None:
+        await reconcile_with_media_items(db, memory=memory)
+        return new_item
+
+    existing_item = await get_media_item(db, media_id=media_id)
+    if existing_item.memory_id != memory_id:
+        raise ForbiddenError(f"media_id={media_id} belongs to another memory")
+    return existing_item
+
+
+async def delete_media_item(db: AsyncSession, *, memory_id: UUID, media_id: UUID) -> None:
+    """Deleting an item that is already gone succeeds, so that the request can be repeated."""
+    memory = await lock_editable_memory(db, memory_id=memory_id)
+    await db.execute(
+        delete(MediaItem).where(MediaItem.id == media_id, MediaItem.memory_id == memory_id)
+    )
+    await reconcile_with_media_items(db, memory=memory)

@@ -1,0 +1,22 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Label, exists, func, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dandle.memberships.models import Membership, MembershipStatus
+from dandle.memories.models import Memory
+from dandle.users.models import User
+
+
+def select_author(user_id: InstrumentedAttribute[UUID | None]) -> Label[Any]:
+    """Return the column `author`, an AuthorRead as JSON, for a query that includes Memory."""
+    display_name = select(User.display_name).where(User.id == user_id).scalar_subquery()
+    is_active_member = exists().where(
+        Membership.child_id == Memory.child_id,
+        Membership.user_id == user_id,
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+    return func.json_build_object(
+        "id", user_id, "display_name", display_name, "is_former_member", ~is_active_member
+    ).label("author")

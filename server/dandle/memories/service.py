@@ -1,0 +1,106 @@
+"""Creates and edits memories."""
+
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.albums.models import Album
+from dandle.errors import FieldError, ForbiddenError
+from dandle.fields import apply_changes
+from dandle.memberships.access import require_can_add, require_parent
+from dandle.memberships.models import Role
+from dandle.memories.access import lock_editable_memory
+from dandle.memories.models import Memory, MemoryType, UploadState, Visibility
+from dandle.memories.schemas import MemoryCreate, MemoryUpdate
+from dandle.memories.search_text import normalize_text
+from dandle.memories.upload_state import reconcile_with_media_items
+from dandle.notifications.live_updates import publish_memory_change
+
+# A phone that has just changed time zone can be a day ahead of the user's stored time_zone.
+FUTURE_DATE_TOLERANCE = timedelta(days=1)
+
+
+class AlbumUnavailableError(ForbiddenError):
+    code = "album_unavailable"
+
+
+def validate_content(memory: Memory | MemoryCreate) -> None:
+    if memory.type != MemoryType.NOTE:
+        if memory.media_count == 0:
+            raise FieldError("media_count", f"media_count must be at least 1 for a {memory.type}")
+    elif memory.media_count > 0:
+        raise FieldError("media_count", "media_count must be 0 for a note")
+    elif not memory.story:
+        raise FieldError("story", "story must not be empty for a note")
+
+
+def validate_taken_on(taken_on: date, *, today: date) -> None:
+    if taken_on > today + FUTURE_DATE_TOLERANCE:
+        raise FieldError(
+            "taken_on", "taken_on must not be in the future", error_type="date_in_future"
+        )
+
+
+async def require_album(db: AsyncSession, *, album_id: UUID, child_id: UUID) -> None:
+    if not await db.scalar(select(Album.id).filter_by(id=album_id, child_id=child_id)):
+        raise AlbumUnavailableError(
+            f"album_id={album_id} is not a visible album of child_id={child_id}"
+        )
+
+
+async def insert_memory(db: AsyncSession, *, payload: MemoryCreate, author_id: UUID) -> None:
+    membership = await require_can_add(db, child_id=payload.child_id)
+    if payload.album_id is not None:
+        await require_album(db, album_id=payload.album_id, child_id=payload.child_id)
+    await db.execute(
+        insert(Memory)
+        .values(
+            **payload.model_dump(exclude={"visibility"}),
+            visibility=payload.visibility if membership.role == Role.PARENT else Visibility.ALL,
+            normalized_story=normalize_text(payload.story),
+            author_id=author_id,
+            upload_state=UploadState.PENDING,
+        )
+        # A concurrent repeat of the request can insert the row first.
+        .on_conflict_do_nothing()
+    )
+
+
+async def create_memory(
+    db: AsyncSession, *, payload: MemoryCreate, author_id: UUID, today: date
+) -> None:
+    """A repeated call can only lower the media_count of a memory that is not ready."""
+    validate_content(payload)
+    validate_taken_on(payload.taken_on, today=today)
+    if await db.get(Memory, payload.id) is None:
+        await insert_memory(db, payload=payload, author_id=author_id)
+
+    memory = await lock_editable_memory(db, memory_id=payload.id)
+    if memory.author_id != author_id or memory.child_id != payload.child_id:
+        raise ForbiddenError(f"memory_id={payload.id} belongs to another author or child")
+    if memory.upload_state != UploadState.READY:
+        memory.media_count = min(memory.media_count, payload.media_count)
+        validate_content(memory)
+        await reconcile_with_media_items(db, memory=memory)
+
+
+async def update_memory(
+    db: AsyncSession, *, memory_id: UUID, changes: MemoryUpdate, today: date
+) -> None:
+    memory = await lock_editable_memory(db, memory_id=memory_id)
+    if changes.taken_on not in (None, memory.taken_on):
+        validate_taken_on(changes.taken_on, today=today)
+    if changes.album_id is not None and changes.album_id != memory.album_id:
+        await require_album(db, album_id=changes.album_id, child_id=memory.child_id)
+    if changes.visibility not in (None, memory.visibility):
+        await require_parent(db, child_id=memory.child_id)
+        # Reaches the members who are about to lose access.
+        await publish_memory_change(db, memory_id=memory_id)
+
+    apply_changes(memory, changes)
+    validate_content(memory)
+    memory.normalized_story = normalize_text(memory.story)
+    await reconcile_with_media_items(db, memory=memory)

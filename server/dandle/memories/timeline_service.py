@@ -1,0 +1,62 @@
+"""Lists and counts the published memories that the caller can see."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dandle.errors import ForbiddenError
+from dandle.media.signing import MediaUrlSigner
+from dandle.memories.filters import build_month_filter
+from dandle.memories.models import IS_PUBLISHED, NEWEST_FIRST, Memory
+from dandle.memories.schemas import DayCount, MemoryTile, MonthCount
+from dandle.memories.tiles import SELECT_TILES, build_tile_fields
+from dandle.pagination import Page, PageParameters
+
+SELECT_DAY_COUNTS = (
+    select(Memory.taken_on.label("day"), func.count().label("memory_count"))
+    .where(IS_PUBLISHED)
+    .group_by(Memory.taken_on)
+)
+
+
+async def resolve_child_ids(db: AsyncSession, *, child_ids: Sequence[UUID]) -> Sequence[UUID]:
+    """Return child_ids, or all of the caller's children if it is empty."""
+    own_child_ids: list[UUID] = (await db.execute(select(func.get_child_ids()))).scalar_one()
+    if not set(child_ids) <= set(own_child_ids):
+        raise ForbiddenError("the caller is not an active member of every child_id")
+    return child_ids or own_child_ids
+
+
+async def list_tiles(
+    db: AsyncSession,
+    *,
+    child_ids: Sequence[UUID],
+    filters: Sequence[ColumnElement[bool]],
+    page: PageParameters,
+    signer: MediaUrlSigner,
+) -> Page[MemoryTile]:
+    # The policy alone cannot drive an index scan, so child_ids is always explicit.
+    statement = SELECT_TILES.where(Memory.child_id.in_(child_ids), IS_PUBLISHED, *filters)
+    rows, next_cursor = await NEWEST_FIRST.fetch_page(db, statement, page)
+    tiles = [MemoryTile(**build_tile_fields(row, signer)) for row in rows]
+    return Page[MemoryTile](items=tiles, next_cursor=next_cursor)
+
+
+async def count_memories_by_month(db: AsyncSession, *, child_id: UUID) -> list[MonthCount]:
+    # Grouping by day first follows the index order and formats one date for each day, not each row.
+    day_counts = SELECT_DAY_COUNTS.where(Memory.child_id == child_id).subquery()
+    month = func.to_char(day_counts.c.day, "YYYY-MM").label("month")
+    rows = await db.execute(
+        select(month, func.sum(day_counts.c.memory_count).label("memory_count"))
+        .group_by(month)
+        .order_by(month.desc())
+    )
+    return [MonthCount.model_validate(row) for row in rows]
+
+
+async def count_memories_by_day(db: AsyncSession, *, child_id: UUID, month: str) -> list[DayCount]:
+    statement = SELECT_DAY_COUNTS.where(Memory.child_id == child_id, build_month_filter(month))
+    rows = await db.execute(statement.order_by(Memory.taken_on))
+    return [DayCount.model_validate(row) for row in rows]
