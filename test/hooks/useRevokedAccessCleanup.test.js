@@ -1,0 +1,52 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { apiClient } from '../../src/api/client';
+import { queryClient } from '../../src/api/queryClient';
+import { childKeys } from '../../src/hooks/useChildren';
+import { useRevokedAccessCleanup } from '../../src/hooks/useRevokedAccessCleanup';
+import { apiMock } from '../support/apiMock';
+import { buildChild } from '../support/builders/accounts';
+import { renderAppHook } from '../support/renderScreen';
+
+const ownChild = buildChild({ id: 'own' });
+const followedChild = buildChild({ id: 'followed', role: 'family' });
+const OWN_KEY = [...childKeys.detail('own'), 'albums'];
+const FOLLOWED_KEY = [...childKeys.detail('followed'), 'albums'];
+const MEMORY_KEY = ['memories', 'memory-1'];
+
+/** Makes a request that is refused, after which the server lists `children`. */
+const changeAccess = async (children) => {
+  const { device } = await renderAppHook(useRevokedAccessCleanup, {
+    children: [ownChild, followedChild],
+  });
+  [OWN_KEY, FOLLOWED_KEY, MEMORY_KEY].forEach((key) => queryClient.setQueryData(key, 'cached'));
+  apiMock.onGet('/children').reply(200, { items: children });
+  apiMock.onGet('/memories/memory-1').reply(403);
+
+  await act(() => Promise.allSettled([apiClient.get('/memories/memory-1')]));
+  await waitFor(() => expect(device.imageCache.clear).toHaveBeenCalled());
+};
+
+test('removal drops the queries of that child', async () => {
+  await changeAccess([ownChild]);
+
+  expect(queryClient.getQueryData(FOLLOWED_KEY)).toBeUndefined();
+});
+
+test('removal drops cached memories', async () => {
+  await changeAccess([ownChild]);
+
+  expect(queryClient.getQueryData(MEMORY_KEY)).toBeUndefined();
+});
+
+test('removal keeps the queries of other children', async () => {
+  await changeAccess([ownChild]);
+
+  expect(queryClient.getQueryData(OWN_KEY)).toBe('cached');
+});
+
+test('a role change drops the queries of that child', async () => {
+  await changeAccess([ownChild, { ...followedChild, role: 'friend' }]);
+
+  expect(queryClient.getQueryData(FOLLOWED_KEY)).toBeUndefined();
+});
