@@ -1,4 +1,4 @@
-import exifr from 'exifr/dist/lite.esm.js';
+import { parse as parseExif } from 'exifr/dist/lite.esm.js';
 
 import { isPermissionGranted } from './permissions';
 import { loadVideoElement } from './videoElement';
@@ -22,7 +22,7 @@ const chooseFiles = ({ kinds, multiple }) =>
 
 // The phone's picker also reports null for metadata that it cannot read.
 const readExifDate = (file) =>
-  exifr.parse(file, { reviveValues: false }).then(
+  parseExif(file, { reviveValues: false }).then(
     (tags) => tags?.DateTimeOriginal ?? null,
     () => null,
   );

@@ -32,11 +32,11 @@ export const parseVideoCaptureDate = (timestamp) => {
   return isValid(instant) ? validateCaptureDate(toCalendarDate(instant)) : null;
 };
 
-/** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'today' }} */
+/** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'missing' | 'today' }} */
 export const resolveTakenOn = ({ takenOn, items }, today) => {
   if (takenOn) return { date: takenOn, source: 'user' };
   const datedItem = items.find((item) => item.capturedOn);
   return datedItem
     ? { date: datedItem.capturedOn, source: datedItem.kind }
-    : { date: today, source: 'today' };
+    : { date: today, source: items.length > 0 ? 'missing' : 'today' };
 };

@@ -19,3 +19,10 @@ export const groupItemsByDay = (items) =>
     const dayItems = items.filter((item) => item.capturedOn === date);
     return splitIntoChunks(dayItems, MAX_ITEMS_PER_MEMORY).map((chunk) => ({ date, items: chunk }));
   });
+
+/** As `groupItemsByDay`, after one group with a null date for the items that have none. */
+export const listReviewGroups = (items) => {
+  const undatedItems = items.filter((item) => !item.capturedOn);
+  const undatedGroups = undatedItems.length > 0 ? [{ date: null, items: undatedItems }] : [];
+  return [...undatedGroups, ...groupItemsByDay(items)];
+};

@@ -1,11 +1,16 @@
 import { MAX_VIDEO_DURATION_S } from '../constants/media';
 
+/** A form has at most one draft. These keys are part of the stored format. */
+export const FORM_KEYS = { add: 'add', import: 'import', edit: (memoryId) => `edit:${memoryId}` };
+
 /** Whether discarding `draft` would lose anything that the user picked, wrote or edited. */
 export const hasDraftContent = ({ items, story = '', changes = {}, removedMediaIds = [] }) =>
   items.length > 0 ||
   story.trim() !== '' ||
   Object.keys(changes).length > 0 ||
   removedMediaIds.length > 0;
+
+export const isSplitDraft = (draft) => draft.isSplitByDay && draft.items.length > 0;
 
 const getRefusalReason = (asset, freeItemCount) => {
   if (asset.kind === null) return 'unsupported';

@@ -112,12 +112,12 @@ export const createUploadQueue = (device, userId) => {
 
   /**
    * Replaces the draft of `formKey` with the entries that `buildTemplates(draft)` describes.
-   * Resolves once every file and entry is on disk; on rejection the draft is unchanged.
+   * Resolves with their count once every file and entry is on disk. A rejection keeps the draft.
    */
   const submitDraft = (formKey, buildTemplates) =>
     runExclusively(async () => {
       const draft = findDraft(formKey);
-      if (!draft) return;
+      if (!draft) return 0;
       const newEntries = await createEntries(draft, buildTemplates(draft));
       await writeRecords(
         userId,
@@ -127,6 +127,7 @@ export const createUploadQueue = (device, userId) => {
         drafts: omitById(drafts, draft.id),
         entries: [...entries, ...newEntries],
       }));
+      return newEntries.length;
     });
 
   /** Merges `getChanges(entry)` into an entry, unless it has been removed meanwhile. */

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_ITEMS_PER_IMPORT } from '../../constants/media';
+import { SPACING } from '../../constants/theme';
+import { listReviewGroups } from '../../uploads/dayGroups';
+import { formatMemoryCount } from '../../utils/counts';
+import { formatItemCounts } from '../../utils/uploadMessages';
+import AppText from '../AppText';
+import Button from '../Button';
+import DayGroupCard from './DayGroupCard';
+import DestinationCard from './DestinationCard';
+import DraftNotices from './DraftNotices';
+
+/** The picked items of Import by day, grouped into the memories that they will become. */
+const ImportReview = ({ form, onAddMore }) => {
+  const { items } = form.draft;
+  const groups = listReviewGroups(items);
+
+  return (
+    <FlashList
+      data={groups}
+      keyExtractor={(group) => group.items[0].id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <DraftNotices form={form} />
+          <DestinationCard form={form} />
+          <View style={styles.summary}>
+            <View style={styles.counts}>
+              <AppText role="heading" variant="titleSmall">
+                {formatMemoryCount(groups.length)}
+              </AppText>
+              <AppText variant="bodySmall" color="textSecondary">
+                {formatItemCounts(items)}. Tap one to move it to another day.
+              </AppText>
+            </View>
+            {items.length < MAX_ITEMS_PER_IMPORT && (
+              <Button compact variant="tonal" icon="plus" label="Add more" onPress={onAddMore} />
+            )}
+          </View>
+        </View>
+      }
+      renderItem={({ item: group }) => (
+        <View style={styles.group}>
+          <DayGroupCard form={form} group={group} />
+        </View>
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xs },
+  counts: { flex: 1 },
+  group: { paddingBottom: SPACING.md },
+});
+
+export default ImportReview;

@@ -1,0 +1,20 @@
+import { useWritableChildren } from '../../hooks/useNewMemoryForm';
+import EmptyState from '../EmptyState';
+import Screen from '../Screen';
+import QueueBoundary from './QueueBoundary';
+
+/** Renders its screen once the conditions of `useNewMemoryForm` hold. */
+const NewMemoryBoundary = ({ title, children }) =>
+  useWritableChildren().length > 0 ? (
+    <QueueBoundary title={title}>{children}</QueueBoundary>
+  ) : (
+    <Screen title={title}>
+      <EmptyState
+        illustration="permission"
+        title="Ask a parent first"
+        message="A parent can let you add memories from their Family tab."
+      />
+    </Screen>
+  );
+
+export default NewMemoryBoundary;

@@ -1,0 +1,36 @@
+import { useQueries } from '@tanstack/react-query';
+
+import { VISIBILITIES } from '../constants/visibility';
+import { listMemberships } from '../services/membershipService';
+import { formatNameList } from '../utils/counts';
+import { membershipKeys } from './useMemberships';
+import { useCurrentUser } from './useUser';
+
+/**
+ * Returns `describeAudience(visibility)`, which names the other members of `children` who would see
+ * a memory. It returns undefined until every member list has loaded.
+ */
+export const useAudience = (children) => {
+  const user = useCurrentUser();
+  const queries = useQueries({
+    queries: children.map((child) => ({
+      queryKey: membershipKeys.list(child.id),
+      queryFn: () => listMemberships(child.id),
+      meta: { persist: true },
+    })),
+  });
+
+  return (visibility) => {
+    if (queries.some((query) => query.data === undefined)) return undefined;
+    const namesByUserId = new Map(
+      queries
+        .flatMap((query) => query.data)
+        .filter((member) => member.user_id !== user?.id)
+        .filter((member) => VISIBILITIES[visibility].roles.includes(member.role))
+        .map((member) => [member.user_id, member.display_name]),
+    );
+    return namesByUserId.size > 0
+      ? formatNameList([...namesByUserId.values()])
+      : 'Only you for now';
+  };
+};

@@ -1,0 +1,101 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useDevice } from '../context/DeviceContext';
+import { addAssetsToDraft, hasDraftContent } from '../uploads/drafts';
+import { formatRefusals, showStorageErrorToast } from '../utils/uploadMessages';
+import { useAssetPicker } from './useAssetPicker';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+import { useQueueState, useUploadQueue } from './useUploadQueue';
+
+/**
+ * A form whose state is a persisted draft, so that it survives sign-out and a restart with its
+ * files. The queue must be open. Pass the result to `DraftScreen`.
+ *
+ * @param {object} options
+ * @param {object} options.defaults the draft's values before the first change
+ * @param {(draft: object) => Promise<unknown>} options.submit submits or discards the stored draft
+ * @param {() => void} options.onSaved leaves the screen
+ */
+export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
+  const { haptics } = useDevice();
+  const queue = useUploadQueue();
+  const storedDraft = useQueueState(({ drafts }) =>
+    drafts.find((draft) => draft.formKey === formKey),
+  );
+  const { pickAssets, permissionSheet } = useAssetPicker();
+  const [isRestored, setIsRestored] = useState(hasDraftContent(storedDraft ?? defaults));
+  const [pickProgress, setPickProgress] = useState(null);
+  const [refusalMessage, setRefusalMessage] = useState('');
+  const guard = useUnsavedChangesGuard(hasDraftContent(storedDraft ?? defaults));
+
+  const saveMutation = useMutation({
+    mutationFn: (draft) => submit(draft),
+    onSuccess: () => {
+      haptics.playSuccess();
+      guard.allowLeaving();
+      onSaved();
+    },
+  });
+  // The submitted values stay on screen, unchangeable, until the screen has closed.
+  const isLocked = saveMutation.isPending || saveMutation.isSuccess;
+  const draft = isLocked ? saveMutation.variables : (storedDraft ?? defaults);
+
+  useEffect(
+    () => () => {
+      const abandonedDraft = queue.findDraft(formKey);
+      if (abandonedDraft && !abandonedDraft.pendingPick && !hasDraftContent(abandonedDraft)) {
+        queue.discardDraft(formKey).catch(showStorageErrorToast);
+      }
+    },
+    [formKey, queue],
+  );
+
+  const writeDraft = (values) =>
+    queue.saveDraft(formKey, { ...defaults, ...queue.findDraft(formKey), ...values });
+
+  const updateDraft = (values) => {
+    if (!isLocked) writeDraft(values).catch(showStorageErrorToast);
+  };
+
+  /** Adds items from `mediaSource` until the draft holds `maxItemCount`. */
+  const pickItems = async (mediaSource, maxItemCount) => {
+    if (isLocked || pickProgress !== null) return;
+    setPickProgress(0);
+    try {
+      await writeDraft({ pendingPick: { maxItemCount } });
+      const assets = await pickAssets(mediaSource, maxItemCount - draft.items.length);
+      const options = { assets, maxItemCount, onProgress: setPickProgress };
+      setRefusalMessage(formatRefusals(await addAssetsToDraft(queue, formKey, options)));
+      if (queue.findDraft(formKey)) await writeDraft({ pendingPick: null });
+    } catch {
+      showStorageErrorToast();
+    }
+    setPickProgress(null);
+  };
+
+  const removeItems = (items) => {
+    if (!isLocked) queue.removeDraftItems(formKey, items).catch(showStorageErrorToast);
+  };
+
+  const discardDraft = () => {
+    setIsRestored(false);
+    queue.discardDraft(formKey).catch(showStorageErrorToast);
+  };
+
+  return {
+    draft,
+    isRestored,
+    updateDraft,
+    discardDraft,
+    pickItems,
+    removeItems,
+    pickProgress,
+    refusalMessage,
+    permissionSheet,
+    guard,
+    submitDraft: () => saveMutation.mutate(draft),
+    isSaving: isLocked,
+    saveError: saveMutation.error,
+  };
+};

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { UPLOAD_ERROR_MESSAGES } from '../constants/errorMessages/uploads';
+import { MAX_STORY_LENGTH } from '../constants/media';
+import { optionalText } from '../utils/validation';
+
+const memoryDraftSchema = z
+  .object({
+    type: z.enum(['photo', 'video', 'note']),
+    story: optionalText({ max: MAX_STORY_LENGTH }),
+    items: z.array(z.object({ capturedOn: z.string().nullish() })),
+    isSplitByDay: z.boolean().optional(),
+  })
+  .refine(({ type, story }) => type !== 'note' || story !== '', {
+    path: ['story'],
+    error: 'Write a few words for this note.',
+  })
+  .refine(({ type, items }) => type === 'note' || items.length > 0, {
+    path: ['items'],
+    error: UPLOAD_ERROR_MESSAGES.last_media_item,
+  })
+  .refine(({ isSplitByDay, items }) => !isSplitByDay || items.every((item) => item.capturedOn), {
+    path: ['items'],
+    error: 'Choose a date for the ones that have none.',
+  });
+
+/** @returns {{ story?: string, items?: string }} a message for each invalid field */
+export const getDraftErrors = (draft) =>
+  Object.fromEntries(
+    (memoryDraftSchema.safeParse(draft).error?.issues ?? []).map(({ path, message }) => [
+      path[0],
+      message,
+    ]),
+  );

@@ -1,0 +1,51 @@
+import ListSkeleton from '../../components/ListSkeleton';
+import QueryBoundary from '../../components/QueryBoundary';
+import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
+import UnavailableState from '../../components/UnavailableState';
+import EditMemoryForm from '../../components/uploads/EditMemoryForm';
+import QueueBoundary from '../../components/uploads/QueueBoundary';
+import { RADIUS } from '../../constants/theme';
+import { useChild } from '../../hooks/useChildren';
+import { useMemoryQuery } from '../../hooks/useMemories';
+
+const TITLE = 'Edit memory';
+
+const FormSkeleton = () => (
+  <>
+    <Skeleton height={140} radius={RADIUS.card} />
+    <Skeleton height={120} radius={RADIUS.card} />
+    <ListSkeleton rowCount={3} />
+  </>
+);
+
+const EditMemoryScreen = ({ navigation, route }) => {
+  const memoryQuery = useMemoryQuery(route.params.memoryId);
+  const memory = memoryQuery.data;
+  const child = useChild(memory?.child_id);
+
+  if (!child || !memory.can_edit || memoryQuery.error?.status === 403) {
+    return (
+      <Screen title={TITLE} leading="close">
+        <QueryBoundary query={memoryQuery} skeleton={<FormSkeleton />}>
+          {() => (
+            <UnavailableState message="Only a parent, or whoever added it, can edit this memory." />
+          )}
+        </QueryBoundary>
+      </Screen>
+    );
+  }
+
+  return (
+    <QueueBoundary title={TITLE}>
+      <EditMemoryForm
+        title={TITLE}
+        memory={memory}
+        child={child}
+        onSaved={() => navigation.goBack()}
+      />
+    </QueueBoundary>
+  );
+};
+
+export default EditMemoryScreen;

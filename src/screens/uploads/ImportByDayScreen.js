@@ -1,0 +1,54 @@
+import EmptyState from '../../components/EmptyState';
+import DraftNotices from '../../components/uploads/DraftNotices';
+import ImportReview from '../../components/uploads/ImportReview';
+import NewMemoryBoundary from '../../components/uploads/NewMemoryBoundary';
+import NewMemoryScreenFrame from '../../components/uploads/NewMemoryScreenFrame';
+import { MAX_ITEMS_PER_IMPORT } from '../../constants/media';
+import { MEDIA_LIBRARY } from '../../constants/mediaSources';
+import { useNewMemoryForm } from '../../hooks/useNewMemoryForm';
+import { FORM_KEYS } from '../../uploads/drafts';
+
+const TITLE = 'Import by day';
+
+const ImportForm = ({ navigation, route }) => {
+  const form = useNewMemoryForm({
+    formKey: FORM_KEYS.import,
+    params: route.params,
+    defaults: { isSplitByDay: true },
+    onSaved: () => navigation.popTo('Main', { screen: 'Home' }),
+  });
+  const hasItems = form.draft.items.length > 0;
+
+  const handlePick = () => form.pickItems(MEDIA_LIBRARY, MAX_ITEMS_PER_IMPORT);
+
+  return (
+    <NewMemoryScreenFrame
+      form={form}
+      title={TITLE}
+      scroll={false}
+      showFooter={hasItems || form.pickProgress !== null}
+    >
+      {hasItems ? (
+        <ImportReview form={form} onAddMore={handlePick} />
+      ) : (
+        <EmptyState
+          illustration="import"
+          title="Bring in the camera roll"
+          message={`Choose up to ${MAX_ITEMS_PER_IMPORT} photos and videos, and we’ll sort them into a memory for each day.`}
+          actionLabel="Choose from library"
+          onAction={handlePick}
+        >
+          <DraftNotices form={form} />
+        </EmptyState>
+      )}
+    </NewMemoryScreenFrame>
+  );
+};
+
+const ImportByDayScreen = (props) => (
+  <NewMemoryBoundary title={TITLE}>
+    <ImportForm {...props} />
+  </NewMemoryBoundary>
+);
+
+export default ImportByDayScreen;
