@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 import { endMembership, listMemberships, updateMembership } from '../services/membershipService';
@@ -14,13 +14,15 @@ const updateCachedMemberships = (childId, updateList) =>
     (memberships) => memberships && updateList(memberships),
   );
 
-/** The active members of `childId`. */
-export const useMembershipsQuery = (childId) =>
-  useQuery({
+export const getMembershipsQueryOptions = (childId) =>
+  queryOptions({
     queryKey: membershipKeys.list(childId),
     queryFn: () => listMemberships(childId),
     meta: { persist: true },
   });
+
+/** The active members of `childId`. */
+export const useMembershipsQuery = (childId) => useQuery(getMembershipsQueryOptions(childId));
 
 export const useUpdateMembershipMutation = (childId, membershipId) =>
   useMutation({
