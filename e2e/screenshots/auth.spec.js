@@ -1,0 +1,61 @@
+import {
+  createPhoneNumber,
+  enterCode,
+  fillField,
+  pressButton,
+  signIn,
+} from '../support/accountSteps';
+import { callApi, createAccount, createEmail } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { expect, test } from '../support/fixtures';
+
+test('sign in and sign up', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('button', { name: 'Use a phone code' })).toBeVisible();
+  await captureScreenshot(page, 'sign-in');
+
+  await signIn(page, createEmail());
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreenshot(page, 'sign-in-refused');
+
+  await pressButton(page, 'Create an account');
+  await captureScreenshot(page, 'sign-up');
+
+  await pressButton(page, 'Create account');
+  await captureScreenshot(page, 'sign-up-invalid');
+});
+
+test('sign in after the session has expired', async ({ openApp }) => {
+  const account = await createAccount();
+  await callApi(account, 'POST', '/auth/logout');
+  const page = await openApp(account);
+  await expect(page.getByRole('button', { name: 'Use a phone code' })).toBeVisible();
+  await captureScreenshot(page, 'sign-in-expired');
+});
+
+test('phone code', async ({ openApp }) => {
+  const phone = createPhoneNumber();
+  const page = await openApp();
+  await pressButton(page, 'Use a phone code');
+  await fillField(page, 'Mobile number', phone);
+  await captureScreenshot(page, 'phone-number');
+
+  await pressButton(page, 'Text me a code');
+  await fillField(page, '6-digit code', '482');
+  await captureScreenshot(page, 'phone-code');
+
+  await enterCode(page, phone);
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();
+  await captureScreenshot(page, 'phone-display-name');
+});
+
+test('password reset', async ({ openApp }) => {
+  const page = await openApp();
+  await pressButton(page, 'Forgot password?');
+  await captureScreenshot(page, 'password-forgotten');
+
+  await fillField(page, 'Email', createEmail());
+  await pressButton(page, 'Email me a code');
+  await fillField(page, '6-digit code', '482915');
+  await captureScreenshot(page, 'password-reset');
+});

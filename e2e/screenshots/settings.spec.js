@@ -1,0 +1,55 @@
+import { openSettings, pressButton } from '../support/accountSteps';
+import { createAccount, createChild, getDemoAccount } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { expect, test } from '../support/fixtures';
+
+const LONG_NAME = 'Wilhelmina Anastasia Featherstonehaugh-B';
+
+const captureLinkedScreen = async (page, buttonName, screenshotName) => {
+  await pressButton(page, buttonName);
+  await captureScreenshot(page, screenshotName);
+  await pressButton(page, 'Back');
+};
+
+test('settings of a parent', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await openSettings(page);
+  await captureScreenshot(page, 'settings');
+
+  await captureLinkedScreen(page, 'edit your profile', 'settings-profile');
+  await captureLinkedScreen(page, 'Change email', 'settings-email');
+  await captureLinkedScreen(page, 'Change password', 'settings-password');
+  await captureLinkedScreen(page, 'About and privacy', 'settings-about');
+  await captureScreenshot(page, 'settings-end');
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await captureScreenshot(page, 'settings-sign-out');
+});
+
+test('settings of a follower', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Grandma'), {
+    beforeLoad: (newPage) =>
+      newPage.addInitScript(() => localStorage.setItem('notificationPermission', 'denied')),
+  });
+  await openSettings(page);
+  await captureScreenshot(page, 'settings-follower-notifications-denied');
+
+  await pressButton(page, 'Delete account');
+  await captureScreenshot(page, 'settings-delete-account');
+
+  await pressButton(page, 'Delete my account');
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await captureScreenshot(page, 'settings-delete-account-confirmation');
+});
+
+test('settings of a new sole parent with long names', async ({ openApp }) => {
+  const account = await createAccount(LONG_NAME);
+  await createChild(account, { name: LONG_NAME });
+  const page = await openApp(account);
+  await openSettings(page);
+  await captureScreenshot(page, 'settings-unconfirmed');
+
+  await captureLinkedScreen(page, 'Confirm email', 'settings-confirm-email');
+  await captureLinkedScreen(page, 'Delete account', 'settings-delete-account-last-parent');
+});
