@@ -26,6 +26,13 @@ const invalidateDerivedQueries = (childId) => {
   queryClient.invalidateQueries({ queryKey: albumKeys.list(childId) });
 };
 
+/** Returns the memory's tile from any cached list, or undefined. */
+export const findCachedTile = (memoryId) =>
+  queryClient
+    .getQueriesData({ predicate: (query) => query.meta?.isPageArray === true })
+    .flatMap(([, pages]) => listTiles(pages ?? []))
+    .find((tile) => tile.id === memoryId);
+
 /** Writes a MemoryRead to its detail query and to its tile in every cached list. */
 export const storeMemory = (memory) => {
   queryClient.setQueryData(memoryKeys.detail(memory.id), memory);

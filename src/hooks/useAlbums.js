@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createAlbum, deleteAlbum, listAlbums, updateAlbum } from '../services/albumService';
 import { childKeys } from './useChildren';
@@ -8,13 +8,18 @@ export const albumKeys = {
   list: (childId) => [...childKeys.detail(childId), 'albums'],
 };
 
-export const useAlbumsQuery = (childId) =>
-  useQuery({
-    queryKey: albumKeys.list(childId),
-    queryFn: () => listAlbums(childId),
-    enabled: Boolean(childId),
-    meta: { persist: true },
-  });
+const getAlbumsQueryOptions = (childId) => ({
+  queryKey: albumKeys.list(childId),
+  queryFn: () => listAlbums(childId),
+  enabled: Boolean(childId),
+  meta: { persist: true },
+});
+
+export const useAlbumsQuery = (childId) => useQuery(getAlbumsQueryOptions(childId));
+
+/** Returns the loaded albums of several children in one array. */
+export const useAlbumsOfChildren = (childIds) =>
+  useQueries({ queries: childIds.map(getAlbumsQueryOptions) }).flatMap(({ data }) => data ?? []);
 
 const useAlbumMutation = (childId, mutationFn, updateAlbums) => {
   const queryClient = useQueryClient();

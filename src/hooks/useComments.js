@@ -12,7 +12,11 @@ const listAllComments = async (memoryId, cursor) => {
 };
 
 export const useCommentsQuery = (memoryId) =>
-  useQuery({ queryKey: memoryKeys.comments(memoryId), queryFn: () => listAllComments(memoryId) });
+  useQuery({
+    queryKey: memoryKeys.comments(memoryId),
+    queryFn: () => listAllComments(memoryId),
+    meta: { persist: true },
+  });
 
 const updateComments = (queryClient, memoryId, update) => {
   const queryKey = memoryKeys.comments(memoryId);

@@ -6,6 +6,8 @@ import {
   listDeletedMemories,
   restoreMemory,
 } from '../services/memoryService';
+import { showToast } from '../stores/toastStore';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import { listTiles } from '../utils/tilePages';
 import { applyMemoryChange, applyMemoryRemoval } from './memoryCache';
 import { memoryKeys } from './useMemories';
@@ -19,16 +21,25 @@ export const useDeletedMemoriesQuery = (childId) =>
     select: (data) => listTiles(data.pages),
   });
 
-export const useDeleteMemoryMutation = (memory) =>
+/** Calls `onDeleted` even if the caller has unmounted, as it does when the memory leaves the cache. */
+export const useDeleteMemoryMutation = (memory, onDeleted) =>
   useMutation({
     mutationFn: () => deleteMemory(memory.id),
-    onSuccess: () => applyMemoryRemoval(memory),
+    onSuccess: () => {
+      onDeleted();
+      applyMemoryRemoval(memory);
+    },
   });
 
+/** Reports its outcome in a toast, because Undo runs after the memory's screen has closed. */
 export const useRestoreMemoryMutation = () =>
   useMutation({
     mutationFn: (memoryId) => restoreMemory(memoryId),
-    onSuccess: (memory) => applyMemoryChange(memory),
+    onSuccess: (memory) => {
+      applyMemoryChange(memory);
+      showToast('Memory restored');
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
   });
 
 export const useEraseMemoryMutation = (childId) => {

@@ -25,7 +25,11 @@ export const memoryKeys = {
 };
 
 export const useMemoryQuery = (memoryId) =>
-  useQuery({ queryKey: memoryKeys.detail(memoryId), queryFn: () => getMemory(memoryId) });
+  useQuery({
+    queryKey: memoryKeys.detail(memoryId),
+    queryFn: () => getMemory(memoryId),
+    meta: { persist: true },
+  });
 
 export const useMonthCountsQuery = (childId) =>
   useQuery({

@@ -1,6 +1,6 @@
 import { apiClient } from '../api/client';
 
-/** @returns {Promise<import('../api/schema').components['schemas']['Author'][]>} */
+/** @returns {Promise<import('../api/schema').components['schemas']['AuthorRead'][]>} */
 export const listLikers = async (memoryId) => {
   const response = await apiClient.get(`/memories/${memoryId}/likes`);
   return response.data.items;

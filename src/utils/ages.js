@@ -5,10 +5,10 @@ import {
   countMonthsBetween,
   getMonthEnd,
   getMonthStart,
+  MONTHS_PER_YEAR,
 } from './dates';
 
 const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
 const PREGNANCY_DAYS = 280;
 const MAX_PREGNANCY_WEEK = 42;
 const MAX_AGE_IN_DAYS = 13;

@@ -13,6 +13,8 @@ import {
   parseISO,
 } from 'date-fns';
 
+export const MONTHS_PER_YEAR = 12;
+
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
@@ -57,9 +59,16 @@ export const getYearOf = (dateOrMonth) => Number(dateOrMonth.slice(0, 4));
 
 export const getMonthOf = (date) => date.slice(0, 7);
 
+export const getDayOf = (date) => Number(date.slice(8));
+
 export const getMonthStart = (month) => `${month}-01`;
 
 export const getMonthEnd = (month) => toCalendarDate(endOfMonth(parseCalendarDate(month)));
+
+export const listMonthsOfYear = (year) =>
+  Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
+    format(new Date(year, monthIndex), 'yyyy-MM'),
+  );
 
 /** '14 March 2025' */
 export const formatDate = (date) => format(parseCalendarDate(date), 'd MMMM yyyy');
@@ -72,6 +81,9 @@ export const formatDayAndMonth = (date) => format(parseCalendarDate(date), 'd MM
 
 /** 'Friday' */
 export const formatWeekday = (date) => format(parseCalendarDate(date), 'EEEE');
+
+/** 'Fri' */
+export const formatShortWeekday = (date) => format(parseCalendarDate(date), 'EEE');
 
 /** 'March 2025' */
 export const formatMonth = (dateOrMonth) => format(parseCalendarDate(dateOrMonth), 'MMMM yyyy');

@@ -6,6 +6,9 @@ export const compareTiles = (first, second) =>
   compareDescending(first.created_at, second.created_at) ||
   compareDescending(first.id, second.id);
 
+/** The API lists only ready memories, so only the upload queue's tiles have upload_state. */
+export const isQueuedTile = (tile) => tile.upload_state !== undefined;
+
 /** Evaluates the from, to and album_id query parameters of a child's memory list. */
 export const matchesFilters = (tile, filters) =>
   (!filters.from || tile.taken_on >= filters.from) &&

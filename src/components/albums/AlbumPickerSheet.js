@@ -2,12 +2,11 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useAlbumsQuery } from '../../hooks/useAlbums';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatMemoryCount } from '../../utils/counts';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import Button from '../Button';
+import MemoryThumbnail from '../grid/MemoryThumbnail';
 import ListSkeleton from '../ListSkeleton';
-import Notice from '../Notice';
 import OptionSheet from '../OptionSheet';
-import AlbumCover from './AlbumCover';
+import QueryErrorNotice from '../QueryErrorNotice';
 import NewAlbumSheet from './NewAlbumSheet';
 
 const NO_ALBUM_OPTION = { value: null, label: 'No album', icon: 'cancel', tone: 'neutral' };
@@ -16,7 +15,7 @@ export const toAlbumOption = (album) => ({
   value: album.id,
   label: album.title,
   description: formatMemoryCount(album.memory_count),
-  left: <AlbumCover album={album} size={MIN_TOUCH_SIZE} />,
+  left: <MemoryThumbnail media={album.cover_media} icon="image-album" size={MIN_TOUCH_SIZE} />,
 });
 
 /** Chooses one of the child's albums, or none. `value` and `onSelect` use an album id or null. */
@@ -42,12 +41,7 @@ const AlbumPickerSheet = ({ visible, onDismiss, child, value, onSelect }) => {
       >
         {albumsQuery.isPending && <ListSkeleton rowCount={2} />}
         {albumsQuery.isLoadingError && (
-          <Notice
-            tone="error"
-            message={getErrorMessage(albumsQuery.error)}
-            actionLabel="Try again"
-            onAction={() => albumsQuery.refetch()}
-          />
+          <QueryErrorNotice error={albumsQuery.error} onRetry={albumsQuery.refetch} />
         )}
         {child.role === 'parent' && (
           <Button variant="tonal" icon="plus" label="New album" onPress={handleNewAlbumPress} />

@@ -1,1 +1,3 @@
-export const MEMORY_ERROR_MESSAGES = {};
+export const MEMORY_ERROR_MESSAGES = {
+  album_unavailable: 'That album has been deleted. Please choose another.',
+};

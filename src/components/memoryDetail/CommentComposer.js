@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../constants/theme';
+import { useDevice } from '../../context/DeviceContext';
+import { useCreateCommentMutation } from '../../hooks/useComments';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { commentBodySchema } from '../../schemas/commentSchema';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import ConfirmSheet from '../ConfirmSheet';
+import RoundIconButton from '../RoundIconButton';
+import TextField from '../TextField';
+
+const CommentComposer = ({ memoryId, onSent }) => {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { crypto, haptics } = useDevice();
+  const [text, setText] = useState('');
+  const { mutate, isPending, error, variables } = useCreateCommentMutation(memoryId);
+  const { data: body, error: validationError } = commentBodySchema.safeParse(text);
+  const guard = useUnsavedChangesGuard(body !== '');
+
+  const handleSend = () => {
+    // The failed request may have been stored, and the server ignores a repeated id.
+    const isRetry = error !== null && variables.body === body;
+    const comment = isRetry ? variables : { id: crypto.createUuid(), body };
+    mutate(comment, {
+      onSuccess: () => {
+        setText((currentText) => (currentText === text ? '' : currentText));
+        haptics.playLightImpact();
+        onSent();
+      },
+    });
+  };
+
+  return (
+    <View style={[styles.composer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+      <TextField
+        label="Add a comment"
+        hideLabel
+        multiline
+        value={text}
+        onChangeText={setText}
+        error={validationError?.issues[0].message ?? (error && getErrorMessage(error))}
+        style={styles.field}
+        inputStyle={[styles.input, text === '' && styles.emptyInput]}
+      />
+      <RoundIconButton
+        variant="plain"
+        icon="send"
+        color="primary"
+        label="Send comment"
+        aria-busy={isPending}
+        disabled={!body || isPending}
+        onPress={handleSend}
+        style={styles.sendButton}
+      />
+      <ConfirmSheet {...guard.sheetProps} />
+    </View>
+  );
+};
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    composer: {
+      flexDirection: 'row',
+      gap: SPACING.xs,
+      paddingTop: SPACING.sm,
+      paddingLeft: SPACING.lg,
+      paddingRight: SPACING.sm,
+      borderTopWidth: 1,
+      borderTopColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    field: { flex: 1 },
+    input: { minHeight: 0, maxHeight: 120, alignSelf: 'center' },
+    emptyInput: { height: 46 },
+    sendButton: { marginTop: SPACING.xs },
+  });
+
+export default CommentComposer;

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useEraseMemoryMutation, useRestoreMemoryMutation } from '../../hooks/useDeletedMemories';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatDate } from '../../utils/dates';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { formatTileLabel, formatTimeUntilErased } from '../../utils/memoryLabels';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import ConfirmSheet from '../ConfirmSheet';
+import MemoryThumbnail from '../grid/MemoryThumbnail';
+
+const THUMBNAIL_SIZE = 88;
+
+const DeletedMemoryCard = ({ tile, today }) => {
+  const restoreMutation = useRestoreMemoryMutation();
+  const eraseMutation = useEraseMemoryMutation(tile.child_id);
+  const eraseSheet = useDisclosure();
+
+  return (
+    <Card style={styles.card}>
+      <MemoryThumbnail media={tile.cover_media} size={THUMBNAIL_SIZE} />
+      <View style={styles.details}>
+        <AppText variant="bodyStrong">{formatDate(tile.taken_on)}</AppText>
+        {tile.story_excerpt !== null && (
+          <AppText variant="keepsakeSmall" numberOfLines={2}>
+            {tile.story_excerpt}
+          </AppText>
+        )}
+        <AppText variant="bodySmall" color="textSecondary">
+          {formatTimeUntilErased(tile, today)}
+        </AppText>
+        <View style={styles.actions}>
+          <Button
+            compact
+            variant="tonal"
+            label="Restore"
+            aria-label={`Restore ${formatTileLabel(tile)}`}
+            loading={restoreMutation.isPending || restoreMutation.isSuccess}
+            onPress={() => restoreMutation.mutate(tile.id)}
+          />
+          <Button
+            compact
+            variant="dangerText"
+            label="Erase"
+            aria-label={`Erase ${formatTileLabel(tile)}`}
+            onPress={eraseSheet.open}
+          />
+        </View>
+      </View>
+      <ConfirmSheet
+        visible={eraseSheet.visible}
+        title="Erase this memory for good?"
+        message={`The memory from ${formatDate(tile.taken_on)} will be erased with its likes and comments. This can’t be undone.`}
+        confirmLabel="Erase for good"
+        loading={eraseMutation.isPending}
+        error={eraseMutation.error && getErrorMessage(eraseMutation.error)}
+        onConfirm={() => eraseMutation.mutate(tile.id)}
+        onDismiss={eraseSheet.close}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  details: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+});
+
+export default DeletedMemoryCard;

@@ -1,0 +1,78 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useOnThisDayQuery } from '../../hooks/useMemories';
+import { useOpenTile } from '../../hooks/useOpenTile';
+import { useToday } from '../../hooks/useToday';
+import { dismissOnThisDay, useIsOnThisDayDismissed } from '../../stores/onThisDayStore';
+import { formatAge } from '../../utils/ages';
+import { formatAnniversary, formatTileLabel } from '../../utils/memoryLabels';
+import AppText from '../AppText';
+import Card from '../Card';
+import MemoryThumbnail from '../grid/MemoryThumbnail';
+import RoundIconButton from '../RoundIconButton';
+import Touchable from '../Touchable';
+
+const THUMBNAIL_SIZE = 60;
+
+const OnThisDayCard = ({ child }) => {
+  const today = useToday();
+  const openTile = useOpenTile();
+  const isDismissed = useIsOnThisDayDismissed(child, today);
+  const { data: tiles = [] } = useOnThisDayQuery(child.id, today);
+
+  if (isDismissed || tiles.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="keepsake" style={styles.title}>
+          On this day
+        </AppText>
+        <RoundIconButton
+          variant="plain"
+          icon="close"
+          color="textSecondary"
+          label="Hide On this day until tomorrow"
+          onPress={() => dismissOnThisDay(child, today)}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.memories}
+      >
+        {tiles.map((tile) => (
+          <Touchable
+            key={tile.id}
+            aria-label={`${formatAnniversary(tile.taken_on, today)}: ${formatTileLabel(tile)}`}
+            onPress={() => openTile(tile)}
+            style={styles.memory}
+          >
+            <MemoryThumbnail media={tile.cover_media} size={THUMBNAIL_SIZE} />
+            <View>
+              <AppText variant="label">{formatAnniversary(tile.taken_on, today)}</AppText>
+              <AppText variant="bodySmall" color="textSecondary">
+                {formatAge(child, tile.taken_on)}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: 0, marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1 },
+  memories: { gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  memory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});
+
+export default OnThisDayCard;

@@ -1,0 +1,32 @@
+import { useToday } from '../../hooks/useToday';
+import { isBornBy } from '../../utils/ages';
+import EmptyState from '../EmptyState';
+
+const TimelineEmptyState = ({ child, onAddPress }) => {
+  const today = useToday();
+
+  if (!child.can_add) {
+    return (
+      <EmptyState
+        illustration="memories"
+        title="No memories yet"
+        message={`When ${child.name}’s parents share a moment with you, it will appear here.`}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="memories"
+      title={'No memories yet.\nAdd the first one.'}
+      message={
+        isBornBy(child, today)
+          ? 'A favourite photo, a little video or a few words are a lovely place to start.'
+          : 'A scan, a bump photo or a few words are a lovely place to start.'
+      }
+      actionLabel="Add a memory"
+      onAction={onAddPress}
+    />
+  );
+};
+
+export default TimelineEmptyState;

@@ -1,0 +1,18 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { updateMemory } from '../services/memoryService';
+import { storeMemory } from './memoryCache';
+import { albumKeys } from './useAlbums';
+
+/** mutate({ [memoryId]: albumId | null }) sets the album of each memory. It is safe to repeat. */
+export const useAssignAlbumsMutation = (childId) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (albumIdsByMemoryId) => {
+      for (const [memoryId, albumId] of Object.entries(albumIdsByMemoryId)) {
+        storeMemory(await updateMemory(memoryId, { album_id: albumId }));
+      }
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: albumKeys.list(childId) }),
+  });
+};
