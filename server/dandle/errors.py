@@ -68,6 +68,10 @@ class StorageFullError(UnavailableError):
     code = "storage_full"
 
 
+class DeliveryError(UnavailableError):
+    code = "delivery_failed"
+
+
 class FieldError(Exception):
     """A field is invalid for a reason that its schema cannot know. Sent as a standard 422."""
 

@@ -8,6 +8,7 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstr
 
 MIN_CALENDAR_DATE = date(1900, 1, 1)
 MAX_CALENDAR_DATE = date(2100, 12, 31)
+NO_NUL_PATTERN = r"^[^\x00]*$"
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 
 
@@ -19,7 +20,7 @@ def require_iso_date(value: object) -> object:
 
 
 # Pydantic counts length in code points and refuses lone surrogates. PostgreSQL cannot store NUL.
-TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 
 CalendarDate = Annotated[
     date, Field(ge=MIN_CALENDAR_DATE, le=MAX_CALENDAR_DATE), BeforeValidator(require_iso_date)

@@ -1,5 +1,6 @@
 """Outgoing email."""
 
+import logging
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
@@ -8,7 +9,11 @@ from urllib.parse import unquote
 import aiosmtplib
 from pydantic import AnyUrl
 
-SMTP_TIMEOUT_SECONDS = 30
+from dandle.errors import DeliveryError
+
+logger = logging.getLogger(__name__)
+
+SMTP_TIMEOUT_SECONDS = 10
 
 
 class Mailer(Protocol):
@@ -30,7 +35,13 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(text)
+        try:
+            await self._submit_message(message)
+        except (aiosmtplib.SMTPException, OSError) as error:
+            logger.error("Sending through SMTP_URL failed: %r", error)
+            raise DeliveryError("the SMTP server did not accept the message") from error
 
+    async def _submit_message(self, message: EmailMessage) -> None:
         url = self._smtp_url
         uses_implicit_tls = url.scheme == "smtps"
         # With credentials, STARTTLS is mandatory. None uses it if the server offers it.

@@ -1,12 +1,15 @@
 """Each test gets an empty database, an empty media directory, new fakes and named actors."""
 
 from contextlib import contextmanager
+from datetime import timedelta
 from functools import partial
 
 import pytest
 from sqlalchemy import event, text
 
 from dandle.app import create_app
+from dandle.auth.passwords import password_context
+from dandle.clock import get_current_time
 from dandle.config import Settings
 from dandle.database import Base
 from dev.databases import create_temporary_database
@@ -14,6 +17,17 @@ from dev.fake_mailer import FakeMailer
 from dev.fake_push_service import FakePushService
 from dev.fake_sms import FakeSmsSender
 from tests.support import actors
+
+
+@pytest.fixture(scope="session", autouse=True)
+def use_minimum_bcrypt_cost():
+    password_context.update(bcrypt_sha256__rounds=actors.MIN_BCRYPT_ROUNDS)
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """`advance_clock(days=7)` takes the arguments of timedelta."""
+    return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))
 
 
 @pytest.fixture(scope="session")

@@ -6,7 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import jwt
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.auth.models import AuthSession
@@ -14,6 +14,7 @@ from dandle.clock import get_current_time
 from dandle.config import Settings
 from dandle.database import Database
 from dandle.errors import UnauthenticatedError
+from dandle.notifications.live_updates import publish_session_revocation
 from dandle.users.models import User
 
 JWT_ALGORITHM = "HS256"
@@ -22,7 +23,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_PRECISION = timedelta(hours=1)
 
 SELECT_SESSION_USER = (
-    select(User.id, User.display_name, User.time_zone, AuthSession.last_used_at)
+    select(User.id, User.display_name, User.email, User.time_zone, AuthSession.last_used_at)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"))
 )
@@ -33,6 +34,7 @@ class AuthenticatedUser:
     id: UUID
     session_id: UUID
     display_name: str
+    email: str | None
     time_zone: str
 
     def get_today(self) -> date:
@@ -80,5 +82,30 @@ async def authenticate_token(
                 update(AuthSession).where(AuthSession.id == session_id).values(last_used_at=now)
             )
     return AuthenticatedUser(
-        id=row.id, session_id=session_id, display_name=row.display_name, time_zone=row.time_zone
+        id=row.id,
+        session_id=session_id,
+        display_name=row.display_name,
+        email=row.email,
+        time_zone=row.time_zone,
     )
+
+
+async def revoke_session(db: AsyncSession, *, user: AuthenticatedUser) -> None:
+    await db.execute(delete(AuthSession).where(AuthSession.id == user.session_id))
+    await publish_session_revocation(db, user_id=user.id)
+
+
+async def revoke_other_sessions(
+    db: AsyncSession, *, user_id: UUID, kept_session_id: UUID | None
+) -> None:
+    await db.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(kept_session_id)
+        )
+    )
+    await publish_session_revocation(db, user_id=user_id)
+
+
+async def delete_expired_sessions(db: AsyncSession) -> None:
+    oldest_valid_use = get_current_time() - SESSION_IDLE_TIMEOUT
+    await db.execute(delete(AuthSession).where(AuthSession.last_used_at < oldest_valid_use))

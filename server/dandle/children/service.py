@@ -10,8 +10,10 @@ from dandle.children.models import Child
 from dandle.children.schemas import ChildCreate, ChildUpdate
 from dandle.errors import FieldError, ForbiddenError
 from dandle.fields import apply_changes
-from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP
+from dandle.growth.birth_date import require_no_entry_before_birth
+from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
 from dandle.memberships.models import Membership, Role
+from dandle.notifications.live_updates import publish_child_change
 
 
 async def list_children(db: AsyncSession) -> Sequence[tuple[Child, Membership]]:
@@ -39,15 +41,20 @@ async def lock_child(db: AsyncSession, *, child_id: UUID) -> Child:
     )
     if child is None:
         raise ForbiddenError(f"the caller is not a parent of child_id={child_id}")
+    # The transaction that held the lock before this one can have removed the caller.
+    await require_parent(db, child_id=child_id)
     return child
 
 
-def validate_dates(child: Child, *, today: date) -> None:
+def require_birth_or_due_date(child: Child) -> None:
     if child.birth_date is None and child.due_date is None:
         raise FieldError(
             "birth_date", "birth_date or due_date is required", error_type="date_required"
         )
-    if child.birth_date is not None and child.birth_date > today:
+
+
+def reject_future_birth_date(birth_date: date | None, *, today: date) -> None:
+    if birth_date is not None and birth_date > today:
         raise FieldError(
             "birth_date", "birth_date must not be after today", error_type="date_in_future"
         )
@@ -57,7 +64,8 @@ async def create_child(
     db: AsyncSession, *, payload: ChildCreate, creator_id: UUID, today: date
 ) -> tuple[Child, Membership]:
     child = Child(**payload.model_dump(), photo_key=None, created_by=creator_id)
-    validate_dates(child, today=today)
+    require_birth_or_due_date(child)
+    reject_future_birth_date(payload.birth_date, today=today)
     db.add(child)
     await db.flush()
     membership = Membership(child_id=child.id, user_id=creator_id, role=Role.PARENT, can_add=True)
@@ -71,7 +79,10 @@ async def update_child(
 ) -> Child:
     child = await lock_child(db, child_id=child_id)
     apply_changes(child, changes)
-    validate_dates(child, today=today)
+    require_birth_or_due_date(child)
+    reject_future_birth_date(changes.birth_date, today=today)
+    await require_no_entry_before_birth(db, child_id=child_id, birth_date=child.birth_date)
+    await publish_child_change(db, child_id=child_id, resource="child")
     return child
 
 
@@ -88,4 +99,5 @@ async def delete_child(db: AsyncSession, *, child_id: UUID, confirmation_name: s
             error_type="name_mismatch",
             location="query",
         )
+    await publish_child_change(db, child_id=child_id, resource="child")
     await db.execute(delete(Child).where(Child.id == child_id))

@@ -3,8 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from dandle.clock import get_current_time
 from dandle.database import Base, UuidPrimaryKey
 from dandle.memberships.models import Role
 
@@ -29,3 +31,7 @@ class Invite(Base):
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     expires_at: Mapped[datetime]
     state: Mapped[InviteState] = mapped_column(default=InviteState.OPEN)
+
+    @hybrid_property
+    def is_valid(self) -> bool:
+        return (self.state == InviteState.OPEN) & (self.expires_at > get_current_time())

@@ -10,8 +10,9 @@ from dandle.auth.sessions import create_session
 from dandle.memberships.models import Membership
 from dandle.users.models import User
 
+MIN_BCRYPT_ROUNDS = 4
 ACTOR_PASSWORD = "correct horse battery"
-ACTOR_PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(ACTOR_PASSWORD)
+ACTOR_PASSWORD_HASH = bcrypt_sha256.using(rounds=MIN_BCRYPT_ROUNDS).hash(ACTOR_PASSWORD)
 
 
 class ApiClient(httpx.AsyncClient):

@@ -1,0 +1,34 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, BaseModel
+
+from dandle.fields import ReadModel
+from dandle.invites.codes import normalize_invite_code
+from dandle.invites.models import InviteState
+from dandle.memberships.models import Role
+
+InviteCode = Annotated[str, AfterValidator(normalize_invite_code)]
+
+
+class InviteCreate(BaseModel):
+    child_id: UUID
+    role: Role
+
+
+class InviteRead(BaseModel):
+    id: UUID
+    child_id: UUID
+    code: str
+    url: str
+    role: Role
+    state: InviteState
+    expires_at: datetime
+
+
+class InvitePreview(ReadModel):
+    child_name: str
+    inviter_display_name: str
+    role: Role
+    expires_at: datetime

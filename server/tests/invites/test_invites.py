@@ -1,0 +1,48 @@
+import re
+
+from tests.support.invites import create_invite_code
+from tests.support.responses import get_error, get_item_values
+
+
+async def test_code_has_8_characters_of_crockford_base_32(code):
+    assert re.fullmatch("[0-9A-HJKMNP-TV-Z]{8}", code)
+
+
+async def test_link_points_to_the_public_url(parent, child, code):
+    response = await parent.get(f"/children/{child['id']}/invites")
+
+    assert get_item_values(response, "url") == [f"https://dandle.test/invite/{code}"]
+
+
+async def test_list_omits_used_invites(parent, stranger, child, code):
+    open_code = await create_invite_code(parent, child)
+    await stranger.post(f"/invites/{code}/accept")
+
+    response = await parent.get(f"/children/{child['id']}/invites")
+
+    assert get_item_values(response, "code") == [open_code]
+
+
+async def test_list_omits_expired_invites(parent, child, advance_clock):
+    await create_invite_code(parent, child)
+    advance_clock(days=7)
+
+    response = await parent.get(f"/children/{child['id']}/invites")
+
+    assert response.json() == {"items": []}
+
+
+async def test_invite_revoked_by_a_co_parent_cannot_be_accepted(co_parent, stranger, code):
+    await co_parent.delete(f"/invites/{code}")
+
+    response = await stranger.post(f"/invites/{code}/accept")
+
+    assert get_error(response) == (410, "invite_invalid")
+
+
+async def test_revoking_an_accepted_invite_is_refused(parent, stranger, code):
+    await stranger.post(f"/invites/{code}/accept")
+
+    response = await parent.delete(f"/invites/{code}")
+
+    assert get_error(response) == (410, "invite_invalid")

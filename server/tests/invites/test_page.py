@@ -1,0 +1,41 @@
+import pytest
+
+
+async def test_page_links_to_the_app(anonymous, code):
+    response = await anonymous.get(f"/invite/{code}")
+
+    assert f'href="dandle://invite/{code}"' in response.text
+
+
+async def test_page_shows_the_code(anonymous, code):
+    response = await anonymous.get(f"/invite/{code.lower()}")
+
+    assert f"{code[:4]}-{code[4:]}" in response.text
+
+
+@pytest.mark.parametrize("name", ["Mia", "Mum"])
+async def test_page_names_nobody(anonymous, code, name):
+    response = await anonymous.get(f"/invite/{code}")
+
+    assert name not in response.raise_for_status().text
+
+
+async def test_page_does_not_consume_the_invite(anonymous, stranger, code):
+    await anonymous.get(f"/invite/{code}")
+
+    assert (await stranger.post(f"/invites/{code}/accept")).status_code == 200
+
+
+async def test_page_says_that_an_expired_invite_is_no_longer_valid(anonymous, code, advance_clock):
+    advance_clock(days=7)
+
+    response = await anonymous.get(f"/invite/{code}")
+
+    assert response.status_code == 410
+    assert "This invite is no longer valid" in response.text
+
+
+async def test_page_does_not_echo_an_unknown_code(anonymous):
+    response = await anonymous.get("/invite/<marquee>")
+
+    assert "marquee" not in response.text.lower()

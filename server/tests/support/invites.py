@@ -1,0 +1,3 @@
+async def create_invite_code(parent, child, role="family"):
+    response = await parent.post("/invites", json={"child_id": child["id"], "role": role})
+    return response.raise_for_status().json()["code"]
