@@ -1,10 +1,15 @@
 """The `dandle` command."""
 
 import argparse
+import asyncio
 import json
 
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
 from dandle.app import create_api
-from dandle.config import DatabaseSettings
+from dandle.cleanup import delete_expired_data
+from dandle.config import DatabaseSettings, Settings
 from dandle.migrations.runner import migrate_database
 
 
@@ -13,19 +18,36 @@ def run_migrations() -> None:
     print("The database is up to date.")
 
 
+def run_cleanup() -> None:
+    result = asyncio.run(delete_expired_data(Settings()))
+    print(
+        f"Erased memories: {result.erased_memory_count}. Deleted files: {result.deleted_file_count}."
+    )
+
+
 def print_openapi() -> None:
     print(json.dumps(create_api().openapi(), indent=2, ensure_ascii=False))
 
 
-def main() -> None:
+def main(arguments: list[str] | None = None) -> None:
     parser = argparse.ArgumentParser(prog="dandle", description="Administer a Dandle server.")
     commands = parser.add_subparsers(required=True, metavar="command")
     for name, handler, description in (
         ("migrate", run_migrations, "bring the database's schema up to date"),
+        ("cleanup", run_cleanup, "erase expired memories, sessions and codes, and their files"),
         ("openapi", print_openapi, "print the OpenAPI document"),
     ):
         commands.add_parser(name, help=description).set_defaults(handler=handler)
-    parser.parse_args().handler()
+    try:
+        parser.parse_args(arguments).handler()
+    except ValidationError as error:
+        problems = (
+            f"{''.join(map(str, problem['loc'])).upper() or 'settings'}: {problem['msg']}"
+            for problem in error.errors()
+        )
+        raise SystemExit("\n".join(problems)) from error
+    except OperationalError as error:
+        raise SystemExit(f"DATABASE_URL: {error.orig}") from error
 
 
 if __name__ == "__main__":

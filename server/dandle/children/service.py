@@ -86,6 +86,13 @@ async def update_child(
     return child
 
 
+async def set_photo(db: AsyncSession, *, child_id: UUID, photo_key: str | None) -> Child:
+    child = await lock_child(db, child_id=child_id)
+    child.photo_key = photo_key
+    await publish_child_change(db, child_id=child_id, resource="child")
+    return child
+
+
 def normalize_name(name: str) -> str:
     return " ".join(unicodedata.normalize("NFKC", name).casefold().replace("’", "'").split())
 

@@ -3,14 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.responses import HTMLResponse
 
-from dandle.children.router import build_child_read
-from dandle.children.schemas import ChildRead
+from dandle.children.schemas import ChildRead, build_child_read
 from dandle.config import Settings
 from dandle.dependencies import AppSettings, CurrentUser, PrivilegedDbSession, UserDbSession
 from dandle.invites import acceptance_service, service
 from dandle.invites.models import Invite
 from dandle.invites.page import INVITE_PAGE_RESPONSES, render_invite_page
 from dandle.invites.schemas import InviteCode, InviteCreate, InvitePreview, InviteRead
+from dandle.media.dependencies import UrlSigner
 from dandle.memberships.access import require_parent
 from dandle.pagination import ItemList
 from dandle.rate_limits.dependencies import RequestRateLimiter
@@ -69,9 +69,11 @@ async def preview_invite(
 
 
 @router.post("/invites/{code}/accept", dependencies=[Depends(limit_invite_lookups)])
-async def accept_invite(code: InviteCode, db: PrivilegedDbSession, user: CurrentUser) -> ChildRead:
+async def accept_invite(
+    code: InviteCode, db: PrivilegedDbSession, user: CurrentUser, signer: UrlSigner
+) -> ChildRead:
     child, membership = await acceptance_service.accept_invite(db, code=code, user_id=user.id)
-    return build_child_read(child, membership)
+    return build_child_read(child, membership, signer)
 
 
 @router.post(
