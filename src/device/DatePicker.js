@@ -12,7 +12,7 @@ const parseLimits = ({ minimumDate, maximumDate }) => ({
 });
 
 // The library's Android component resets the open dialog whenever a callback prop changes.
-const AndroidDatePicker = ({ visible, value, onConfirm, onDismiss, ...limits }) => {
+export const AndroidDatePicker = ({ visible, value, onConfirm, onDismiss, ...limits }) => {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -32,7 +32,7 @@ const AndroidDatePicker = ({ visible, value, onConfirm, onDismiss, ...limits }) 
   return null;
 };
 
-const IosDatePicker = ({ minimumDate, maximumDate, ...sheetProps }) => {
+export const IosDatePicker = ({ minimumDate, maximumDate, ...sheetProps }) => {
   const { colors } = useTheme();
 
   const renderCalendar = (date, setDate) => (

@@ -1,0 +1,25 @@
+import { optionalText, requiredText } from '../../src/utils/validation';
+
+const nameSchema = requiredText({ max: 3, emptyMessage: 'Enter a name.' });
+
+const getMessages = (text) => nameSchema.safeParse(text).error.issues.map(({ message }) => message);
+
+test('surrounding whitespace is removed and not counted', () => {
+  expect(nameSchema.parse('  Mia\n')).toBe('Mia');
+});
+
+test('length is counted in code points', () => {
+  expect(nameSchema.parse('👶👶👶')).toBe('👶👶👶');
+});
+
+test('text past the limit names the limit', () => {
+  expect(getMessages('Noah')).toEqual(['Use 3 characters or fewer.']);
+});
+
+test.each(['', '   ', '\u00A0\u3000'])('required text %j is empty', (text) => {
+  expect(getMessages(text)).toEqual(['Enter a name.']);
+});
+
+test('optional text of only whitespace parses to an empty string', () => {
+  expect(optionalText({ max: 3 }).parse(' \n ')).toBe('');
+});
