@@ -1,0 +1,19 @@
+import pytest
+
+
+@pytest.fixture
+async def contributor(create_member):
+    """A follower who can add memories."""
+    return await create_member("Aunt", role="family", can_add=True)
+
+
+@pytest.fixture
+def actors(co_parent, family, friend, contributor, removed_member, stranger):
+    return {
+        "co_parent": co_parent,
+        "family": family,
+        "friend": friend,
+        "contributor": contributor,
+        "removed_member": removed_member,
+        "stranger": stranger,
+    }
