@@ -104,7 +104,7 @@ def create_new_memory_function() -> None:
         BEGIN
             SELECT * INTO memory FROM memories
             WHERE id = target_memory_id AND upload_state = 'ready'
-                AND child_id = ANY (get_child_ids());
+                AND get_current_user_id() = ANY (get_viewer_ids(memories));
 
             -- Without the lock, two memories that become ready at once would each start a batch.
             PERFORM pg_advisory_xact_lock(
