@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COMPACT_FONT_SCALE, SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { buildCover } from '../../utils/recordBook';
+import AppText from '../AppText';
+import RoundIconButton from '../RoundIconButton';
+import CoverPage from './CoverPage';
+import EntryPage from './EntryPage';
+
+const COVER_ITEM = { id: 'cover' };
+/** The width that the screen's margins, the page's padding and the frame take from a photo. */
+const PHOTO_HORIZONTAL_INSET = 116;
+
+/** The cover and the answered `entries` as pages that turn by swipe or by button. */
+const ScrapbookPager = ({ child, entries }) => {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef(null);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+
+  const items = [COVER_ITEM, ...entries];
+  const pageIndex = Math.max(0, Math.min(scrolledIndex, items.length - 1));
+  const isCompact = useIsShortWindow();
+  const photoBounds = {
+    maxWidth: width - PHOTO_HORIZONTAL_INSET,
+    maxHeight: height * (isCompact ? 0.26 : 0.28),
+  };
+
+  const scrollToPage = (index) =>
+    listRef.current.scrollToOffset({ offset: index * width, animated: !isMotionReduced });
+
+  const handleScroll = ({ nativeEvent }) =>
+    setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width));
+
+  const renderPage = ({ item, index }) => (
+    <View aria-hidden={index !== pageIndex} style={[styles.page, { width }]}>
+      {item === COVER_ITEM ? (
+        <CoverPage cover={buildCover(child, entries)} photoBounds={photoBounds} />
+      ) : (
+        <EntryPage entry={item} photoBounds={photoBounds} isCompact={isCompact} />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        testID="scrapbook-pages"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={items}
+        renderItem={renderPage}
+        getItemLayout={(_items, index) => ({ length: width, offset: index * width, index })}
+        initialNumToRender={2}
+        windowSize={5}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.pages}
+      />
+      <View style={[styles.controls, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <RoundIconButton
+          icon="chevron-left"
+          label="Previous page"
+          disabled={pageIndex === 0}
+          onPress={() => scrollToPage(pageIndex - 1)}
+        />
+        <AppText
+          aria-live="polite"
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.position}
+        >
+          {pageIndex + 1} of {items.length}
+        </AppText>
+        <RoundIconButton
+          icon="chevron-right"
+          label="Next page"
+          disabled={pageIndex === items.length - 1}
+          onPress={() => scrollToPage(pageIndex + 1)}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pages: { height: '100%' },
+  page: { paddingTop: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: 20 },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  position: { minWidth: 92 },
+});
+
+export default ScrapbookPager;

@@ -1,0 +1,25 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import RecordAnswerScreen from '../../src/screens/recordBook/RecordAnswerScreen';
+import { useAnswerDraftStore } from '../../src/stores/answerDraftStore';
+import { mockRecordBook, RECORD_ANSWERS_PATH } from './builders/recordBook';
+import { renderScreen } from './renderScreen';
+
+export const buildAnswerUrl = (revision, subpath = '') =>
+  `${RECORD_ANSWERS_PATH}/arrival-name${subpath}?expected_revision=${revision}`;
+
+export const renderAnswerScreen = async ({ answer, ...options } = {}) => {
+  mockRecordBook(answer ? [answer] : []);
+  const params = { childId: 'child-1', questionId: 'arrival-name' };
+  const result = await renderScreen(RecordAnswerScreen, { params, ...options });
+  await screen.findByText('How did you get your name?');
+  return result;
+};
+
+export const typeAnswer = (text) =>
+  fireEventAsync.changeText(screen.getByLabelText('Your answer'), text);
+
+export const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
+
+export const getDrafts = () => useAnswerDraftStore.getState().drafts;
