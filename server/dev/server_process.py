@@ -1,0 +1,75 @@
+"""Runs the production entry point in a child process, for tests and benchmarks."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from pathlib import Path
+from typing import Self
+
+from dandle.config import Settings
+from dev.settings import SERVER_DIRECTORY
+
+HOST = "127.0.0.1"
+START_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def find_free_port() -> int:
+    with socket.create_server((HOST, 0)) as server_socket:
+        return int(server_socket.getsockname()[1])
+
+
+class ServerProcess:
+    """One uvicorn worker on loopback, without mail or SMS. Its output is appended to log_path."""
+
+    process: subprocess.Popen[bytes]
+
+    def __init__(self, settings: Settings, *, log_path: Path) -> None:
+        self.settings = settings
+        self.log_path = log_path
+        self.port = find_free_port()
+        self.url = f"http://{HOST}:{self.port}"
+
+    def __enter__(self) -> Self:
+        self.start()
+        return self
+
+    def __exit__(self, *_: object) -> None:
+        self.kill()
+
+    def start(self) -> None:
+        """Return when the server accepts connections."""
+        environment = os.environ | {
+            "DATABASE_URL": self.settings.database_url,
+            "SECRET_KEY": self.settings.secret_key.get_secret_value(),
+            "MEDIA_DIRECTORY": str(self.settings.media_directory),
+            "PUBLIC_URL": self.url,
+            "SMTP_URL": "",
+            "MAIL_FROM": "",
+            "SMS_GATEWAY_URL": "",
+        }
+        options = [f"--host={HOST}", f"--port={self.port}", "--workers=1"]
+        with self.log_path.open("ab") as log_file:
+            self.process = subprocess.Popen(
+                [sys.executable, "-m", "uvicorn", "dandle.main:app", *options],
+                cwd=SERVER_DIRECTORY,
+                env=environment,
+                stdout=log_file,
+                stderr=subprocess.STDOUT,
+            )
+        deadline = time.monotonic() + START_TIMEOUT_SECONDS
+        while not self._is_listening():
+            if self.process.poll() is not None or time.monotonic() > deadline:
+                self.kill()
+                raise RuntimeError(f"the server did not start:\n{self.log_path.read_text()}")
+            time.sleep(POLL_INTERVAL_SECONDS)
+
+    def kill(self) -> None:
+        self.process.kill()
+        self.process.wait()
+
+    def _is_listening(self) -> bool:
+        with socket.socket() as client_socket:
+            return client_socket.connect_ex((HOST, self.port)) == 0
