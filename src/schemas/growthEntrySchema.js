@@ -43,10 +43,10 @@ const createNumberSchema = (unitPattern, example) =>
   z
     .string()
     .overwrite(normalizeNumberText)
-    .regex(
-      new RegExp(`^((\\d+\\.?\\d*|\\.\\d+)\\s*(${unitPattern})?)?$`, 'i'),
-      `Enter a number, such as ${example}.`,
-    )
+    .regex(new RegExp(`^((\\d+\\.?\\d*|\\.\\d+)\\s*(${unitPattern})?)?$`, 'i'), {
+      error: `Enter a number, such as ${example}.`,
+      abort: true,
+    })
     .transform((text) => (text === '' ? null : parseFloat(text)));
 
 const metricSchema = z

@@ -11,10 +11,11 @@ import {
   toCalendarDate,
 } from './dates';
 
-// Schedules give ages in weeks up to 16 weeks, or else in whole months.
 const MAX_AGE_IN_WEEKS = 16;
+const MAX_AGE_IN_MONTHS = 23;
 const NEXT_DOSE_STATUS_ORDER = ['due', 'overdue', 'upcoming'];
 
+/** Formats an age as schedules do: '8 weeks', '2 months', '1 year', '18 months'. */
 const formatDoseAge = (child, dueOn) => {
   if (!isBornBy(child, dueOn)) return child.birth_date ? 'Before birth' : 'Planned';
 
@@ -23,10 +24,13 @@ const formatDoseAge = (child, dueOn) => {
 
   const monthCount = countMonthsBetween(child.birth_date, dueOn);
   const monthAnniversary = addCalendarMonths(child.birth_date, monthCount);
-  if (weekCount > MAX_AGE_IN_WEEKS) return formatAgeSinceBirth(child.birth_date, monthAnniversary);
-  return monthAnniversary === dueOn
-    ? formatCount(monthCount, 'month')
-    : formatCount(weekCount, 'week');
+  if (weekCount <= MAX_AGE_IN_WEEKS && dueOn !== monthAnniversary) {
+    return formatCount(weekCount, 'week');
+  }
+  const isAgeInYears = monthCount === 12 || monthCount > MAX_AGE_IN_MONTHS;
+  return isAgeInYears
+    ? formatAgeSinceBirth(child.birth_date, monthAnniversary)
+    : formatCount(monthCount, 'month');
 };
 
 /** Groups doses, which are ordered by due_on, by the child's age on that date. */

@@ -15,9 +15,9 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatEntryMeasurements } from '../../utils/growthLabels';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
+import ErrorNotice from '../ErrorNotice';
 import FormDateField from '../FormDateField';
 import FormSheet from '../FormSheet';
-import Notice from '../Notice';
 import MeasurementFields from './MeasurementFields';
 
 /** Edits entry, or adds a measurement when entry is undefined. */
@@ -66,9 +66,7 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
           minimumDate={child.birth_date}
           maximumDate={today}
         />
-        {saveMutation.isError && (
-          <Notice tone="error" message={getErrorMessage(saveMutation.error)} />
-        )}
+        <ErrorNotice error={saveMutation.error} />
         <Button label="Save" loading={saveMutation.isPending} onPress={handleSave} />
         {entry && (
           <Button variant="dangerText" label="Delete measurement" onPress={deletePrompt.open} />

@@ -6,12 +6,11 @@ import { useToday } from '../../hooks/useToday';
 import { useSaveDoseMutation } from '../../hooks/useVaccinations';
 import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
 import { createVaccineDoseSchema, getDoseFormValues } from '../../schemas/vaccineDoseSchema';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import Button from '../Button';
+import ErrorNotice from '../ErrorNotice';
 import FormDateField from '../FormDateField';
 import FormSheet from '../FormSheet';
 import FormTextField from '../FormTextField';
-import Notice from '../Notice';
 import RemindDaysField from './RemindDaysField';
 
 /** Edits dose, or adds one when dose is undefined. */
@@ -69,7 +68,7 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
         placeholder="The clinic, a batch number, how it went"
         multiline
       />
-      {mutation.isError && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
+      <ErrorNotice error={mutation.error} />
       <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
     </FormSheet>
   );

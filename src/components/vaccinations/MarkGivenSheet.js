@@ -4,10 +4,9 @@ import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
 import { useSaveDoseMutation } from '../../hooks/useVaccinations';
 import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import Button from '../Button';
 import DateField from '../DateField';
-import Notice from '../Notice';
+import ErrorNotice from '../ErrorNotice';
 import Sheet from '../Sheet';
 
 const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
@@ -28,7 +27,7 @@ const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
   return (
     <Sheet visible title="Mark as given" subtitle={dose.name} onDismiss={onDismiss}>
       <DateField label="Given on" value={givenOn} maximumDate={today} onChange={setGivenOn} />
-      {mutation.isError && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
+      <ErrorNotice error={mutation.error} />
       <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
     </Sheet>
   );

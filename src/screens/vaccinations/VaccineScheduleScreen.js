@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
 import ListSkeleton from '../../components/ListSkeleton';
-import Notice from '../../components/Notice';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -12,7 +12,6 @@ import { useChild } from '../../hooks/useChildren';
 import { useApplyScheduleMutation, useVaccineSchedulesQuery } from '../../hooks/useVaccinations';
 import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
 import { formatCount } from '../../utils/counts';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 
 const SCHEDULE_OPTIONS = [
   { value: 'uk', label: 'UK' },
@@ -43,9 +42,7 @@ const VaccineScheduleScreen = ({ navigation, route }) => {
 
   const footer = schedule && (
     <>
-      {applyMutation.isError && (
-        <Notice tone="error" message={getErrorMessage(applyMutation.error)} />
-      )}
+      <ErrorNotice error={applyMutation.error} />
       <Button
         label={newDoseCount > 0 ? `Add ${formatCount(newDoseCount, 'dose')}` : 'All doses added'}
         disabled={newDoseCount === 0}

@@ -1,0 +1,27 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { useVaccineDosesQuery } from '../../src/hooks/useVaccinations';
+import { apiMock } from '../support/apiMock';
+import { buildVaccineDose } from '../support/builders/health';
+import { renderAppHook } from '../support/renderScreen';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+const mockDoseStatus = (status) =>
+  apiMock
+    .onGet('/children/child-1/vaccine-doses')
+    .reply(200, { items: [buildVaccineDose({ status })] });
+
+afterEach(() => jest.useRealTimers());
+
+test('statuses are refetched at midnight', async () => {
+  jest.useFakeTimers({ now: new Date(2025, 2, 29, 23) });
+  mockDoseStatus('due');
+  const { result } = await renderAppHook(() => useVaccineDosesQuery('child-1').data?.[0].status);
+  await waitFor(() => expect(result.current).toBe('due'));
+  mockDoseStatus('overdue');
+
+  await act(() => jest.advanceTimersByTimeAsync(HOUR_MS));
+
+  await waitFor(() => expect(result.current).toBe('overdue'));
+});
