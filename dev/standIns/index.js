@@ -6,6 +6,7 @@ import { imageCache } from '../../src/device/imageCache';
 import { locale } from '../../src/device/locale';
 import { pushService } from '../../src/device/pushService';
 import { splashScreen } from '../../src/device/splashScreen';
+import VideoPlayer from '../../src/device/VideoPlayer';
 import { backgroundTasks } from './backgroundTasks';
 import DatePicker from './DatePicker';
 import { files } from './files';
@@ -20,7 +21,6 @@ import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { uploader } from './uploader';
-import VideoPlayer from './VideoPlayer';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web has under its old name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -24,7 +24,12 @@ export const useApplyUserChange = () => {
 };
 
 export const useUpdateUserMutation = () =>
-  useMutation({ mutationFn: updateCurrentUser, onSuccess: useApplyUserChange() });
+  useMutation({
+    mutationFn: updateCurrentUser,
+    onSuccess: useApplyUserChange(),
+    // Mutations in one scope run in order, so the last toggle wins.
+    scope: { id: 'user' },
+  });
 
 const syncUser = async (timeZone) => {
   const user = await getCurrentUser();
