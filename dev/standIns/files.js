@@ -9,6 +9,16 @@ export const readBlob = async (uri) => {
   return response.blob();
 };
 
+const loadDocuments = async () => {
+  const documents = await openDocuments();
+  for (const request of await documents.keys()) {
+    const blob = await (await documents.match(request)).blob();
+    documentUris.set(new URL(request.url).pathname.slice(1), URL.createObjectURL(blob));
+  }
+};
+
+const documentsLoaded = loadDocuments();
+
 const writeDocument = async (uri, relativePath) => {
   const blob = await readBlob(uri);
   await (await openDocuments()).put(`/${relativePath}`, new Response(blob));
@@ -16,7 +26,6 @@ const writeDocument = async (uri, relativePath) => {
 };
 
 export const files = {
-  /** Knows the documents that were written or listed since the page loaded. */
   getDocumentUri: (relativePath) => documentUris.get(relativePath) ?? `blob:${relativePath}`,
 
   moveToDocuments: writeDocument,
@@ -24,15 +33,8 @@ export const files = {
   copyToDocuments: writeDocument,
 
   listDocuments: async (directoryPath) => {
-    const documents = await openDocuments();
-    const relativePaths = (await documents.keys())
-      .map((request) => new URL(request.url).pathname.slice(1))
-      .filter((relativePath) => relativePath.startsWith(`${directoryPath}/`));
-    for (const relativePath of relativePaths.filter((path) => !documentUris.has(path))) {
-      const response = await documents.match(`/${relativePath}`);
-      documentUris.set(relativePath, URL.createObjectURL(await response.blob()));
-    }
-    return relativePaths;
+    await documentsLoaded;
+    return [...documentUris.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
   },
 
   deleteFile: async (uri) => {

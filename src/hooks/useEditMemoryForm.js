@@ -73,7 +73,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
     values,
     errors,
     itemCount: values.items.length + queuedItemCount,
-    removedMedia: memory.media.filter((item) => !keptMedia.includes(item)),
+    removedMedia: memory.media.filter((item) => draft.removedMediaIds.includes(item.id)),
     changeField,
     removeItem,
     pickItems: (mediaSource) =>

@@ -25,11 +25,9 @@ const createOrGetMemory = async (entry, signal) => {
   }
 };
 
-const listUnsentItems = (entry, memory) => {
-  // An item that is missing from a finished memory has since been removed by an edit.
-  if (entry.action === 'create' && memory.upload_state === 'ready') return [];
-  return entry.items.filter((item) => !memory.media.some((media) => media.id === item.id));
-};
+// An acknowledged item that the memory lacks has since been removed by an edit, and stays removed.
+const isItemSent = (item, memory) =>
+  item.isAcknowledged || memory.media.some((media) => media.id === item.id);
 
 const getNextPosition = (memory) => Math.max(-1, ...memory.media.map((item) => item.position)) + 1;
 
@@ -48,15 +46,18 @@ const seedImageCache = (files, item) => {
  * once it has aborted. `onSent(memory)` receives the ready memory.
  */
 export const createEntrySender = ({ device, queue, onSent }) => {
+  const updateItem = (entry, item, changes) =>
+    queue.updateEntry(entry.id, ({ items }) => ({
+      items: items.map((other) => (other.id === item.id ? { ...other, ...changes } : other)),
+    }));
+
   /** Keeps the compressed file, so that a retry does not encode a video again. */
   const storeCompressedFile = async (entry, item, { signal, onProgress }) => {
     const uri = await compressItem(device, item, onProgress);
     if (signal.aborted) await device.files.deleteFile(uri);
     throwIfAborted(signal);
     const compressedPath = await queue.itemFiles.storeFile(uri, item.kind);
-    await queue.updateEntry(entry.id, ({ items }) => ({
-      items: items.map((other) => (other.id === item.id ? { ...other, compressedPath } : other)),
-    }));
+    await updateItem(entry, item, { compressedPath });
     return compressedPath;
   };
 
@@ -79,18 +80,18 @@ export const createEntrySender = ({ device, queue, onSent }) => {
     }).catch((error) => {
       throw attributeToItem(error, item.id);
     });
+    await updateItem(entry, item, { isAcknowledged: true });
     throwIfAborted(signal);
     await seedImageCache(device.files, { ...item, compressedPath });
   };
 
   return async (entry, { signal, onProgress }) => {
     const memory = await createOrGetMemory(entry, signal);
-    const unsentItems = listUnsentItems(entry, memory);
     let position = getNextPosition(memory);
 
     for (const [index, item] of entry.items.entries()) {
       throwIfAborted(signal);
-      if (unsentItems.includes(item)) {
+      if (!isItemSent(item, memory)) {
         await sendItem(entry, item, {
           position,
           signal,

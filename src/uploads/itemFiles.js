@@ -58,6 +58,7 @@ export const createItemFiles = ({ crypto, files, mediaCompressor }, userId) => {
         durationS: asset.durationMs && Math.round(asset.durationMs / 1000),
         originalPath: await storeFile(asset.uri, asset.kind),
         compressedPath: null,
+        isAcknowledged: false,
         ...details,
       };
     },

@@ -1,8 +1,11 @@
 import { VISIBILITIES } from '../constants/visibility';
 import { deleteMediaItem, updateMemory } from '../services/memoryService';
 
-export const listKeptMedia = (memory, draft) =>
-  memory.media.filter((item) => !draft.removedMediaIds.includes(item.id));
+/** The server's items that the draft neither removes nor, once submitted, has itself added. */
+export const listKeptMedia = (memory, { removedMediaIds, items }) => {
+  const draftIds = [...removedMediaIds, ...items.map(({ id }) => id)];
+  return memory.media.filter((item) => !draftIds.includes(item.id));
+};
 
 /** The server refuses to remove a memory's last item, so the queue removes it after an upload. */
 export const getReplacedMediaId = (memory, draft) =>

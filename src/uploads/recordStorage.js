@@ -13,6 +13,7 @@ const itemSchema = z.object({
   originalPath: z.string(),
   posterPath: z.string().nullable(),
   compressedPath: z.string().nullable(),
+  isAcknowledged: z.boolean(),
 });
 
 // The other fields of a draft belong to the form that `formKey` names.

@@ -1,0 +1,70 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, waitFor } from '@testing-library/react-native';
+
+import { useUploadProcessor } from '../../src/hooks/useUploadProcessor';
+import { useQueuedMemories, useUploadProgress } from '../../src/hooks/useUploadQueue';
+import { useUploadSummary } from '../../src/hooks/useUploadSummary';
+import { createFakeDevice } from '../support/fakes';
+import { startFakeMemoryServer } from '../support/fakes/memoryServer';
+import { renderAppHook } from '../support/renderScreen';
+import { enqueueMemory, openSharedQueue } from '../support/uploadQueue';
+
+let device;
+let queue;
+let entries;
+
+beforeEach(async () => {
+  device = createFakeDevice();
+  queue = await openSharedQueue(device);
+  entries = [
+    await enqueueMemory(queue, { story: 'First' }),
+    await enqueueMemory(queue, { story: 'Second' }),
+  ];
+});
+
+const useProcessedSummary = () => {
+  useUploadProcessor();
+  return useUploadSummary();
+};
+
+test('progress re-renders neither the list of tiles nor another memory’s tile', async () => {
+  queue.store.setState({ activeEntryId: entries[0].id });
+  const onRender = jest.fn();
+  const useGrid = () =>
+    onRender(useQueuedMemories('child-1'), useUploadProgress(entries[1].memory.id));
+  await renderAppHook(useGrid, { device });
+  onRender.mockClear();
+
+  act(() => queue.store.setState({ activeProgress: 0.5 }));
+
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test('the summary counts sent memories in the overall progress', async () => {
+  queue.store.setState({ sentEntryCount: 2, activeEntryId: entries[0].id, activeProgress: 0.5 });
+
+  const { result } = await renderAppHook(useUploadSummary, { device });
+
+  expect(result.current).toMatchObject({ title: 'Uploading 3 of 4 memories', progress: 0.625 });
+});
+
+test('nothing is sent while offline', async () => {
+  const server = startFakeMemoryServer(device);
+  onlineManager.setOnline(false);
+
+  const { result } = await renderAppHook(useProcessedSummary, { device });
+
+  expect(result.current.title).toBe('2 memories waiting to upload');
+  expect(server.memories.size).toBe(0);
+});
+
+test('the queue is sent on reconnect', async () => {
+  const server = startFakeMemoryServer(device);
+  onlineManager.setOnline(false);
+  const { result } = await renderAppHook(useProcessedSummary, { device });
+
+  await act(async () => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(result.current).toBeNull());
+  expect(server.memories.size).toBe(2);
+});

@@ -1,0 +1,62 @@
+import { FORM_KEYS, recoverDrafts } from '../../src/uploads/drafts';
+import { createFakeDevice } from '../support/fakes';
+import { buildPickedPhoto, buildPickedVideo } from '../support/fakes/media';
+import { createDraft, openQueue } from '../support/uploadQueue';
+
+let device;
+let queue;
+
+beforeEach(async () => {
+  device = createFakeDevice();
+  queue = await openQueue(device);
+});
+
+test.each([
+  ['a recording that stopped at the limit', [buildPickedVideo({ durationMs: 180_040 })], []],
+  ['a clip of 181 s', [buildPickedVideo({ durationMs: 181_000 })], ['tooLong']],
+  ['a file of unknown kind', [buildPickedPhoto({ kind: null })], ['unsupported']],
+  ['21 photos', Array(21).fill(buildPickedPhoto()), ['overLimit']],
+])('reports the refusals for %s', async (_description, assets, expectedReasons) => {
+  expect(await createDraft(queue, { assets })).toEqual(expectedReasons);
+});
+
+test('keeps a video whose date and poster cannot be read', async () => {
+  device.mediaCompressor.readVideoTimestamp.mockRejectedValue(new Error('no metadata'));
+  device.mediaCompressor.createVideoPoster.mockRejectedValue(new Error('no frame'));
+
+  await createDraft(queue, { assets: [buildPickedVideo()] });
+
+  expect(queue.findDraft(FORM_KEYS.add).items).toMatchObject([
+    { kind: 'video', capturedOn: null, posterPath: null },
+  ]);
+});
+
+test('adds Android’s pending result to the draft that was waiting for it', async () => {
+  await createDraft(queue, { pendingPick: { maxItemCount: 20 } });
+  device.mediaPicker.getPendingAssets.mockResolvedValue([buildPickedPhoto()]);
+  const restartedQueue = await openQueue(device);
+
+  await recoverDrafts(restartedQueue, device.mediaPicker);
+
+  expect(restartedQueue.findDraft(FORM_KEYS.add)).toMatchObject({
+    items: [{ kind: 'image' }],
+    pendingPick: null,
+  });
+});
+
+test('does not give a pending result to a draft that was not waiting', async () => {
+  await createDraft(queue, { story: 'Bath time' });
+  device.mediaPicker.getPendingAssets.mockResolvedValue([buildPickedPhoto()]);
+
+  await recoverDrafts(queue, device.mediaPicker);
+
+  expect(queue.findDraft(FORM_KEYS.add).items).toEqual([]);
+});
+
+test('removes a draft that was left empty', async () => {
+  await createDraft(queue, { story: '  ', pendingPick: { maxItemCount: 20 } });
+
+  await recoverDrafts(queue, device.mediaPicker);
+
+  expect(queue.findDraft(FORM_KEYS.add)).toBeUndefined();
+});
