@@ -129,7 +129,6 @@ const DARK_COLORS = {
 const LIGHT_ART = {
   card: '#FFFFFF',
   shadow: '#2E3A5914',
-  ink: '#2E3A59',
   line: '#DFE3F0',
   berry: '#B8235F',
   rose: '#F08CA4',
@@ -149,7 +148,6 @@ const LIGHT_ART = {
 const DARK_ART = {
   card: '#414870',
   shadow: '#05060C40',
-  ink: '#EEF0FA',
   line: '#636B96',
   berry: '#FF7FAB',
   rose: '#D9819B',

@@ -2,15 +2,14 @@ import { useMutation, useQueries } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
-import { listMemberships } from '../services/membershipService';
 import { deleteCurrentUser } from '../services/userService';
 import { eraseAnswerDrafts } from '../stores/answerDraftStore';
 import { selectChild } from '../stores/selectedChildStore';
 import { endSession } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
 import { eraseUploads } from '../uploads/userQueues';
-import { refreshChildren, useChildrenQuery } from './useChildren';
-import { membershipKeys } from './useMemberships';
+import { useChildrenQuery } from './useChildren';
+import { getMembershipsQueryOptions, membershipKeys } from './useMemberships';
 import { useCurrentUser } from './useUser';
 
 const hasParentRole = ({ role }) => role === 'parent';
@@ -21,8 +20,7 @@ export const useLastParentChildrenQuery = () => {
   const ownChildren = childrenQuery.data?.filter(hasParentRole) ?? [];
   const parentCountQueries = useQueries({
     queries: ownChildren.map(({ id }) => ({
-      queryKey: membershipKeys.list(id),
-      queryFn: () => listMemberships(id),
+      ...getMembershipsQueryOptions(id),
       select: (memberships) => memberships.filter(hasParentRole).length,
     })),
   });
@@ -56,7 +54,6 @@ export const useDeleteAccountMutation = () => {
     onError: (error) => {
       // A co-parent has left since the memberships were fetched.
       if (error.code === 'last_parent') {
-        refreshChildren();
         error.body.children.forEach(({ id }) =>
           queryClient.invalidateQueries({ queryKey: membershipKeys.list(id) }),
         );

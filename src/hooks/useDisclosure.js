@@ -7,5 +7,3 @@ export const useDisclosure = () => {
   const close = useCallback(() => setVisible(false), []);
   return { visible, open, close };
 };
-
-export default useDisclosure;

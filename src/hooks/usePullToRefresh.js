@@ -15,5 +15,3 @@ export const usePullToRefresh = (refresh) => {
 
   return { refreshing, onRefresh };
 };
-
-export default usePullToRefresh;

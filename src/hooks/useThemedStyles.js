@@ -6,5 +6,3 @@ export const useThemedStyles = (createStyles) => {
   const theme = useTheme();
   return useMemo(() => createStyles(theme), [createStyles, theme]);
 };
-
-export default useThemedStyles;

@@ -39,5 +39,3 @@ export const useUnsavedChangesGuard = (isDirty) => {
     },
   };
 };
-
-export default useUnsavedChangesGuard;

@@ -6,12 +6,12 @@ import PhoneNumberScreen from '../screens/auth/PhoneNumberScreen';
 import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator();
 
 const AuthNavigator = () => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+  <Stack.Navigator screenOptions={useStackOptions()}>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
     <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />

@@ -4,7 +4,7 @@ import { useSelectedChild } from '../hooks/useChildren';
 import AddChildScreen from '../screens/children/AddChildScreen';
 import ChildAccessGuard from './ChildAccessGuard';
 import { stackRoutes } from './routes';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -25,7 +25,7 @@ const renderScreenLayout = ({ route, children }) => (
 
 /** The signed-in stack. Its first route shows the tabs, or Add Child when there is no child. */
 const MainNavigator = () => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+  <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
     <Stack.Screen name="Main" component={MainScreen} />
     {Object.entries(stackRoutes).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />

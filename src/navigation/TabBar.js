@@ -6,7 +6,7 @@ import Touchable from '../components/Touchable';
 import { RADIUS, SPACING } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 
-/** The bottom tab bar. Each tab's options give its `title` and `iconName`. */
+/** The bottom tab bar. Each tab's options give its `title` and `iconName`; `attentionHint` adds a dot. */
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useThemedStyles(createStyles);
 
@@ -22,7 +22,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       {state.routes.map((route, index) => {
-        const { title, iconName } = descriptors[route.key].options;
+        const { title, iconName, attentionHint } = descriptors[route.key].options;
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textSecondary';
         return (
@@ -31,6 +31,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
             role="tab"
             aria-label={title}
             aria-selected={isSelected}
+            accessibilityHint={attentionHint}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={() => handleTabPress(route)}
@@ -38,6 +39,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={iconName} size={23} color={color} />
+              {Boolean(attentionHint) && <View style={styles.dot} />}
             </View>
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -65,6 +67,17 @@ const createStyles = ({ colors, shadows }) =>
       justifyContent: 'center',
       borderRadius: RADIUS.round,
       backgroundColor: colors.surface,
+    },
+    dot: {
+      position: 'absolute',
+      top: 1,
+      right: 9,
+      width: 12,
+      height: 12,
+      borderWidth: 2,
+      borderColor: colors.surface,
+      borderRadius: RADIUS.round,
+      backgroundColor: colors.accent,
     },
     selectedIndicator: { backgroundColor: colors.accentContainer },
   });

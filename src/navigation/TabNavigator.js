@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useNeedsEmailConfirmation } from '../hooks/useAccount';
 import { tabRoutes } from './routes';
 import TabBar from './TabBar';
 
@@ -19,19 +20,25 @@ const FOLLOWER_TABS = ['Home', 'Albums', 'FollowingTab', 'Settings'];
 
 const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 
-const TabNavigator = ({ isParent }) => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    {(isParent ? PARENT_TABS : FOLLOWER_TABS)
-      .filter((name) => tabRoutes[name])
-      .map((name) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={tabRoutes[name]}
-          options={TAB_OPTIONS[name]}
-        />
-      ))}
-  </Tab.Navigator>
-);
+const TabNavigator = ({ isParent }) => {
+  const needsEmailConfirmation = useNeedsEmailConfirmation();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    attentionHint:
+      route.name === 'Settings' && needsEmailConfirmation ? 'Confirm your email' : undefined,
+    ...TAB_OPTIONS[route.name],
+  });
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
+      {(isParent ? PARENT_TABS : FOLLOWER_TABS)
+        .filter((name) => tabRoutes[name])
+        .map((name) => (
+          <Tab.Screen key={name} name={name} component={tabRoutes[name]} />
+        ))}
+    </Tab.Navigator>
+  );
+};
 
 export default TabNavigator;

@@ -5,7 +5,7 @@ import { recordBookRoutes } from './recordBookRoutes';
 import { sharingRoutes } from './sharingRoutes';
 import { uploadRoutes } from './uploadRoutes';
 
-const { Home, Albums, BabyBook, Family, FollowingTab, ...otherRoutes } = {
+const { Home, Albums, BabyBook, Family, ...otherRoutes } = {
   ...accountRoutes,
   ...healthRoutes,
   ...memoryRoutes,
@@ -23,6 +23,6 @@ export const tabRoutes = {
   Albums,
   BabyBook,
   Family,
-  FollowingTab: FollowingTab ?? otherRoutes.Following,
+  FollowingTab: otherRoutes.Following,
   Settings: otherRoutes.Settings,
 };
