@@ -20,9 +20,8 @@ def run_migrations() -> None:
 
 def run_cleanup() -> None:
     result = asyncio.run(delete_expired_data(Settings()))
-    print(
-        f"Erased memories: {result.erased_memory_count}. Deleted files: {result.deleted_file_count}."
-    )
+    print(f"Erased memories: {result.erased_memory_count}")
+    print(f"Deleted files: {result.deleted_file_count}")
 
 
 def print_openapi() -> None:

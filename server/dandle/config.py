@@ -22,7 +22,7 @@ class Settings(DatabaseSettings):
     media_directory: Path
     public_url: HttpUrl
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
-    mail_from: str | None = None
+    mail_from: str | None = Field(default=None, pattern=".@.")
     sms_gateway_url: HttpUrl | None = Field(default=None, repr=False)
     database_pool_size: int = Field(default=10, ge=1)
 

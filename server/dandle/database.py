@@ -13,7 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_
 
 from dandle.clock import get_current_time
 
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 10
 
 # Roles are shared by a whole cluster, so each database owner has a restricted role of its own.
 RESTRICTED_ROLE_SQL = "(session_user || '_restricted')::name"

@@ -2,6 +2,7 @@
 
 from dandle.app import create_app
 from dandle.config import Settings
+from dandle.logs import configure_logging
 from dandle.mail import SmtpMailer
 from dandle.notifications.push import PostgresPushService
 from dandle.sms import HttpSmsSender
@@ -18,3 +19,4 @@ app = create_app(
     sms_sender=HttpSmsSender(str(settings.sms_gateway_url)) if settings.sms_gateway_url else None,
     push_service=PostgresPushService(settings.database_url),
 )
+configure_logging(app)

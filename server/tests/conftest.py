@@ -7,7 +7,7 @@ from functools import partial
 import pytest
 from sqlalchemy import event, text
 
-from dandle.app import create_app
+from dandle.app import create_api, create_app
 from dandle.auth.passwords import password_context
 from dandle.clock import get_current_time
 from dandle.config import Settings
@@ -45,6 +45,9 @@ def settings(database_url, tmp_path):
         secret_key="test-only-secret-key-0123456789abcdef",
         media_directory=media_directory,
         public_url="https://dandle.test",
+        smtp_url=None,
+        mail_from=None,
+        sms_gateway_url=None,
     )
 
 
@@ -63,9 +66,18 @@ def push_service():
     return FakePushService()
 
 
+@pytest.fixture(scope="session")
+def shared_api():
+    """FastAPI takes 0.3 s to prepare the routes of a new app, so tests replace only its state."""
+    return create_api()
+
+
 @pytest.fixture
-async def app(settings, mailer, sms_sender, push_service):
-    app = create_app(settings, mailer=mailer, sms_sender=sms_sender, push_service=push_service)
+async def app(shared_api, settings, mailer, sms_sender, push_service):
+    app = shared_api
+    app.state = create_app(
+        settings, mailer=mailer, sms_sender=sms_sender, push_service=push_service
+    ).state
     async with app.router.lifespan_context(app):
         await delete_all_rows(app.state.database)
         yield app

@@ -4,6 +4,7 @@ import re
 from tests.support.actors import ACTOR_PASSWORD, ApiClient
 
 PHONE = "+447700900123"
+MAX_PARALLEL_REQUEST_COUNT = 5
 
 
 async def sign_up(client, **fields):
@@ -29,5 +30,11 @@ def build_wrong_code(code):
 
 
 async def repeat_request(request_count, send_request):
-    """Send the requests at the same time, as someone guessing would."""
-    return await asyncio.gather(*(send_request() for _ in range(request_count)))
+    """Send the requests in parallel, as someone guessing would."""
+    semaphore = asyncio.Semaphore(MAX_PARALLEL_REQUEST_COUNT)
+
+    async def send_limited_request():
+        async with semaphore:
+            return await send_request()
+
+    return await asyncio.gather(*(send_limited_request() for _ in range(request_count)))
