@@ -4,6 +4,7 @@ import GrowthScreen from '../../../src/screens/growth/GrowthScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild, buildUser } from '../../support/builders/accounts';
 import { buildGrowthCurves, buildGrowthEntry } from '../../support/builders/health';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const ENTRIES_PATH = '/children/child-1/growth-entries';
@@ -13,8 +14,6 @@ const renderGrowth = ({ entries = [buildGrowthEntry()], curves, child, user } = 
   apiMock.onGet('/children/child-1/growth-curves').reply(200, buildGrowthCurves(curves));
   return renderScreen(GrowthScreen, { children: [buildChild(child)], user: buildUser(user) });
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const submitWeight = async (weight) => {
   await pressButton('Add a measurement');

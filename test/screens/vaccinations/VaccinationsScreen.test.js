@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import VaccinationsScreen from '../../../src/screens/vaccinations/VaccinationsScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
@@ -6,6 +6,7 @@ import { buildUser } from '../../support/builders/accounts';
 import { buildVaccineDose } from '../../support/builders/health';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
+import { chooseDate, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const DOSES_PATH = '/children/child-1/vaccine-doses';
@@ -17,8 +18,6 @@ const renderVaccinations = ({ doses = [buildVaccineDose()], permissionStatus, us
   const device = createFakeDevice(createNotificationFakes({ permissionStatus }));
   return renderScreen(VaccinationsScreen, { device, user: buildUser(user) });
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const waitForChanges = (expectedChanges) =>
   waitFor(() => expect(getRequestBodies('patch', DOSE_PATH).at(-1)).toEqual(expectedChanges));
@@ -47,8 +46,7 @@ test('a dose is marked as given on the chosen date', async () => {
   await renderVaccinations();
   await pressButton('Mark as given');
 
-  await pressButton(/^Given on/);
-  fireEvent(screen.getByTestId('date-picker'), 'confirm', '2025-03-17');
+  await chooseDate('Given on', '2025-03-17');
   await pressButton('Save');
 
   await screen.findByText('MMRV, dose 1 marked as given');

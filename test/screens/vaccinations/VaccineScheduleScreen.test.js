@@ -4,6 +4,7 @@ import VaccineScheduleScreen from '../../../src/screens/vaccinations/VaccineSche
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
+import { pressButton } from '../../support/interactions';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
 const APPLY_PATH = '/children/child-1/vaccine-doses/from-schedule';
@@ -26,7 +27,7 @@ const renderSchedule = ({ doses = [ADDED_DOSE, PAST_DOSE, FUTURE_DOSE], device }
 };
 
 const addDoses = async () => {
-  fireEvent.press(await screen.findByRole('button', { name: 'Add 2 doses' }));
+  await pressButton('Add 2 doses');
   await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
 };
 
