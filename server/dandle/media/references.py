@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dandle.children.models import Child
 from dandle.media.models import MediaItem
 from dandle.media.storage import build_all_keys, parse_file_id
+from dandle.record_book.models import RecordAnswer
 
-KEY_COLUMNS = (MediaItem.object_key, Child.photo_key)
+KEY_COLUMNS = (MediaItem.object_key, Child.photo_key, RecordAnswer.photo_key)
 
 
 async def find_referenced_file_ids(db: AsyncSession, *, file_ids: Iterable[UUID]) -> set[UUID]:
