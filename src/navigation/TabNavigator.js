@@ -32,11 +32,9 @@ const TabNavigator = ({ isParent }) => {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
-      {(isParent ? PARENT_TABS : FOLLOWER_TABS)
-        .filter((name) => tabRoutes[name])
-        .map((name) => (
-          <Tab.Screen key={name} name={name} component={tabRoutes[name]} />
-        ))}
+      {(isParent ? PARENT_TABS : FOLLOWER_TABS).map((name) => (
+        <Tab.Screen key={name} name={name} component={tabRoutes[name]} />
+      ))}
     </Tab.Navigator>
   );
 };

@@ -75,13 +75,15 @@ test('a new account stores its display name', async () => {
 });
 
 describe('the resend timer', () => {
-  beforeEach(() => jest.useFakeTimers());
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+  );
   afterEach(() => jest.useRealTimers());
 
   test('counts down', async () => {
     await renderPhoneCode();
 
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    act(() => jest.advanceTimersByTime(10_000));
 
     expect(screen.getByText('You can ask for a new code in 0:20')).toBeOnTheScreen();
   });
@@ -89,7 +91,7 @@ describe('the resend timer', () => {
   test('starts again after a new code is sent', async () => {
     apiMock.onPost('/auth/code/request').reply(204);
     await renderPhoneCode();
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    act(() => jest.advanceTimersByTime(30_000));
 
     await pressButton('Send a new code');
 
