@@ -49,7 +49,12 @@ export default defineConfig({
     {
       ...serverOptions,
       command: `npx expo start --localhost --port ${APP_PORT} dev`,
-      env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', CI: '1' },
+      env: {
+        EXPO_PUBLIC_API_URL: API_URL,
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        CI: '1',
+      },
       url: `${APP_URL}/status`,
     },
   ],

@@ -3,8 +3,7 @@
 import io
 import os
 from datetime import datetime
-from difflib import get_close_matches
-from functools import cache
+from functools import cache, partial
 from pathlib import Path
 
 import av
@@ -17,9 +16,13 @@ MAX_PHOTO_SIZE_PX = (1200, 1200)
 VIDEO_ZOOM_FRACTION = 0.1
 
 
+def count_shared_words(scene_name: str, file_stem: str) -> int:
+    return sum(word in file_stem for word in scene_name.split("_"))
+
+
 @cache
 def assign_photos_to_scenes(photo_directory: Path) -> dict[str, Path]:
-    """Give each scene the unused photo with the most similar file name."""
+    """Give each scene the unused photo whose file name has the most words of its name."""
     paths = [path for path in photo_directory.iterdir() if path.suffix.lower() in PHOTO_SUFFIXES]
     if not paths:
         raise ValueError(f"DEMO_PHOTO_DIRECTORY={photo_directory} has no JPEG, PNG or WebP file")
@@ -28,8 +31,8 @@ def assign_photos_to_scenes(photo_directory: Path) -> dict[str, Path]:
     # The last scenes are the first on the timeline, so they are assigned first.
     for scene_name in reversed(SCENE_NAMES):
         unused_paths = unused_paths or {path.stem: path for path in paths}
-        [stem] = get_close_matches(scene_name.replace("_", "-"), unused_paths, n=1, cutoff=0)
-        assignments[scene_name] = unused_paths.pop(stem)
+        best_stem = max(sorted(unused_paths), key=partial(count_shared_words, scene_name))
+        assignments[scene_name] = unused_paths.pop(best_stem)
     return assignments
 
 
