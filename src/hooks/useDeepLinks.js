@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
@@ -28,7 +29,8 @@ const openPendingDestination = () => {
   if (destination.childId) {
     selectChild(destination.childId);
   }
-  navigationRef.navigate(destination.name, destination.params);
+  // navigate would reuse an open screen of the same name, along with its unsent text.
+  navigationRef.dispatch(StackActions.push(destination.name, destination.params));
 };
 
 /**

@@ -8,6 +8,7 @@ import { growthKeys } from '../hooks/useGrowth';
 import { inviteKeys } from '../hooks/useInvites';
 import { membershipKeys } from '../hooks/useMemberships';
 import { refreshNotifications } from '../hooks/useNotifications';
+import { recordBookKeys } from '../hooks/useRecordBook';
 import { refreshCurrentUser } from '../hooks/useUser';
 import { vaccinationKeys } from '../hooks/useVaccinations';
 import { reconcileVaccineReminders } from '../reminders/reconcileVaccineReminders';
@@ -36,7 +37,7 @@ const EVENT_HANDLERS = {
     invalidateKey(inviteKeys.list(childId)),
   ],
   album: ({ childId }) => [invalidateKey(albumKeys.list(childId))],
-  record_answer: ({ childId }) => [invalidateKey([...childKeys.detail(childId), 'record-answers'])],
+  record_answer: ({ childId }) => [invalidateKey(recordBookKeys.answers(childId))],
   growth_entry: ({ childId }) => [invalidateKey(growthKeys.all(childId))],
   vaccine_dose: ({ device, childId }) => [
     invalidateKey(vaccinationKeys.all(childId)),

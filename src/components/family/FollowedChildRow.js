@@ -43,7 +43,7 @@ const FollowedChildRow = ({ child }) => {
         disclosure={confirmation}
         title={`Unfollow ${child.name}?`}
         message={`You’ll no longer see ${child.name}’s memories or hear about new ones. You’ll need a new invite to follow again.`}
-        confirmLabel="Unfollow"
+        confirmLabel="Stop following"
         onSuccess={() => showToast(`You no longer follow ${child.name}`)}
       />
     </View>

@@ -42,7 +42,7 @@ const ParentRow = ({ child, membership }) => {
         subtitle={`Sees and manages everything in ${child.name}’s album.`}
         options={[
           {
-            label: 'Remove from the album',
+            label: `Remove ${name}`,
             icon: 'account-remove-outline',
             destructive: true,
             onPress: removal.open,

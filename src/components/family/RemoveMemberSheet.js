@@ -12,7 +12,7 @@ const RemoveMemberSheet = ({ child, membership, disclosure }) => {
       disclosure={disclosure}
       title={`Remove ${name}?`}
       message={`${name} will lose access to ${child.name}’s album straight away. Their comments and the memories they added will stay.`}
-      confirmLabel="Remove"
+      confirmLabel="Remove from album"
       onSuccess={() => showToast(`${name} was removed`)}
     />
   );

@@ -1,38 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import { useNewNotificationIds } from '../../hooks/useNewNotificationIds';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import EmptyState from '../EmptyState';
-import ListSkeleton from '../ListSkeleton';
-import Notice from '../Notice';
+import PagedListFooter from '../grid/PagedListFooter';
 import NotificationPermissionNotice from './NotificationPermissionNotice';
 import NotificationRow from './NotificationRow';
-
-const NextPageStatus = ({ query }) => {
-  if (query.isFetchingNextPage) {
-    return <ListSkeleton rowCount={1} />;
-  }
-  if (query.isFetchNextPageError) {
-    return (
-      <Notice
-        tone="error"
-        message={getErrorMessage(query.error)}
-        actionLabel="Try again"
-        onAction={() => query.fetchNextPage()}
-      />
-    );
-  }
-  return null;
-};
 
 /** The loaded pages of `useNotificationsQuery`. Showing them marks them as read. */
 const NotificationList = ({ query }) => {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const newIds = useNewNotificationIds(query.data);
   const refreshProps = usePullToRefresh(query.refetch);
 
@@ -68,8 +47,14 @@ const NotificationList = ({ query }) => {
           message="New memories, comments and likes will appear here."
         />
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      ListFooterComponent={
+        <PagedListFooter
+          isLoading={query.isFetchingNextPage}
+          error={query.isFetchNextPageError ? query.error : null}
+          onRetry={query.fetchNextPage}
+        />
+      }
+      contentContainerStyle={styles.content}
       {...refreshProps}
     />
   );

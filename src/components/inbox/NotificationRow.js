@@ -6,10 +6,11 @@ import { describeNotification } from '../../utils/notificationText';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
+import MemoryThumbnail from '../grid/MemoryThumbnail';
 import Touchable from '../Touchable';
-import MemoryPreview from './MemoryPreview';
 
 const AVATAR_SIZE = 44;
+const PREVIEW_SIZE = 48;
 
 /** One inbox entry. A batch shows its latest memories below the sentence, each one a button. */
 const NotificationRow = ({ notification, isNew, onMemoryPress }) => {
@@ -39,7 +40,7 @@ const NotificationRow = ({ notification, isNew, onMemoryPress }) => {
             {formatRelativeTime(notification.created_at)}
           </AppText>
         </View>
-        {!isBatch && <MemoryPreview memory={memories[0]} />}
+        {!isBatch && <MemoryThumbnail media={memories[0].cover_media} size={PREVIEW_SIZE} />}
       </Touchable>
       {isBatch && (
         <View style={styles.previews}>
@@ -49,7 +50,7 @@ const NotificationRow = ({ notification, isNew, onMemoryPress }) => {
               aria-label={`Open memory ${index + 1} of ${notification.memory_count}`}
               onPress={() => onMemoryPress(memory)}
             >
-              <MemoryPreview memory={memory} />
+              <MemoryThumbnail media={memory.cover_media} size={PREVIEW_SIZE} />
             </Touchable>
           ))}
         </View>

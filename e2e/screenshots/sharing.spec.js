@@ -1,0 +1,113 @@
+import { fillField, pressButton } from '../support/accountSteps';
+import { createAccount, createChild, createMember, getDemoAccount } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { downloadExport } from '../support/downloadExport';
+import { test } from '../support/fixtures';
+import { createFamily, createInvite, openTab } from '../support/sharingSteps';
+
+const LONG_CHILD_NAME = 'Maximiliana Josephine Featherstonehaugh';
+const LONG_MEMBER_NAME = 'Great-aunt Wilhelmina Montgomery-Smythe';
+
+const captureWithText = async (page, text, name) => {
+  await page.getByText(text).last().waitFor();
+  await captureScreenshot(page, name);
+};
+
+const presetPermission = (status) => (page) =>
+  page.addInitScript((value) => localStorage.setItem('notificationPermission', value), status);
+
+test('family', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await openTab(page, 'Family');
+  await captureWithText(page, 'Followers', 'family');
+  await pressButton(page, 'Grandma, Family, change role');
+  await captureWithText(page, 'What Grandma sees', 'family-role');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Remove Grandma');
+  await captureWithText(page, 'Remove Grandma?', 'family-remove');
+});
+
+test('family with long names', async ({ openApp }) => {
+  const parent = await createAccount();
+  const child = await createChild(parent, { name: LONG_CHILD_NAME });
+  const member = await createMember(parent, child, { displayName: LONG_MEMBER_NAME });
+  const page = await openApp(parent);
+  await openTab(page, 'Family');
+  await captureWithText(page, 'Followers', 'family-long-names');
+  await pressButton(page, 'Leave this album');
+  await captureWithText(page, 'You’re the only parent here', 'family-last-parent');
+  await pressButton(page, 'Delete');
+  await captureWithText(page, 'Export a copy first', 'delete-child');
+  const memberPage = await openApp(member);
+  await openTab(memberPage, 'Following');
+  await captureWithText(memberPage, 'Unfollow', 'following-long-name');
+});
+
+test('invite', async ({ openApp }) => {
+  const parent = await createAccount();
+  await createChild(parent);
+  const page = await openApp(parent, { beforeLoad: presetPermission('undetermined') });
+  await openTab(page, 'Family');
+  await pressButton(page, 'Invite');
+  await captureWithText(page, 'Co-parent', 'invite');
+  await pressButton(page, 'Create and share invite');
+  await captureWithText(page, 'Copy code', 'invite-ready');
+  await pressButton(page, 'Done');
+  await captureWithText(page, 'Open invites', 'family-no-followers');
+  await pressButton(page, 'Family · until');
+  await captureWithText(page, 'Revoke invite', 'family-open-invite');
+});
+
+test('accept invite', async ({ openApp }) => {
+  const { parent, child, member } = await createFamily();
+  const { code } = await createInvite(parent, child);
+  const page = await openApp(await createAccount('Alex'), { path: '/invite/00000000' });
+  await captureWithText(page, 'no longer valid', 'accept-invite-invalid');
+  await pressButton(page, 'Enter another code');
+  await fillField(page, 'Invite code', 'K7M2');
+  await pressButton(page, 'Continue');
+  await captureWithText(page, '8 letters and numbers', 'accept-invite-code');
+  await fillField(page, 'Invite code', code);
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'invited you', 'accept-invite');
+  const memberPage = await openApp(member, { path: `/invite/${code}` });
+  await captureWithText(memberPage, 'already a member', 'accept-invite-member');
+});
+
+test('following', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Grandma'));
+  await openTab(page, 'Following');
+  await captureWithText(page, 'Unfollow', 'following');
+  await pressButton(page, 'Unfollow Mia');
+  await captureWithText(page, 'Stop following', 'following-unfollow');
+});
+
+test('inbox', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  // The demo family is shared, so its notifications stay unread.
+  await page.route('**/notifications/read', (route) => route.abort());
+  await pressButton(page, 'Notifications');
+  await captureWithText(page, 'liked your', 'inbox');
+});
+
+test('inbox without notifications', async ({ openApp }) => {
+  const { member } = await createFamily();
+  const page = await openApp(member, { beforeLoad: presetPermission('denied') });
+  await page.route(/\/notifications\?/, (route) => route.abort());
+  await pressButton(page, 'Notifications');
+  await captureWithText(page, 'Try again', 'inbox-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await captureWithText(page, 'All quiet for now', 'inbox-empty-denied');
+});
+
+test('export', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Export');
+  await captureWithText(page, 'yours to keep', 'export');
+  const pageUrl = await downloadExport(page);
+  await captureWithText(page, 'Your browser is downloading', 'export-started');
+  await page.goto(pageUrl);
+  await captureScreenshot(page, 'export-page');
+});

@@ -1,0 +1,109 @@
+import { defineBackgroundSync } from '../../src/push/backgroundSync';
+import { SESSION_STORAGE_KEY } from '../../src/stores/sessionStore';
+import { apiMock } from '../support/apiMock';
+import { buildUser } from '../support/builders/accounts';
+import { buildNotification } from '../support/builders/sharing';
+import { createFakeDevice } from '../support/fakes';
+import { createNotificationFakes } from '../support/fakes/notifications';
+
+const replyWithNotifications = (items) =>
+  apiMock.onGet('/notifications').reply(200, { items, next_cursor: null });
+
+/** Defines the task as a headless start does: with a stored session and no component. */
+const startHeadless = async (device = createFakeDevice()) => {
+  const session = { accessToken: 'stored-token', user: buildUser() };
+  await device.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  defineBackgroundSync(device);
+  const [, runTask] = device.backgroundTasks.defineTask.mock.lastCall;
+  return { device, runTask };
+};
+
+test('alerts an unread notification with the stored session', async () => {
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless();
+
+  await runTask();
+
+  expect(apiMock.history.get.at(-1).headers.Authorization).toBe('Bearer stored-token');
+  expect(device.notifications.shown).toMatchObject([
+    { title: 'Mia', body: 'Dad added a note about Mia', data: { memoryId: 'memory-1' } },
+  ]);
+});
+
+test('shows the text of a comment', async () => {
+  replyWithNotifications([buildNotification({ kind: 'comment', comment_body: 'Lovely' })]);
+  const { device, runTask } = await startHeadless();
+
+  await runTask();
+
+  expect(device.notifications.shown).toMatchObject([
+    { title: 'Dad commented on your note about Mia', body: 'Lovely' },
+  ]);
+});
+
+test('does not alert again when a batch grows', async () => {
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless();
+  await runTask();
+
+  replyWithNotifications([buildNotification({ memory_count: 6 })]);
+  await runTask();
+
+  expect(device.notifications.shown).toHaveLength(1);
+});
+
+test('alerts once when two runs overlap', async () => {
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless();
+
+  await Promise.all([runTask(), runTask()]);
+
+  expect(device.notifications.shown).toHaveLength(1);
+});
+
+test('does not alert a notification that was read on another phone', async () => {
+  replyWithNotifications([buildNotification({ read_at: '2025-03-22T11:00:00Z' })]);
+  const { device, runTask } = await startHeadless();
+
+  await runTask();
+
+  expect(device.notifications.shown).toEqual([]);
+});
+
+test('does not alert without the permission', async () => {
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless(
+    createFakeDevice(createNotificationFakes({ permissionStatus: 'denied' })),
+  );
+
+  await runTask();
+
+  expect(device.notifications.shown).toEqual([]);
+});
+
+test('schedules the reminder of a dose that a co-parent added', async () => {
+  const dose = {
+    id: 'dose-1',
+    child_id: 'child-1',
+    child_name: 'Mia',
+    name: 'MenB',
+    due_on: '2099-01-10',
+    remind_days_before: 1,
+  };
+  apiMock.onGet('/me/pending-vaccine-doses').reply(200, { items: [dose] });
+  replyWithNotifications([]);
+  const { device, runTask } = await startHeadless();
+
+  await runTask();
+
+  expect(device.notifications.scheduled).toMatchObject([{ date: new Date(2099, 0, 9, 9) }]);
+});
+
+test('makes no request without a session', async () => {
+  const { device, runTask } = await startHeadless();
+  await device.secureStorage.removeItem(SESSION_STORAGE_KEY);
+
+  await runTask();
+
+  expect(apiMock.history.get).toHaveLength(0);
+});

@@ -1,0 +1,89 @@
+import { focusManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
+import { queryClient } from '../../src/api/queryClient';
+import { albumKeys } from '../../src/hooks/useAlbums';
+import { childKeys } from '../../src/hooks/useChildren';
+import { growthKeys } from '../../src/hooks/useGrowth';
+import { inviteKeys } from '../../src/hooks/useInvites';
+import { useLiveUpdates } from '../../src/hooks/useLiveUpdates';
+import { membershipKeys } from '../../src/hooks/useMemberships';
+import { recordBookKeys } from '../../src/hooks/useRecordBook';
+import { vaccinationKeys } from '../../src/hooks/useVaccinations';
+import { apiMock, getRequestBodies } from '../support/apiMock';
+import { buildNotification } from '../support/builders/sharing';
+import { renderAppHook } from '../support/renderScreen';
+
+const sendEvent = (device, event) => act(() => device.pushService.send('user-1', event));
+
+beforeEach(() => {
+  apiMock.onGet('/notifications').reply(200, { items: [buildNotification()], next_cursor: null });
+});
+
+test.each([
+  ['child', childKeys.list],
+  ['membership', childKeys.list],
+  ['membership', membershipKeys.list('child-1')],
+  ['membership', inviteKeys.list('child-1')],
+  ['album', albumKeys.list('child-1')],
+  ['record_answer', recordBookKeys.answers('child-1')],
+  ['growth_entry', growthKeys.entries('child-1')],
+  ['vaccine_dose', vaccinationKeys.doses('child-1')],
+  ['resync', albumKeys.list('child-1')],
+])('a %s event invalidates %j', async (type, queryKey) => {
+  const { device } = await renderAppHook(useLiveUpdates);
+  queryClient.setQueryData(queryKey, []);
+
+  await sendEvent(device, { type, child_id: 'child-1' });
+
+  expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
+});
+
+test('a notification event shows an alert', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+
+  await sendEvent(device, { type: 'notification' });
+
+  expect(device.notifications.shown).toMatchObject([{ id: 'notification-1' }]);
+});
+
+test('a notification from before the app was opened never alerts', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+
+  await sendEvent(device, { type: 'resync' });
+  await sendEvent(device, { type: 'notification' });
+
+  expect(device.notifications.shown).toEqual([]);
+});
+
+test('a reconnection in the background alerts what was missed', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+  focusManager.setFocused(false);
+
+  await sendEvent(device, { type: 'resync' });
+
+  expect(device.notifications.shown).toHaveLength(1);
+});
+
+test('connecting stores the installation id as push_token', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+
+  await sendEvent(device, { type: 'resync' });
+
+  const installationId = await device.secureStorage.getItem('dandle.installationId');
+  expect(getRequestBodies('patch', '/me')).toEqual([{ push_token: installationId }]);
+});
+
+test('an unknown event type is ignored', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+
+  await sendEvent(device, { type: 'from_a_newer_server' });
+
+  expect(apiMock.history.get).toHaveLength(0);
+});
+
+test('registers the background task', async () => {
+  const { device } = await renderAppHook(useLiveUpdates);
+
+  expect(device.backgroundTasks.registerTask).toHaveBeenCalledWith('dandle.backgroundSync');
+});

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import InviteScreen from '../../../src/screens/family/InviteScreen';
+import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { buildInvite } from '../../support/builders/sharing';
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderScreen } from '../../support/renderScreen';
+
+const renderInvite = (params) =>
+  renderScreen(InviteScreen, { params: { childId: 'child-1', ...params } });
+
+beforeEach(() => {
+  apiMock.onPost('/invites').reply(201, buildInvite());
+});
+
+test('creates an invite for the chosen role and shows its code', async () => {
+  await renderInvite();
+
+  await pressControl('radio', 'Friend');
+  await pressButton('Create and share invite');
+
+  expect(await screen.findByText('K7M2-9QX0')).toBeOnTheScreen();
+  expect(getRequestBodies('post', '/invites')).toEqual([{ child_id: 'child-1', role: 'friend' }]);
+});
+
+test('opens the share sheet with the link, the code and the expiry date', async () => {
+  const { device } = await renderInvite();
+
+  await pressButton('Create and share invite');
+
+  await screen.findByText('K7M2-9QX0');
+  const [{ message }] = device.sharing.shareText.mock.lastCall;
+  expect(message).toMatch(/dandle\.test\/invite\/K7M29QX0\n.*K7M2-9QX0.*\n.*29 March/);
+});
+
+test('copies the link', async () => {
+  const { device } = await renderInvite();
+  await pressButton('Create and share invite');
+
+  await pressButton('Copy link');
+
+  expect(device.clipboard.copyText).toHaveBeenCalledWith('https://dandle.test/invite/K7M29QX0');
+});
+
+test('preselects the role that the route names', async () => {
+  await renderInvite({ role: 'parent' });
+
+  expect(screen.getByRole('radio', { name: 'Co-parent' })).toBeChecked();
+});
+
+test('gives the cause when the invite cannot be created', async () => {
+  apiMock.onPost('/invites').networkError();
+  await renderInvite();
+
+  await pressButton('Create and share invite');
+
+  expect(await screen.findByText(/can’t reach Dandle/)).toBeOnTheScreen();
+});
