@@ -1,5 +1,5 @@
 const SECTION_STYLES = {
-  Pregnancy: { icon: 'heart-pulse', tone: 'accent' },
+  Pregnancy: { icon: 'heart-pulse', tone: 'note' },
   Arrival: { icon: 'cradle', tone: 'accent' },
   Sitting: { icon: 'teddy-bear', tone: 'primary' },
   Crawling: { icon: 'baby', tone: 'success' },

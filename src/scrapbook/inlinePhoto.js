@@ -1,4 +1,5 @@
 import { resolveMediaUrl } from '../api/client';
+import { createNetworkError } from '../api/errors';
 
 // The first step prints at about 250 dpi. The last keeps even a photo of pure noise under 250 KB.
 const COMPRESSION_STEPS = [
@@ -20,7 +21,11 @@ const encodePhoto = async ({ files, mediaCompressor }, sourceUri, compressionSte
 /** Downloads `photo` and returns its best `{ dataUri, width, height }` within `maxBytes`. */
 export const inlinePhoto = async (device, photo, maxBytes) => {
   const fileName = `${device.crypto.createUuid()}.jpg`;
-  const sourceUri = await device.files.downloadToCache(resolveMediaUrl(photo.url), fileName);
+  const sourceUri = await device.files
+    .downloadToCache(resolveMediaUrl(photo.url), fileName)
+    .catch((error) => {
+      throw createNetworkError(error.message);
+    });
   try {
     let encodedPhoto;
     for (const compressionStep of COMPRESSION_STEPS) {

@@ -1,8 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import RecordAnswerScreen from '../../src/screens/recordBook/RecordAnswerScreen';
 import { useAnswerDraftStore } from '../../src/stores/answerDraftStore';
 import { mockRecordBook, RECORD_ANSWERS_PATH } from './builders/recordBook';
+import { fillField } from './interactions';
 import { renderScreen } from './renderScreen';
 
 export const buildAnswerUrl = (revision, subpath = '') =>
@@ -16,10 +17,6 @@ export const renderAnswerScreen = async ({ answer, ...options } = {}) => {
   return result;
 };
 
-export const typeAnswer = (text) =>
-  fireEventAsync.changeText(screen.getByLabelText('Your answer'), text);
-
-export const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
+export const typeAnswer = (text) => fillField('Your answer', text);
 
 export const getDrafts = () => useAnswerDraftStore.getState().drafts;

@@ -16,7 +16,11 @@ const AnswerConflict = ({ answer, editor: { draft, photo }, onKeepSaved, onKeepD
             ? `${coParentName} changed this while you were writing`
             : 'This answer changed while you were writing'
         }
-        message="Nothing is lost. Keep both, or choose one to replace the other."
+        message={
+          draft.photoPath && answer.photo
+            ? 'A page holds one photo. Keep both sets of words with your photo, or choose one version.'
+            : 'Nothing is lost. Keep both, or choose one.'
+        }
       />
       <AnswerVersionCard
         title={coParentName ? `${coParentName}’s version` : 'Saved version'}

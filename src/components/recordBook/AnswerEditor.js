@@ -4,6 +4,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useAnswerDraft, useSaveAnswerMutation } from '../../hooks/useAnswerDraft';
 import { isAnswerConflict } from '../../hooks/useRecordBook';
 import { recordAnswerSchema } from '../../schemas/recordAnswerSchema';
+import { hasUnsavedChanges } from '../../stores/answerDraftStore';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { mergeDraftWithAnswer } from '../../utils/recordBook';
@@ -26,10 +27,9 @@ const AnswerEditor = ({ child, entry, onDone }) => {
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const { answer } = entry;
-  const { draft, photo, isDirty, updateDraft } = editor;
+  const { draft, photo, hasStorageFailed, updateDraft } = editor;
   const validation = recordAnswerSchema.safeParse({ ...draft, photo });
-  const saveError = isDirty ? saveMutation.error : null;
-  const hasConflict = isAnswerConflict(saveError) && answer !== null;
+  const hasConflict = isAnswerConflict(saveMutation.error) && answer !== null;
 
   const handleSaved = () => {
     haptics.playSuccess();
@@ -39,11 +39,27 @@ const AnswerEditor = ({ child, entry, onDone }) => {
 
   const saveOverRevision = (baseRevision) => {
     setIsSubmitted(true);
-    if (validation.success) {
-      const changes = { text: validation.data.text, baseRevision };
-      updateDraft(changes);
-      saveMutation.mutate({ ...draft, ...changes }, { onSuccess: handleSaved });
+    if (!validation.success) {
+      return;
     }
+    const finalDraft = { ...draft, text: validation.data.text, baseRevision };
+    updateDraft(finalDraft);
+    if (hasUnsavedChanges(finalDraft, answer)) {
+      saveMutation.mutate(finalDraft, { onSuccess: handleSaved });
+    } else {
+      handleSaved();
+    }
+  };
+
+  const handleDiscard = () => {
+    editor.discardDraft();
+    saveMutation.reset();
+    setIsSubmitted(false);
+  };
+
+  const handleDiscardAndLeave = () => {
+    handleDiscard();
+    onDone();
   };
 
   const handleKeepBoth = () => {
@@ -51,21 +67,25 @@ const AnswerEditor = ({ child, entry, onDone }) => {
     saveMutation.reset();
   };
 
-  const handleKeepSaved = () => {
-    editor.discardDraft();
-    onDone();
-  };
+  const menu = (
+    <AnswerMenu
+      answer={answer}
+      hasDraft={editor.isDirty}
+      onDiscard={handleDiscard}
+      onDeleted={handleDiscardAndLeave}
+    />
+  );
 
   const footer = hasConflict ? (
     <Button label="Keep both" onPress={handleKeepBoth} />
   ) : (
     <>
-      {editor.hasStorageFailed && <Notice tone="error" message={STORAGE_FAILURE_MESSAGE} />}
-      {saveError && (
+      {hasStorageFailed && <Notice tone="error" message={STORAGE_FAILURE_MESSAGE} />}
+      {saveMutation.error && (
         <Notice
           tone="error"
-          title="Not saved yet, but your draft is safe"
-          message={getErrorMessage(saveError)}
+          title={hasStorageFailed ? 'Not saved yet' : 'Not saved yet, but your draft is safe'}
+          message={getErrorMessage(saveMutation.error)}
         />
       )}
       <Button
@@ -81,9 +101,7 @@ const AnswerEditor = ({ child, entry, onDone }) => {
       // The form and the conflict view each start at the top of the scroll view.
       key={hasConflict ? 'conflict' : 'form'}
       title={entry.section}
-      headerRight={
-        !hasConflict && <AnswerMenu answer={answer} editor={editor} onDeleted={onDone} />
-      }
+      headerRight={!hasConflict && menu}
       offlineMessage="You’re offline. Your draft stays on this phone."
       footer={footer}
     >
@@ -94,7 +112,7 @@ const AnswerEditor = ({ child, entry, onDone }) => {
         <AnswerConflict
           answer={answer}
           editor={editor}
-          onKeepSaved={handleKeepSaved}
+          onKeepSaved={handleDiscardAndLeave}
           onKeepDraft={() => saveOverRevision(answer.revision)}
         />
       ) : (

@@ -6,14 +6,14 @@ import OptionSheet from '../OptionSheet';
 import RoundIconButton from '../RoundIconButton';
 
 /** The header button that discards the draft or deletes the saved `answer`, after confirmation. */
-const AnswerMenu = ({ answer, editor, onDeleted }) => {
+const AnswerMenu = ({ answer, hasDraft, onDiscard, onDeleted }) => {
   const menu = useDisclosure();
   const discardSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const deleteMutation = useDeleteAnswerMutation();
 
   const options = [
-    editor.isDirty && {
+    hasDraft && {
       value: 'discard',
       label: 'Discard draft',
       icon: 'undo',
@@ -30,12 +30,11 @@ const AnswerMenu = ({ answer, editor, onDeleted }) => {
 
   const handleDiscard = () => {
     discardSheet.close();
-    editor.discardDraft();
+    onDiscard();
   };
 
   const handleDeleted = () => {
     deleteSheet.close();
-    editor.discardDraft();
     onDeleted();
   };
 

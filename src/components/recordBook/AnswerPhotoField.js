@@ -8,7 +8,7 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 import FramedPhoto from './FramedPhoto';
 
-const MAX_PHOTO_HEIGHT = 168;
+const MAX_PHOTO_HEIGHT = 136;
 const HORIZONTAL_INSET = 96;
 
 const AnswerPhotoField = ({ photo, onPick, onRemove }) => {

@@ -8,12 +8,12 @@ import Card from '../Card';
 import Icon from '../Icon';
 import PhotoTile from './PhotoTile';
 
-const UNANSWERED_STATUS = {
+const getUnansweredStatus = (hasDraft) => ({
   icon: 'pencil-outline',
   iconColor: 'primary',
   color: 'primary',
-  text: 'Write an answer',
-};
+  text: hasDraft ? 'Finish your answer' : 'Write an answer',
+});
 
 const getAnsweredStatus = (answer) => ({
   icon: 'check-circle',
@@ -23,7 +23,7 @@ const getAnsweredStatus = (answer) => ({
 });
 
 const QuestionCard = ({ entry: { prompt, answer }, hasDraft, onPress }) => {
-  const status = answer ? getAnsweredStatus(answer) : UNANSWERED_STATUS;
+  const status = answer ? getAnsweredStatus(answer) : getUnansweredStatus(hasDraft);
   const label = `${prompt} ${answer ? 'Answered' : 'Not answered'}${hasDraft ? ', has a draft' : ''}`;
 
   return (

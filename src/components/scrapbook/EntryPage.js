@@ -36,7 +36,11 @@ const EntryPage = ({ entry: { section, prompt, order, answer }, photoBounds, isC
           <AppText
             variant="keepsake"
             align={isLong ? 'auto' : 'center'}
-            style={[styles.text, isQuoted && !isCompact && styles.quotedText]}
+            style={[
+              styles.text,
+              (isLong || isCompact) && styles.smallText,
+              isQuoted && styles.quotedText,
+            ]}
           >
             {text}
           </AppText>
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
   heading: { gap: 6 },
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
   text: { alignSelf: 'stretch' },
+  smallText: { fontSize: 16, lineHeight: 24 },
   quotedText: { fontSize: 22, lineHeight: 32 },
 });
 

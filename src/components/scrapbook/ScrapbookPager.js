@@ -14,21 +14,23 @@ import EntryPage from './EntryPage';
 const COVER_ITEM = { id: 'cover' };
 /** The width that the screen's margins, the page's padding and the frame take from a photo. */
 const PHOTO_HORIZONTAL_INSET = 116;
+const PHOTO_TO_PAGE_HEIGHT_RATIO = 0.36;
 
 /** The cover and the answered `entries` as pages that turn by swipe or by button. */
 const ScrapbookPager = ({ child, entries }) => {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [scrolledIndex, setScrolledIndex] = useState(0);
+  const [pageHeight, setPageHeight] = useState(0);
 
   const items = [COVER_ITEM, ...entries];
   const pageIndex = Math.max(0, Math.min(scrolledIndex, items.length - 1));
   const isCompact = useIsShortWindow();
   const photoBounds = {
     maxWidth: width - PHOTO_HORIZONTAL_INSET,
-    maxHeight: height * (isCompact ? 0.26 : 0.28),
+    maxHeight: pageHeight * PHOTO_TO_PAGE_HEIGHT_RATIO,
   };
 
   const scrollToPage = (index) =>
@@ -38,7 +40,7 @@ const ScrapbookPager = ({ child, entries }) => {
     setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width));
 
   const renderPage = ({ item, index }) => (
-    <View aria-hidden={index !== pageIndex} style={[styles.page, { width }]}>
+    <View aria-hidden={index !== pageIndex} style={[styles.page, { width, height: pageHeight }]}>
       {item === COVER_ITEM ? (
         <CoverPage cover={buildCover(child, entries)} photoBounds={photoBounds} />
       ) : (
@@ -62,7 +64,8 @@ const ScrapbookPager = ({ child, entries }) => {
         windowSize={5}
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        contentContainerStyle={styles.pages}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+        style={styles.pages}
       />
       <View style={[styles.controls, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <RoundIconButton
@@ -92,7 +95,7 @@ const ScrapbookPager = ({ child, entries }) => {
 };
 
 const styles = StyleSheet.create({
-  pages: { height: '100%' },
+  pages: { flex: 1 },
   page: { paddingTop: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: 20 },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   position: { minWidth: 92 },

@@ -7,12 +7,12 @@ import ListCard from '../../components/ListCard';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
 import ScrapbookCard from '../../components/recordBook/ScrapbookCard';
+import ScrapbookCardSkeleton from '../../components/recordBook/ScrapbookCardSkeleton';
 import SectionRow from '../../components/recordBook/SectionRow';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import Skeleton from '../../components/Skeleton';
 import VaccinationSummaryCard from '../../components/vaccinations/VaccinationSummaryCard';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useHasAnswerDraft } from '../../hooks/useAnswerDraft';
 import { childKeys, useSelectedChild } from '../../hooks/useChildren';
 import { useRecordBookQuery } from '../../hooks/useRecordBook';
@@ -46,7 +46,7 @@ const BabyBookScreen = ({ navigation }) => {
           onOpen={() => navigation.navigate('Scrapbook', { childId })}
         />
       ) : (
-        !recordBookQuery.isError && <Skeleton height={156} radius={RADIUS.card} />
+        !recordBookQuery.isError && <ScrapbookCardSkeleton />
       )}
       <View style={styles.summaries}>
         <GrowthSummaryCard child={child} onPress={() => navigation.navigate('Growth')} />

@@ -37,7 +37,11 @@ const RecordSectionScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Screen title={section} onRefresh={recordBookQuery.refetch}>
+    <Screen
+      title={section}
+      offlineMessage="You’re offline. You can still write a draft."
+      onRefresh={recordBookQuery.refetch}
+    >
       <QueryBoundary query={recordBookQuery}>
         {(entries) => renderEntries(getSectionEntries(entries, section))}
       </QueryBoundary>

@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildRecordAnswer } from '../../support/builders/recordBook';
+import { pressButton } from '../../support/interactions';
 import {
   buildAnswerUrl,
   getDrafts,
-  pressButton,
   renderAnswerScreen,
   typeAnswer,
 } from '../../support/recordAnswerScreen';

@@ -1,12 +1,12 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildUser } from '../../support/builders/accounts';
 import { buildRecordAnswer, buildRecordPhoto } from '../../support/builders/recordBook';
+import { chooseDate, pressButton } from '../../support/interactions';
 import {
   buildAnswerUrl,
   getDrafts,
-  pressButton,
   renderAnswerScreen,
   typeAnswer,
 } from '../../support/recordAnswerScreen';
@@ -31,8 +31,7 @@ test('saves the trimmed text and the date', async () => {
   await renderAnswerScreen();
 
   await typeAnswer('  From a song. ');
-  await pressButton(/^Date/);
-  await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', '2024-03-16');
+  await chooseDate('Date', '2024-03-16');
   await pressButton('Save answer');
 
   await waitForGoBack();
@@ -100,15 +99,17 @@ test('does not show the draft to another account', async () => {
 });
 
 test('keeps text that was typed while the save was in progress', async () => {
-  apiMock.onPut(buildAnswerUrl('none')).reply(async () => {
-    await waitFor(() => expect(getDrafts()).toMatchObject([{ text: 'First, then more' }]));
-    return [200, buildRecordAnswer({ text: 'First' })];
+  let resolveResponse;
+  const response = new Promise((resolve) => {
+    resolveResponse = resolve;
   });
+  apiMock.onPut(buildAnswerUrl('none')).reply(() => response);
   await renderAnswerScreen();
 
   await typeAnswer('First');
   await pressButton('Save answer');
   await typeAnswer('First, then more');
+  resolveResponse([200, buildRecordAnswer({ text: 'First' })]);
 
   await waitForGoBack();
   expect(getDrafts()).toMatchObject([{ text: 'First, then more', baseRevision: 'revision-1' }]);

@@ -1,0 +1,86 @@
+import { callApi, getSamplePhoto } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import {
+  createParentWithChild,
+  exportScrapbookHtml,
+  LONGEST_ANSWER,
+  openScrapbook,
+  saveAnswer,
+} from '../support/recordBook';
+
+const TEXT_SAMPLES = [
+  'Duck.',
+  '',
+  LONGEST_ANSWER.slice(0, 150),
+  LONGEST_ANSWER.slice(0, 700),
+  LONGEST_ANSWER,
+  LONGEST_ANSWER.toUpperCase(),
+  'W'.repeat(2000),
+  'Nan\n'.repeat(100),
+  '你好世界'.repeat(500),
+];
+
+const countPdfPages = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+
+const findOverflowingText = (page) =>
+  page
+    .locator('.paper, .body')
+    .evaluateAll((boxes) =>
+      boxes
+        .filter((box) => box.scrollHeight > box.clientHeight || box.scrollWidth > box.clientWidth)
+        .map((box) => box.innerText.slice(0, 80)),
+    );
+
+const answerEveryQuestion = async (parent, child) => {
+  const { items: questions } = await callApi(parent, 'GET', '/record-questions');
+  const photo = await getSamplePhoto();
+  for (const [index, question] of questions.entries()) {
+    await saveAnswer(parent, child, question.id, {
+      text: TEXT_SAMPLES[index % TEXT_SAMPLES.length],
+      answered_on: '2024-03-14',
+      photo: index < TEXT_SAMPLES.length ? photo : undefined,
+    });
+  }
+};
+
+test('the pages follow the cover in the order of the questions', async ({ openApp }) => {
+  const { parent, child } = await createParentWithChild();
+  await saveAnswer(parent, child, 'words-first-word', { text: 'Duck.' });
+  await saveAnswer(parent, child, 'arrival-name', { text: 'From a song.' });
+  const page = await openApp(parent);
+  await openScrapbook(page);
+  await expect(page.getByText('Born 14 March 2024')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Next page' }).click();
+
+  await expect(page.getByText('From a song.')).toBeInViewport();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+});
+
+test('the PDF needs no network, and shows markup as text', async ({ openApp, page: printPage }) => {
+  const text = '<b>Tom</b> & "Jo"';
+  const { parent, child } = await createParentWithChild();
+  await saveAnswer(parent, child, 'arrival-name', { text, photo: await getSamplePhoto() });
+  const page = await openApp(parent);
+  await openScrapbook(page);
+  await printPage.context().setOffline(true);
+
+  await printPage.setContent(await exportScrapbookHtml(page));
+
+  await expect(printPage.getByText(text)).toBeVisible();
+  await expect(printPage.locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
+  expect((await printPage.pdf()).toString('latin1')).toMatch(/FontName \/\w+\+Fraunces/);
+});
+
+test('each page of a full book prints whole on one sheet', async ({ openApp, page: printPage }) => {
+  const { parent, child } = await createParentWithChild({ name: 'W'.repeat(40) });
+  await answerEveryQuestion(parent, child);
+  const page = await openApp(parent);
+  await openScrapbook(page);
+
+  await printPage.setContent(await exportScrapbookHtml(page));
+  const pdf = await printPage.pdf({ format: 'A4' });
+
+  expect(await findOverflowingText(printPage)).toEqual([]);
+  await expect(printPage.locator('.page')).toHaveCount(countPdfPages(pdf));
+});

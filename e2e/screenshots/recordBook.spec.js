@@ -1,0 +1,125 @@
+import { pressButton } from '../support/accountSteps';
+import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { expect, test } from '../support/fixtures';
+import {
+  createParentWithChild,
+  LONGEST_ANSWER,
+  openBabyBook,
+  openQuestion,
+  openScrapbook,
+  saveAnswer,
+} from '../support/recordBook';
+
+const ANSWERS_URL = '**/record-answers';
+
+const captureNextPage = async (page, name) => {
+  await pressButton(page, 'Next page');
+  await captureScreenshot(page, name);
+};
+
+test('a half-filled book', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await openBabyBook(page);
+  await expect(page.getByRole('button', { name: 'Open scrapbook' })).toBeVisible();
+  await captureScreenshot(page, 'baby-book');
+
+  await pressButton(page, 'Arrival, ');
+  await captureScreenshot(page, 'record-section');
+
+  await pressButton(page, 'hold you for the first time');
+  await captureScreenshot(page, 'record-answer');
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete answer');
+  await expect(page.getByText('Delete this answer?')).toBeInViewport();
+  await captureScreenshot(page, 'record-answer-delete');
+});
+
+test('an empty book of a child with a long name', async ({ openApp }) => {
+  const name = 'Wilhelmina Alexandra Featherstonehaugh';
+  const { parent } = await createParentWithChild({ name });
+  const page = await openApp(parent);
+  await openBabyBook(page);
+  await expect(page.getByText('0 / 52 answered')).toBeVisible();
+  await captureScreenshot(page, 'baby-book-empty');
+
+  await page.getByRole('button', { name: 'Starting School' }).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'baby-book-sections');
+
+  await pressButton(page, 'Open scrapbook');
+  await captureScreenshot(page, 'scrapbook-empty');
+
+  await pressButton(page, 'Answer the first question');
+  await captureScreenshot(page, 'record-answer-empty');
+
+  await pressButton(page, 'Save answer');
+  await captureScreenshot(page, 'record-answer-invalid');
+});
+
+test('loading and error', async ({ openApp }) => {
+  const { parent } = await createParentWithChild();
+  const page = await openApp(parent);
+  const heldRoutes = [];
+  await page.route(ANSWERS_URL, (route) => heldRoutes.push(route));
+  await openBabyBook(page);
+  await captureScreenshot(page, 'baby-book-loading');
+
+  await page.route(ANSWERS_URL, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreenshot(page, 'baby-book-error');
+});
+
+test('an offline draft and a conflict', async ({ openApp }) => {
+  const { parent, child } = await createParentWithChild();
+  const coParent = await createMember(parent, child, { role: 'parent', displayName: 'Dad' });
+  const page = await openApp(parent);
+  await openQuestion(page, 'First Words', 'very first word');
+  await page.context().setOffline(true);
+  await page.getByLabel('Your answer').fill('“Duck”, in the bath, clear as day.');
+  await pressButton(page, 'Save answer');
+  await captureScreenshot(page, 'record-answer-offline');
+
+  await pressButton(page, 'Back');
+  await captureScreenshot(page, 'record-section-draft');
+
+  await page.context().setOffline(false);
+  await saveAnswer(coParent, child, 'words-first-word', {
+    text: 'It was “Dada”, whatever anyone else tells you.',
+    answered_on: '2025-02-20',
+  });
+  await pressButton(page, 'very first word');
+  await pressButton(page, 'Save answer');
+  await expect(page.getByText('Dad’s version')).toBeVisible();
+  await captureScreenshot(page, 'record-answer-conflict');
+});
+
+test('scrapbook pages and the PDF', async ({ openApp }) => {
+  const { parent, child } = await createParentWithChild();
+  await saveAnswer(parent, child, 'arrival-first-hold', {
+    text: 'Quiet. You were warm and heavier than we expected, and you fell asleep holding a finger.',
+    answered_on: '2024-03-14',
+    photo: await getSamplePhoto({ scene_index: 2 }),
+  });
+  await saveAnswer(parent, child, 'arrival-name', {
+    text: 'We had a list of twelve. You looked like none of them, so we started again.',
+    answered_on: '2024-03-16',
+  });
+  await saveAnswer(parent, child, 'arrival-home', { text: LONGEST_ANSWER });
+  const page = await openApp(parent);
+  await openScrapbook(page);
+  await captureScreenshot(page, 'scrapbook-cover');
+  await captureNextPage(page, 'scrapbook-photo');
+  await captureNextPage(page, 'scrapbook-text');
+  await captureNextPage(page, 'scrapbook-long-text');
+
+  const heldRoute = new Promise((resolve) => page.route('**/photos/**', resolve));
+  await pressButton(page, 'Share as PDF');
+  await expect(page.getByText('Preparing photo 1 of 2')).toBeInViewport();
+  await captureScreenshot(page, 'scrapbook-export');
+
+  await (await heldRoute).abort();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeInViewport();
+  await captureScreenshot(page, 'scrapbook-export-error');
+});
