@@ -14,7 +14,7 @@ const ScreenBackground = ({ isFullScreen }) => {
         colors={gradient}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={[StyleSheet.absoluteFill, styles.gradient]}
+        style={[StyleSheet.absoluteFill, styles.gradient, !isFullScreen && styles.widened]}
       />
       {!isFullScreen && (
         <LinearGradient
@@ -30,8 +30,10 @@ const ScreenBackground = ({ isFullScreen }) => {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   fullScreen: { bottom: 0 },
-  header: { height: FADE_HEIGHT },
+  header: { height: FADE_HEIGHT, overflow: 'hidden' },
   gradient: { opacity: 0.8 },
+  // The strongest mint falls outside the header.
+  widened: { right: '-22%' },
 });
 
 export default ScreenBackground;

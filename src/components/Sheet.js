@@ -5,10 +5,10 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
+import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
-import SheetContext from './SheetContext';
 
 const ANIMATION_CONFIG = { duration: 220 };
 

@@ -4,12 +4,12 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { FONTS, RADIUS, SPACING } from '../constants/theme';
+import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import RoundIconButton from './RoundIconButton';
-import SheetContext from './SheetContext';
 
 /**
  * A labelled text input with its error or hint. Other props go to the `TextInput`.

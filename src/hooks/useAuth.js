@@ -12,11 +12,17 @@ import {
 } from '../services/authService';
 import { startSession } from '../stores/sessionStore';
 
+const METHODS_RETRY_INTERVAL_MS = 10_000;
+
 const authKeys = { methods: ['authMethods'] };
 
 /** Returns the server's optional methods. Each counts as not offered until the server answers. */
 export const useAuthMethods = () =>
-  useQuery({ queryKey: authKeys.methods, queryFn: getAuthMethods }).data ?? {};
+  useQuery({
+    queryKey: authKeys.methods,
+    queryFn: getAuthMethods,
+    refetchInterval: ({ state }) => state.data === undefined && METHODS_RETRY_INTERVAL_MS,
+  }).data ?? {};
 
 const useSessionMutation = (mutationFn) => {
   const device = useDevice();

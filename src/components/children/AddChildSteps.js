@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
 import StepHeading from '../StepHeading';
 import ChildDateFields from './ChildDateFields';
 import ChildNameField from './ChildNameField';
@@ -27,27 +30,28 @@ const SexStep = ({ control }) => (
     <StepHeading
       illustration="following"
       title="A girl or a boy?"
-      message="We only use this to choose the right growth chart."
+      message="This picks the right growth chart."
     />
     <ChildSexField control={control} />
   </>
 );
 
 const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
-  <>
-    <StepHeading
-      title={`A picture of ${name}`}
-      message="A scan counts too. You can always add one later."
-    />
+  <View style={styles.centred}>
     <ChildPhotoButton
       child={{ name, photo: null }}
       localUri={photoUri}
-      size={168}
+      size={176}
       onPick={onPhotoChange}
       onRemove={() => onPhotoChange(null)}
     />
-  </>
+    <StepHeading title={`A picture of ${name}`} message="A scan counts too, or add one later." />
+  </View>
 );
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 0.7, justifyContent: 'center', gap: SPACING.xl },
+});
 
 /** The steps of Add Child, each with the form fields that must be valid before the next. */
 export const ADD_CHILD_STEPS = [

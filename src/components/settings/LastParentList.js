@@ -16,8 +16,8 @@ const LastParentList = ({ lastParentChildren }) => {
     <>
       <StepHeading
         illustration="family"
-        title="Every album needs a parent"
-        message="Before you go, hand each of these to a co-parent, or delete it."
+        title="Albums need a parent"
+        message="Before you can delete your account, invite another parent or delete the album."
       />
       {lastParentChildren.map((child) => (
         <Card key={child.id} style={styles.card}>

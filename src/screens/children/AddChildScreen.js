@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import { ADD_CHILD_STEPS } from '../../components/children/AddChildSteps';
@@ -9,6 +10,7 @@ import ProgressBar from '../../components/ProgressBar';
 import RoundIconButton from '../../components/RoundIconButton';
 import Screen from '../../components/Screen';
 import SubmitButton from '../../components/SubmitButton';
+import { SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useSetChildPhotoMutation } from '../../hooks/useChildPhoto';
 import { useCreateChildMutation } from '../../hooks/useChildren';
@@ -93,7 +95,9 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
       />
       {isAppEntry && (
         <Button
-          variant="plainText"
+          compact
+          variant="secondary"
+          style={styles.inviteButton}
           icon="email-heart-outline"
           label="I have an invite code"
           onPress={() => navigation.navigate('AcceptInvite')}
@@ -103,5 +107,9 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  inviteButton: { alignSelf: 'center', marginTop: SPACING.md },
+});
 
 export default AddChildScreen;

@@ -1,6 +1,4 @@
 import { createContext } from 'react';
 
 /** True inside a `Sheet`, where a text input must report its focus to the sheet. */
-const SheetContext = createContext(false);
-
-export default SheetContext;
+export const SheetContext = createContext(false);
