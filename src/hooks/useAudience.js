@@ -1,9 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
 
 import { VISIBILITIES } from '../constants/visibility';
-import { listMemberships } from '../services/membershipService';
 import { formatNameList } from '../utils/counts';
-import { membershipKeys } from './useMemberships';
+import { getMembershipsQueryOptions } from './useMemberships';
 import { useCurrentUser } from './useUser';
 
 /**
@@ -13,11 +12,7 @@ import { useCurrentUser } from './useUser';
 export const useAudience = (children) => {
   const user = useCurrentUser();
   const queries = useQueries({
-    queries: children.map((child) => ({
-      queryKey: membershipKeys.list(child.id),
-      queryFn: () => listMemberships(child.id),
-      meta: { persist: true },
-    })),
+    queries: children.map((child) => getMembershipsQueryOptions(child.id)),
   });
 
   return (visibility) => {

@@ -25,9 +25,11 @@ const createOrGetMemory = async (entry, signal) => {
   }
 };
 
-// An acknowledged item that the memory lacks has since been removed by an edit, and stays removed.
+// An acknowledged item that a ready memory lacks was removed by an edit, and stays removed. One that
+// an unfinished memory lacks was erased by the server's cleanup, and is sent again.
 const isItemSent = (item, memory) =>
-  item.isAcknowledged || memory.media.some((media) => media.id === item.id);
+  (item.isAcknowledged && memory.upload_state === 'ready') ||
+  memory.media.some((media) => media.id === item.id);
 
 const getNextPosition = (memory) => Math.max(-1, ...memory.media.map((item) => item.position)) + 1;
 

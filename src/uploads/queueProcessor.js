@@ -6,7 +6,7 @@ const RETRY_BASE_DELAY_MS = 3000;
 /**
  * Sends the queue's entries one at a time, oldest first, until the returned function is called.
  * The caller runs it only while the user is signed in and online. Attempts are counted per run,
- * so an attempt that a lost connection or an expired session ended does not count.
+ * so an attempt that a lost connection ended does not count.
  *
  * @param {object} options
  * @param {(entry: object, options: { signal, onProgress }) => Promise<void>} options.sendEntry
@@ -29,10 +29,10 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
   };
 
   const handleFailure = async (entry, error) => {
-    if (error.status === 401) return stopProcessor();
     const isPermanent = isPermanentFailure(error);
     // The system suspends encoders and sockets in the background, which is no fault of the entry.
-    if (!isPermanent && !isForeground()) return scheduleRetry(entry.id, RETRY_BASE_DELAY_MS);
+    const isInterrupted = error.status === 401 || (!isPermanent && !isForeground());
+    if (isInterrupted) return scheduleRetry(entry.id, RETRY_BASE_DELAY_MS);
 
     const attemptCount = (attemptCounts.get(entry.id) ?? 0) + 1;
     if (!isPermanent && attemptCount < MAX_ATTEMPT_COUNT) {

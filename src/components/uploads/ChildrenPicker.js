@@ -45,7 +45,7 @@ const ChildrenPicker = ({ options, chosenChildren, onChange }) => {
         visible={sheet.visible}
         onDismiss={sheet.close}
         title="Whose album?"
-        subtitle={options.length > 1 && 'Choose more than one and each gets their own copy.'}
+        subtitle={options.length > 1 && 'Each child you tick gets their own copy.'}
       >
         <ListCard>
           {options.map((child) => {

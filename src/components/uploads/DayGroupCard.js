@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
@@ -8,6 +9,8 @@ import { formatItemCounts } from '../../utils/uploadMessages';
 import Card from '../Card';
 import DateField from '../DateField';
 import ItemTile from './ItemTile';
+
+const TileGap = () => <View style={styles.tileGap} />;
 
 /**
  * The items of `form` that become one memory on `group.date`, or that need a date when it is null.
@@ -40,11 +43,11 @@ const DayGroupCard = ({ form, group }) => {
         onChange={(date) => setCaptureDate(group.items, date)}
         style={styles.dateRow}
       />
-      <FlatList
+      <FlashList
         horizontal
         data={group.items}
-        initialNumToRender={5}
-        windowSize={3}
+        keyExtractor={(item) => item.id}
+        ItemSeparatorComponent={TileGap}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.items}
         renderItem={({ item, index }) => (
@@ -72,7 +75,8 @@ const DayGroupCard = ({ form, group }) => {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingTop: SPACING.xs },
   dateRow: { paddingHorizontal: SPACING.lg },
-  items: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  tileGap: { width: SPACING.sm },
+  items: { paddingHorizontal: SPACING.lg },
   tile: { width: 88, height: 88 },
 });
 

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getPreviewUri } from '../../uploads/itemFiles';
 import { formatDuration } from '../../utils/dates';
-import AppText from '../AppText';
 import MediaImage from '../grid/MediaImage';
+import MediaPill from '../grid/MediaPill';
 import Icon from '../Icon';
 
 /** A still of a local item or of a server's media item, over an icon that shows if it cannot load. */
@@ -33,12 +33,10 @@ const ItemThumbnail = ({ item, showDuration = true, style }) => {
         />
       )}
       {showDuration && Boolean(durationS) && (
-        <View style={styles.duration}>
-          <Icon name="play" size={14} color="onOverlay" />
-          <AppText variant="captionStrong" color="onOverlay" allowFontScaling={false}>
-            {formatDuration(durationS)}
-          </AppText>
-        </View>
+        <MediaPill
+          marks={[{ icon: 'play', text: formatDuration(durationS) }]}
+          style={styles.duration}
+        />
       )}
     </View>
   );
@@ -53,18 +51,7 @@ const createStyles = ({ colors }) =>
       borderRadius: RADIUS.control,
       backgroundColor: colors.skeleton,
     },
-    duration: {
-      position: 'absolute',
-      right: 6,
-      bottom: 6,
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: SPACING.xs,
-      paddingRight: SPACING.sm,
-      paddingVertical: 2,
-      borderRadius: RADIUS.round,
-      backgroundColor: colors.overlay,
-    },
+    duration: { right: 6, bottom: 6 },
   });
 
 export default ItemThumbnail;

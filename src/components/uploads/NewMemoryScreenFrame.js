@@ -8,7 +8,7 @@ const NewMemoryScreenFrame = ({ form, ...screenProps }) => (
     form={form}
     saveLabel={formatSaveLabel(form.visibility)}
     validationMessage={form.errors.childIds ?? form.errors.items}
-    offlineMessage="You’re offline. Save now and it will upload later."
+    offlineMessage="You’re offline. This will upload later."
     headerRight={
       <ChildrenPicker
         options={form.writableChildren}

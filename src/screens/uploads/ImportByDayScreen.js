@@ -34,7 +34,7 @@ const ImportForm = ({ navigation, route }) => {
         <EmptyState
           illustration="import"
           title="Bring in the camera roll"
-          message={`Choose up to ${MAX_ITEMS_PER_IMPORT} photos and videos, and we’ll sort them into a memory for each day.`}
+          message={`Choose up to ${MAX_ITEMS_PER_IMPORT} photos and videos. We’ll make a memory of each day.`}
           actionLabel="Choose from library"
           onAction={handlePick}
         >

@@ -1,0 +1,218 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import AddMemoryScreen from '../../../src/screens/uploads/AddMemoryScreen';
+import { FORM_KEYS } from '../../../src/uploads/drafts';
+import { apiMock } from '../../support/apiMock';
+import { buildChild } from '../../support/builders/accounts';
+import { createFakeDevice } from '../../support/fakes';
+import { buildPickedPhoto, buildPickedVideo } from '../../support/fakes/media';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { pickFromLibrary } from '../../support/pickFromLibrary';
+import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { createDraft, listEntries, openQueue } from '../../support/uploadQueue';
+
+const SAVE_LABEL = 'Save and share with Family';
+const MAY_PHOTO = buildPickedPhoto({ exifDate: '2024:05:10 23:04:00' });
+const JUNE_PHOTO = buildPickedPhoto({ exifDate: '2024:06:01 09:00:00' });
+
+/** Returns the memories that a restart would find in the queue. */
+const saveMemory = async (device, label = SAVE_LABEL) => {
+  await pressButton(label);
+  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  return listEntries(await openQueue(device)).map((entry) => entry.memory);
+};
+
+test('saves a photo with its capture date for Family', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+
+  await pickFromLibrary(device, [MAY_PHOTO]);
+  await fillField('Story', '  One leaf ');
+
+  expect(await saveMemory(device)).toMatchObject([
+    {
+      child_id: 'child-1',
+      type: 'photo',
+      story: 'One leaf',
+      taken_on: '2024-05-10',
+      visibility: 'family',
+    },
+  ]);
+});
+
+test.each([
+  ['Date from the photo', MAY_PHOTO],
+  ['No date in the file, so we used today', buildPickedPhoto({ exifDate: '0000:00:00 00:00:00' })],
+])('says where the date came from: %s', async (expectedHint, asset) => {
+  const { device } = await renderScreen(AddMemoryScreen);
+
+  await pickFromLibrary(device, [asset]);
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});
+
+test('starts with the album and the date that it was opened from', async () => {
+  const params = { albumId: 'album-1', takenOn: '2024-07-01' };
+  const { device } = await renderScreen(AddMemoryScreen, { params });
+
+  await pickFromLibrary(device, [buildPickedPhoto()]);
+
+  expect(await saveMemory(device)).toMatchObject([{ album_id: 'album-1', taken_on: '2024-07-01' }]);
+});
+
+test('refuses a clip over 3 minutes when it is picked', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+
+  await pickFromLibrary(device, [buildPickedVideo({ durationMs: 200_000 })]);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/1 video was left out.*3 minutes/);
+});
+
+test.each([
+  ['Photo', 'A memory needs at least one photo or video.'],
+  ['Note', 'Write a few words for this note.'],
+])('does not save an empty %s', async (typeLabel, expectedMessage) => {
+  await renderScreen(AddMemoryScreen);
+  await pressControl('radio', typeLabel);
+  await fillField('Story', '  \n ');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test.each([
+  ['Take a photo', 'requestCameraPermission'],
+  ['Choose from library', 'requestLibraryPermission'],
+])(
+  'offers the system settings when the permission for “%s” is denied',
+  async (label, methodName) => {
+    const { device } = await renderScreen(AddMemoryScreen);
+    device.mediaPicker[methodName].mockResolvedValue(false);
+
+    await pressButton(label);
+    await pressButton('Open Settings');
+
+    expect(device.links.openSettings).toHaveBeenCalled();
+  },
+);
+
+test('names the other members who will see the memory', async () => {
+  apiMock.onGet('/children/child-1/memberships').reply(200, {
+    items: [
+      { user_id: 'user-1', display_name: 'Mum', role: 'parent' },
+      { user_id: 'user-2', display_name: 'Dad', role: 'parent' },
+      { user_id: 'user-3', display_name: 'Alex', role: 'friend' },
+      { user_id: 'user-4', display_name: 'Grandma', role: 'family' },
+    ],
+  });
+
+  await renderScreen(AddMemoryScreen);
+
+  expect(await screen.findByText('Dad and Grandma')).toBeOnTheScreen();
+});
+
+test('the save button names the chosen audience', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pickFromLibrary(device, [MAY_PHOTO]);
+
+  await pressButton('Who can see it, Family');
+  await pressControl('radio', 'Parents only');
+
+  expect(await saveMemory(device, 'Save for parents only')).toMatchObject([
+    { visibility: 'parents' },
+  ]);
+});
+
+test('a follower shares with Family and Friends', async () => {
+  const { device } = await renderScreen(AddMemoryScreen, {
+    children: [buildChild({ role: 'friend' })],
+  });
+
+  await pickFromLibrary(device, [MAY_PHOTO]);
+
+  expect(await saveMemory(device, `${SAVE_LABEL} and Friends`)).toMatchObject([
+    { visibility: 'all' },
+  ]);
+});
+
+test('a follower without can_add gets no form', async () => {
+  await renderScreen(AddMemoryScreen, {
+    children: [buildChild({ role: 'friend', can_add: false })],
+  });
+
+  expect(screen.getByText('Ask a parent first')).toBeOnTheScreen();
+});
+
+test.each([
+  ['parent', ['child-1', 'child-2']],
+  ['family', ['child-2']],
+])('choosing a second child with role=%s saves to %j', async (role, expectedChildIds) => {
+  const children = [buildChild(), buildChild({ id: 'child-2', name: 'Leo', role })];
+  const { device } = await renderScreen(AddMemoryScreen, { children });
+  await pickFromLibrary(device, [MAY_PHOTO]);
+
+  await pressButton('Save to Mia');
+  await pressControl('checkbox', 'Leo');
+
+  expect((await saveMemory(device, /^Save and share/)).map((memory) => memory.child_id)).toEqual(
+    expectedChildIds,
+  );
+});
+
+test('splits items from several days on request', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pickFromLibrary(device, [MAY_PHOTO, JUNE_PHOTO]);
+
+  await pressControl('switch', 'Split by day');
+
+  expect(await saveMemory(device)).toMatchObject([
+    { taken_on: '2024-06-01' },
+    { taken_on: '2024-05-10' },
+  ]);
+});
+
+test('asks before a switch to Note removes the items', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pickFromLibrary(device, [MAY_PHOTO]);
+
+  await pressControl('radio', 'Note');
+
+  expect(await screen.findByText(/takes out 1 photo/)).toBeOnTheScreen();
+  expect(device.files.documents.size).toBe(1);
+});
+
+test('stays open and says so when the phone cannot store the memory', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pickFromLibrary(device, [MAY_PHOTO]);
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk full'));
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Free up some space/);
+  expect(getCurrentRouteName()).toBe('Current');
+});
+
+test.each([
+  ['Keep as a draft', 'Half a thought'],
+  ['Discard', undefined],
+])('closing with “%s” leaves the stored story %p', async (label, expectedStory) => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await fillField('Story', 'Half a thought');
+
+  await pressButton('Close');
+  await pressButton(label);
+
+  expect(getCurrentRouteName()).toBe('Previous');
+  expect((await openQueue(device)).findDraft(FORM_KEYS.add)?.story).toBe(expectedStory);
+});
+
+test('a draft for a child who is no longer accessible is not saved to another child', async () => {
+  const device = createFakeDevice();
+  await createDraft(await openQueue(device), { childIds: ['removed-child'], assets: [MAY_PHOTO] });
+  await renderScreen(AddMemoryScreen, { device });
+
+  await pressButton(SAVE_LABEL);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose whose album this goes in.');
+});

@@ -1,0 +1,144 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import EditMemoryScreen from '../../../src/screens/uploads/EditMemoryScreen';
+import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { buildChild } from '../../support/builders/accounts';
+import { buildMediaItem, buildMemory } from '../../support/builders/memories';
+import { buildPickedPhoto } from '../../support/fakes/media';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { pickFromLibrary } from '../../support/pickFromLibrary';
+import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { listEntries, openQueue } from '../../support/uploadQueue';
+
+const MEMORY_PATH = '/memories/memory-1';
+
+const renderEditScreen = ({ itemCount = 1, children, ...overrides } = {}) => {
+  const media = Array.from({ length: itemCount }, (_, index) =>
+    buildMediaItem({ id: `media-${index + 1}` }),
+  );
+  const memory = buildMemory({
+    id: 'memory-1',
+    type: 'photo',
+    visibility: 'family',
+    can_edit: true,
+    media,
+    ...overrides,
+  });
+  apiMock.onGet(MEMORY_PATH).reply(200, memory);
+  apiMock.onPatch(MEMORY_PATH).reply(200, memory);
+  apiMock.onDelete().reply(204);
+  return renderScreen(EditMemoryScreen, { params: { memoryId: memory.id }, children });
+};
+
+const addPhoto = async (device) => {
+  await pressButton(/^Add( more)?$/);
+  await pickFromLibrary(device, [buildPickedPhoto()]);
+};
+
+const waitUntilClosed = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+
+test('sends only the changed fields', async () => {
+  await renderEditScreen();
+
+  await fillField('Story', 'Two leaves');
+  await pressButton('Save changes');
+
+  await waitUntilClosed();
+  expect(getRequestBodies('patch', MEMORY_PATH)).toEqual([{ story: 'Two leaves' }]);
+});
+
+test('queues an added item without a request', async () => {
+  const { device } = await renderEditScreen();
+
+  await addPhoto(device);
+  await pressButton('Save changes');
+
+  await waitUntilClosed();
+  expect(listEntries(await openQueue(device))).toMatchObject([
+    { action: 'append', memory: { id: 'memory-1' } },
+  ]);
+  expect(apiMock.history.patch).toEqual([]);
+});
+
+test('limits the pick to the items that still fit', async () => {
+  const { device } = await renderEditScreen({ itemCount: 18 });
+
+  await addPhoto(device);
+
+  expect(device.mediaPicker.pickFromLibrary.mock.calls[0][0].selectionLimit).toBe(2);
+});
+
+test('removes an item before it widens the audience', async () => {
+  await renderEditScreen({ itemCount: 2 });
+  await pressButton('Remove photo 2');
+  await pressButton('Who can see it, Family');
+  await pressControl('radio', 'Friends');
+
+  await pressButton('Save and share with Friends');
+  await pressButton('Remove and save');
+
+  await waitUntilClosed();
+  expect(apiMock.history.filter(({ method }) => method !== 'get')).toMatchObject([
+    { method: 'delete', url: `${MEMORY_PATH}/media/media-2` },
+    { method: 'patch' },
+  ]);
+});
+
+test('leaves the removal of the last item to the queue', async () => {
+  const { device } = await renderEditScreen();
+  await addPhoto(device);
+  await pressButton('Remove photo 1');
+
+  await pressButton('Save changes');
+  await pressButton('Remove and save');
+
+  await waitUntilClosed();
+  expect(listEntries(await openQueue(device))).toMatchObject([{ replacedMediaId: 'media-1' }]);
+  expect(apiMock.history.delete).toEqual([]);
+});
+
+test('refuses a wider audience while a removed item would still be shown', async () => {
+  const { device } = await renderEditScreen();
+  await addPhoto(device);
+  await pressButton('Remove photo 1');
+
+  await pressButton('Who can see it, Family');
+  await pressControl('radio', 'Friends');
+
+  expect(screen.getByText(/Save the new photos first/)).toBeOnTheScreen();
+});
+
+test('needs at least one item', async () => {
+  await renderEditScreen();
+
+  await pressButton('Remove photo 1');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'A memory needs at least one photo or video.',
+  );
+});
+
+test('keeps the text when the save fails', async () => {
+  await renderEditScreen();
+  apiMock.onPatch(MEMORY_PATH).networkError();
+
+  await fillField('Story', 'Two leaves');
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Dandle/);
+  expect(screen.getByLabelText('Story')).toHaveDisplayValue('Two leaves');
+});
+
+test('a follower without can_add cannot add items', async () => {
+  await renderEditScreen({ children: [buildChild({ role: 'family', can_add: false })] });
+
+  await screen.findByLabelText('Story');
+
+  expect(screen.queryByLabelText('Add more')).toBeNull();
+});
+
+test('shows no form for a memory that the user may not edit', async () => {
+  await renderEditScreen({ can_edit: false });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});

@@ -1,0 +1,79 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import ImportByDayScreen from '../../../src/screens/uploads/ImportByDayScreen';
+import { buildPickedPhoto } from '../../support/fakes/media';
+import { chooseDate, pressButton } from '../../support/interactions';
+import { pickFromLibrary } from '../../support/pickFromLibrary';
+import { renderScreen } from '../../support/renderScreen';
+import { listEntries, openQueue } from '../../support/uploadQueue';
+
+const SAVE_LABEL = 'Save and share with Family';
+const MAY_PHOTO = buildPickedPhoto({ exifDate: '2024:05:10 23:04:00' });
+const JUNE_PHOTO = buildPickedPhoto({ exifDate: '2024:06:01 09:00:00' });
+
+/** Returns the date and the item count of each queued memory. */
+const saveImport = async ({ device, onNavigate }) => {
+  await pressButton(SAVE_LABEL);
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Main', { screen: 'Home' }));
+  return listEntries(await openQueue(device)).map(({ memory, items }) => [
+    memory.taken_on,
+    items.length,
+  ]);
+};
+
+test('asks the picker for up to 200 photos and videos', async () => {
+  const { device } = await renderScreen(ImportByDayScreen);
+
+  await pickFromLibrary(device, []);
+
+  expect(device.mediaPicker.pickFromLibrary).toHaveBeenCalledWith({
+    kinds: ['image', 'video'],
+    selectionLimit: 200,
+  });
+});
+
+test('queues one memory for each day, with at most 20 items', async () => {
+  const view = await renderScreen(ImportByDayScreen);
+
+  await pickFromLibrary(view.device, [...Array(21).fill(MAY_PHOTO), JUNE_PHOTO]);
+
+  expect(await saveImport(view)).toEqual([
+    ['2024-06-01', 1],
+    ['2024-05-10', 20],
+    ['2024-05-10', 1],
+  ]);
+});
+
+test('does not save while an item has no date', async () => {
+  const { device } = await renderScreen(ImportByDayScreen);
+  await pickFromLibrary(device, [MAY_PHOTO, buildPickedPhoto()]);
+
+  await pressButton(SAVE_LABEL);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a date for the ones that have none.');
+});
+
+test('gives the chosen date to every item that had none', async () => {
+  const view = await renderScreen(ImportByDayScreen);
+  await pickFromLibrary(view.device, [buildPickedPhoto(), MAY_PHOTO, buildPickedPhoto()]);
+
+  await chooseDate('Missing date', '2024-04-02');
+
+  expect(await saveImport(view)).toEqual([
+    ['2024-05-10', 1],
+    ['2024-04-02', 2],
+  ]);
+});
+
+test('moves one item to another day', async () => {
+  const view = await renderScreen(ImportByDayScreen);
+  await pickFromLibrary(view.device, [MAY_PHOTO, MAY_PHOTO]);
+
+  await pressButton('Change the date of photo 2');
+  await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', '2024-04-02');
+
+  expect(await saveImport(view)).toEqual([
+    ['2024-05-10', 1],
+    ['2024-04-02', 1],
+  ]);
+});
