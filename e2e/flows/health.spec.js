@@ -59,7 +59,7 @@ test('a birth date after a measurement is refused with the date of that measurem
   const page = await openHealthScreen(await openApp(family.parent), 'Growth');
   await clickButton(page, 'Edit details');
 
-  await chooseDate(page, 'Birth date', '2024-03-02');
+  await chooseDate(page, 'Date of birth', '2024-03-02');
   await clickButton(page, /^Save/);
 
   await expect(page.getByText(/growth measurement from 1 March 2024/)).toBeVisible();

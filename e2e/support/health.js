@@ -1,16 +1,15 @@
-import { addDays, addMonths, format } from 'date-fns';
-
+import { addCalendarDays, addCalendarMonths, getToday } from '../../src/utils/dates';
 import { callApi, createAccount, createChild } from './api';
 
 export const getDateFromToday = ({ months = 0, days = 0 }) =>
-  format(addDays(addMonths(new Date(), months), days), 'yyyy-MM-dd');
+  addCalendarDays(addCalendarMonths(getToday(), months), days);
 
-/** Creates a parent whose child is a year and two weeks old, unless `childFields` differ. */
+export const BIRTH_DATE = getDateFromToday({ months: -12, days: -14 });
+
 export const createFamily = async ({ childFields, unitSystem = 'metric' } = {}) => {
   const parent = await createAccount();
   parent.user = await callApi(parent, 'PATCH', '/me', { unit_system: unitSystem });
-  const birthDate = getDateFromToday({ months: -12, days: -14 });
-  const child = await createChild(parent, { birth_date: birthDate, ...childFields });
+  const child = await createChild(parent, { birth_date: BIRTH_DATE, ...childFields });
   return { parent, child };
 };
 

@@ -2,10 +2,10 @@ import { countDaysBetween } from './dates';
 
 const DAYS_PER_MONTH = 30.4375;
 const MAX_AGE_INTERVAL_COUNT = 4;
-const MAX_VALUE_INTERVAL_COUNT = 5;
+const MAX_VALUE_INTERVAL_COUNT = 10;
 const MIN_AXIS_DAYS = 28;
 const AXIS_PADDING_FACTOR = 1.08;
-const VALUE_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
+const VALUE_STEPS = [0.5, 1, 2, 5, 10, 20, 50];
 const PERCENTILE_KEYS = ['p3', 'p15', 'p50', 'p85', 'p97'];
 
 const createAgeSteps = (unit, unitDays, unitCounts) =>

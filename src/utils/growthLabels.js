@@ -24,14 +24,11 @@ export const formatPercentile = (percentile) => {
   return formatOrdinal(Math.round(percentile));
 };
 
-export const formatMeasurement = (indicator, value, unitSystem) =>
-  formatParts(indicator.getParts(value, unitSystem));
-
 /** '9.3 kg · 75 cm' */
 export const formatEntryMeasurements = (entry, unitSystem) =>
   Object.values(GROWTH_INDICATORS)
     .filter(({ field }) => entry[field] !== null)
-    .map((indicator) => formatMeasurement(indicator, entry[indicator.field], unitSystem))
+    .map(({ field, getParts }) => formatParts(getParts(entry[field], unitSystem)))
     .join(' · ');
 
 /** '62nd · 48th percentile', in the order of formatEntryMeasurements, or null without any. */

@@ -4,7 +4,7 @@ export const KG_PER_POUND = 0.45359237;
 export const CM_PER_INCH = 2.54;
 export const OUNCES_PER_POUND = 16;
 
-export const roundToDecimals = (value, decimalCount) => Number(value.toFixed(decimalCount));
+const roundToDecimals = (value, decimalCount) => Number(value.toFixed(decimalCount));
 
 export const convertPoundsToKg = ({ pounds, ounces }) =>
   roundToDecimals((pounds + ounces / OUNCES_PER_POUND) * KG_PER_POUND, 3);

@@ -43,7 +43,19 @@ export const groupDosesByAge = (doses, child) => {
   return Array.from(dosesByAge, ([age, ageDoses]) => ({ age, doses: ageDoses }));
 };
 
-export const isGroupComplete = (group) => group.doses.every(({ status }) => status === 'given');
+const isGiven = (dose) => dose.status === 'given';
+
+const moveToEnd = (items, predicate) => [
+  ...items.filter((item) => !predicate(item)),
+  ...items.filter(predicate),
+];
+
+/** Moves the given doses to the end of their group, and the groups with no others to the end. */
+export const sortGivenLast = (groups) =>
+  moveToEnd(groups, ({ doses }) => doses.every(isGiven)).map((group) => ({
+    ...group,
+    doses: moveToEnd(group.doses, isGiven),
+  }));
 
 /** Returns the earliest dose that is due, or else overdue, or else upcoming. */
 export const findNextDose = (doses) =>
@@ -52,7 +64,7 @@ export const findNextDose = (doses) =>
   );
 
 /** 'today', 'tomorrow', 'yesterday' or '14 March', for use inside a sentence. */
-export const formatDateInSentence = (date, today) =>
+const formatDateInSentence = (date, today) =>
   Math.abs(countDaysBetween(today, date)) <= 1
     ? formatRelativeDate(date, today).toLowerCase()
     : formatCompactDate(date, today);

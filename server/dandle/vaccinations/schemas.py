@@ -31,7 +31,7 @@ class VaccineDoseUpdate(BaseModel):
     note: Note | None = OMITTED
 
 
-class VaccineDoseRead(BaseModel):
+class VaccineDoseRecord(ReadModel):
     id: UUID
     child_id: UUID
     name: str
@@ -39,6 +39,9 @@ class VaccineDoseRead(BaseModel):
     given_on: date | None
     remind_days_before: int
     note: str | None
+
+
+class VaccineDoseRead(VaccineDoseRecord):
     status: VaccineStatus
 
 

@@ -16,6 +16,7 @@ from dandle.vaccinations.schemas import (
     PendingDoseRead,
     VaccineDoseCreate,
     VaccineDoseRead,
+    VaccineDoseRecord,
     VaccineDoseUpdate,
 )
 from dandle.vaccinations.status import derive_status
@@ -24,16 +25,8 @@ DOSE_ORDER = (VaccineDose.due_on, VaccineDose.name, VaccineDose.id)
 
 
 def build_dose_read(dose: VaccineDose, *, today: date) -> VaccineDoseRead:
-    return VaccineDoseRead(
-        id=dose.id,
-        child_id=dose.child_id,
-        name=dose.name,
-        due_on=dose.due_on,
-        given_on=dose.given_on,
-        remind_days_before=dose.remind_days_before,
-        note=dose.note,
-        status=derive_status(dose, today=today),
-    )
+    record = VaccineDoseRecord.model_validate(dose)
+    return VaccineDoseRead(**record.model_dump(), status=derive_status(dose, today=today))
 
 
 async def list_doses(db: AsyncSession, *, child_id: UUID, today: date) -> list[VaccineDoseRead]:

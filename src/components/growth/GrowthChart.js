@@ -7,8 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { FONTS, SPACING } from '../../constants/theme';
 import PercentileBands, { CHART_FONT_SIZE } from './PercentileBands';
 
-export const CHART_HEIGHT = 240;
-
+const CHART_HEIGHT = 240;
 const PERCENTILE_LABEL_WIDTH = 14;
 
 const GrowthChart = ({ chart, label }) => {
@@ -73,7 +72,7 @@ const GrowthChart = ({ chart, label }) => {
 
 const styles = StyleSheet.create({
   // The negative margins cancel the fixed padding of LineChart.
-  container: { height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginBottom: -SPACING.sm },
+  container: { height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginBottom: -SPACING.xs },
 });
 
 export default GrowthChart;

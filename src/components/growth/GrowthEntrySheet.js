@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -30,13 +31,20 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
   const {
     control,
     handleSubmit,
-    formState: { isDirty, dirtyFields },
+    trigger,
+    formState: { isDirty, isSubmitted, dirtyFields },
   } = useForm({
     defaultValues: getGrowthFormValues(entry ?? { measured_on: today }, unitSystem),
     resolver: zodResolver(
       createGrowthEntrySchema({ unitSystem, birthDate: child.birth_date, today }),
     ),
   });
+  const values = useWatch({ control });
+
+  // An edit revalidates only its own field, but it can resolve another field's error too.
+  useEffect(() => {
+    if (isSubmitted) trigger();
+  }, [isSubmitted, trigger, values]);
 
   const handleSaved = () => {
     haptics.playSuccess();

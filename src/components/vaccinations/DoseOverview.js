@@ -6,7 +6,7 @@ import {
   findNextDose,
   formatDoseDate,
   groupDosesByAge,
-  isGroupComplete,
+  sortGivenLast,
 } from '../../utils/vaccineDoses';
 import Badge from '../Badge';
 import ListCard from '../ListCard';
@@ -33,12 +33,10 @@ const DoseRow = ({ dose, today, onPress }) => {
   );
 };
 
-/** The next dose, then the doses by age, with the completed ages last. */
 const DoseOverview = ({ child, doses, onDosePress, onMarkGiven }) => {
   const today = useToday();
   const nextDose = findNextDose(doses);
-  const groups = groupDosesByAge(doses, child);
-  const openGroups = groups.filter((group) => !isGroupComplete(group));
+  const groups = sortGivenLast(groupDosesByAge(doses, child));
 
   return (
     <>
@@ -55,7 +53,7 @@ const DoseOverview = ({ child, doses, onDosePress, onMarkGiven }) => {
           message={`${child.name} has had every dose on this list.`}
         />
       )}
-      {[...openGroups, ...groups.filter(isGroupComplete)].map((group) => (
+      {groups.map((group) => (
         <Fragment key={group.age}>
           <SectionTitle>{group.age}</SectionTitle>
           <ListCard>

@@ -8,6 +8,7 @@ import GrowthOverview from '../../components/growth/GrowthOverview';
 import ParentsOnlyBoundary from '../../components/health/ParentsOnlyBoundary';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
+import QueryErrorNotice from '../../components/QueryErrorNotice';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import { RADIUS } from '../../constants/theme';
@@ -41,6 +42,7 @@ const ChildGrowth = ({ child, onEditChild }) => {
   const entriesQuery = useGrowthEntriesQuery(child.id);
   const curvesQuery = useGrowthCurvesQuery(child.id);
   const [form, setForm] = useState(null);
+  const hasEntries = entriesQuery.data?.length > 0;
 
   const handleAdd = () => setForm({ entry: undefined });
 
@@ -50,11 +52,12 @@ const ChildGrowth = ({ child, onEditChild }) => {
       headerRight={<ChildSwitcherButton parentsOnly />}
       onRefresh={() => refreshGrowth(child.id)}
       floatingAction={
-        entriesQuery.data?.length > 0 && (
-          <FloatingAddButton label="Add a measurement" onPress={handleAdd} />
-        )
+        hasEntries && <FloatingAddButton label="Add a measurement" onPress={handleAdd} />
       }
     >
+      {hasEntries && curvesQuery.isLoadingError && (
+        <QueryErrorNotice error={curvesQuery.error} onRetry={curvesQuery.refetch} />
+      )}
       <QueryBoundary query={entriesQuery} skeleton={<GrowthSkeleton />}>
         {(entries) =>
           entries.length > 0 ? (

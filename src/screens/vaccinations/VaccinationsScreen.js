@@ -71,11 +71,7 @@ const ChildVaccinations = ({ child, onOpenSchedule }) => {
                 onMarkGiven={(dose) => setSheet({ name: 'markGiven', dose })}
               />
               {child.birth_date && (
-                <Button
-                  variant="tonal"
-                  label="Add doses from a schedule"
-                  onPress={onOpenSchedule}
-                />
+                <Button variant="text" label="Add doses from a schedule" onPress={onOpenSchedule} />
               )}
               <AppText variant="caption" color="textSecondary" align="center">
                 Always follow your clinic’s schedule.

@@ -4,7 +4,7 @@ import GrowthScreen from '../../../src/screens/growth/GrowthScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild, buildUser } from '../../support/builders/accounts';
 import { buildGrowthCurves, buildGrowthEntry } from '../../support/builders/health';
-import { pressButton } from '../../support/interactions';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const ENTRIES_PATH = '/children/child-1/growth-entries';
@@ -17,7 +17,7 @@ const renderGrowth = ({ entries = [buildGrowthEntry()], curves, child, user } = 
 
 const submitWeight = async (weight) => {
   await pressButton('Add a measurement');
-  fireEvent.changeText(await screen.findByLabelText('Weight'), weight);
+  await fillField('Weight', weight);
   await pressButton('Save');
 };
 
@@ -77,6 +77,16 @@ test('a weight of 150 kg is blocked with the range message', async () => {
 
   expect(await screen.findByText('Weight must be between 0.5 and 120 kg.')).toBeOnTheScreen();
   expect(getRequestBodies('post', ENTRIES_PATH)).toEqual([]);
+});
+
+test('typing a height clears the error of an empty form', async () => {
+  await renderGrowth({ entries: [] });
+  await submitWeight('');
+  await screen.findByText('Enter a weight, a height or both.');
+
+  await fillField('Height', '69');
+
+  await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
 });
 
 test('a failed save shows the cause and keeps the typed weight', async () => {
