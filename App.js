@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './src/api/queryClient';
 import AppStartup from './src/components/app/AppStartup';
+import ChildrenProvider from './src/components/app/ChildrenProvider';
 import ToastHost from './src/components/ToastHost';
 import { darkTheme, lightTheme } from './src/constants/theme';
 import { DeviceContext } from './src/context/DeviceContext';
@@ -24,7 +25,7 @@ export const AppProviders = ({ deviceAdapters, children }) => {
             <KeyboardProvider>
               <PaperProvider theme={theme}>
                 <StatusBar style="auto" />
-                {children}
+                <ChildrenProvider>{children}</ChildrenProvider>
                 <ToastHost />
               </PaperProvider>
             </KeyboardProvider>

@@ -1,6 +1,8 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useContext } from 'react';
 
 import { queryClient } from '../api/queryClient';
+import { ChildrenContext } from '../context/ChildrenContext';
 import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
 import { useSelectedChildStore } from '../stores/selectedChildStore';
 
@@ -33,8 +35,8 @@ export const applyChildRemoval = (childId) =>
 
 export const useChildrenQuery = () => useQuery(childrenQueryOptions);
 
-// Many components read the list, and the navigator's useChildrenQuery keeps it current.
-const useCachedChildren = () => useQuery({ ...childrenQueryOptions, refetchOnMount: false }).data;
+/** Returns the list from ChildrenProvider, so that all components of one render see the same one. */
+export const useCachedChildren = () => useContext(ChildrenContext);
 
 /** Returns undefined when the user has no access to `childId`. */
 export const useChild = (childId) => useCachedChildren()?.find(({ id }) => id === childId);
