@@ -32,15 +32,20 @@ export const useDeleteMemoryMutation = (memory, onDeleted) =>
   });
 
 /** Reports its outcome in a toast, because Undo runs after the memory's screen has closed. */
-export const useRestoreMemoryMutation = () =>
-  useMutation({
+export const useRestoreMemoryMutation = () => {
+  const mutation = useMutation({
     mutationFn: (memoryId) => restoreMemory(memoryId),
     onSuccess: (memory) => {
       applyMemoryChange(memory);
       showToast('Memory restored');
     },
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: (error, memoryId) => {
+      const retryAction = { actionLabel: 'Try again', onAction: () => mutation.mutate(memoryId) };
+      showToast(getErrorMessage(error), error.isRetryable ? retryAction : undefined);
+    },
   });
+  return mutation;
+};
 
 export const useEraseMemoryMutation = (childId) => {
   const queryClient = useQueryClient();

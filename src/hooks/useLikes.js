@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { likeMemory, listLikers, unlikeMemory } from '../services/likeService';
 import { storeMemory } from './memoryCache';
@@ -11,6 +12,7 @@ export const useLikersQuery = (memoryId) =>
 export const useLikeMutation = (memoryId) => {
   const queryClient = useQueryClient();
   const queryKey = memoryKeys.detail(memoryId);
+  const isLikedOnServerRef = useRef(false);
 
   const storeIsLiked = (isLiked) => {
     const memory = queryClient.getQueryData(queryKey);
@@ -19,19 +21,25 @@ export const useLikeMutation = (memoryId) => {
     storeMemory({ ...memory, is_liked: isLiked, like_count: likeCount });
   };
 
+  const isOnlyMutation = () => queryClient.isMutating({ mutationKey: queryKey }) === 1;
+
   return useMutation({
     mutationKey: queryKey,
     // Mutations in one scope run in order, so the last of several quick taps wins.
     scope: { id: `like:${memoryId}` },
     mutationFn: (isLiked) => (isLiked ? likeMemory(memoryId) : unlikeMemory(memoryId)),
     onMutate: async (isLiked) => {
+      if (isOnlyMutation()) isLikedOnServerRef.current = !isLiked;
       await queryClient.cancelQueries({ queryKey, exact: true });
       storeIsLiked(isLiked);
     },
-    onError: (_error, isLiked) => storeIsLiked(!isLiked),
+    onSuccess: (_result, isLiked) => {
+      isLikedOnServerRef.current = isLiked;
+    },
     onSettled: () => {
-      const isLastMutation = queryClient.isMutating({ mutationKey: queryKey }) === 1;
-      if (isLastMutation) queryClient.invalidateQueries({ queryKey });
+      if (!isOnlyMutation()) return;
+      storeIsLiked(isLikedOnServerRef.current);
+      queryClient.invalidateQueries({ queryKey });
     },
   });
 };

@@ -53,7 +53,7 @@ export const formatAge = (child, date) =>
     ? formatAgeSinceBirth(child.birth_date, date)
     : formatPregnancyWeek(getPregnancyWeek(child, date));
 
-/** The age that the child reaches in a month, up to today: '12 months' or 'Weeks 27–31'. */
+/** The age that the child reaches in a month: '12 months', 'Turning 13 months' or 'Weeks 27–31'. */
 export const formatAgeInMonth = (child, month, today) => {
   const firstDate = getMonthStart(month);
   const lastDate = today.startsWith(month) ? today : getMonthEnd(month);
@@ -64,8 +64,11 @@ export const formatAgeInMonth = (child, month, today) => {
     return firstWeek < lastWeek ? `Weeks ${firstWeek}–${lastWeek}` : formatPregnancyWeek(lastWeek);
   }
 
-  const monthCount = countMonthsBetween(child.birth_date, lastDate);
+  const monthCount = countMonthsBetween(child.birth_date, getMonthEnd(month));
   if (monthCount === 0) return 'Newborn';
-  if (monthCount <= MAX_AGE_IN_MONTHS) return formatCount(monthCount, 'month');
-  return formatYearsAndMonths(monthCount);
+  const age =
+    monthCount <= MAX_AGE_IN_MONTHS
+      ? formatCount(monthCount, 'month')
+      : formatYearsAndMonths(monthCount);
+  return countMonthsBetween(child.birth_date, lastDate) < monthCount ? `Turning ${age}` : age;
 };

@@ -1,10 +1,6 @@
 import { getMonthOf } from './dates';
 
 export const GRID_COLUMN_COUNT = 3;
-export const GRID_GAP = 2;
-
-export const getTileSize = (gridWidth) =>
-  (gridWidth - GRID_GAP * (GRID_COLUMN_COUNT - 1)) / GRID_COLUMN_COUNT;
 
 const groupByMonth = (tiles) => {
   const tilesByMonth = new Map();
@@ -16,23 +12,38 @@ const groupByMonth = (tiles) => {
   return [...tilesByMonth];
 };
 
-// A row is keyed by its position in the month, so a new memory leaves the other rows' keys intact.
-const buildMonthRows = (month, tiles) =>
+// A row is keyed by its position in the group, so a new memory leaves the other rows' keys intact.
+const buildTileRows = (groupKey, tiles) =>
   Array.from({ length: Math.ceil(tiles.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => ({
     type: rowIndex === 0 && tiles.length >= GRID_COLUMN_COUNT ? 'featured' : 'tiles',
-    key: `${month}:${rowIndex}`,
+    key: `${groupKey}:${rowIndex}`,
     tiles: tiles.slice(rowIndex * GRID_COLUMN_COUNT, (rowIndex + 1) * GRID_COLUMN_COUNT),
   }));
 
+const buildMonthRows = (tiles) =>
+  groupByMonth(tiles).flatMap(([month, monthTiles]) => [
+    { type: 'month', key: month, month, tiles: [] },
+    ...buildTileRows(month, monthTiles),
+  ]);
+
+const buildUngroupedRows = (tiles) =>
+  tiles.length < GRID_COLUMN_COUNT
+    ? [{ type: 'wide', key: 'all', tiles }]
+    : buildTileRows('all', tiles);
+
 /**
- * Lays sorted tiles out as list rows: a 'header' for each month, then rows of up to three tiles.
- * In a 'featured' row the first tile spans two columns and two rows.
+ * Lays one or more sorted tiles out as list rows. A row's type is one of:
+ * - 'banner' and 'month': headers, which have no tiles;
+ * - 'tiles': up to three tiles of one column each;
+ * - 'featured': three tiles, of which the first spans two columns and two rows;
+ * - 'wide': the only one or two tiles of the grid, which share its width.
  */
-export const buildGridRows = (tiles, { hasMonthHeaders }) =>
-  groupByMonth(tiles).flatMap(([month, monthTiles], monthIndex) => {
-    // The list holds its first visible key in place. With a constant key for the first header, a
-    // list that is scrolled to the top shows a new month instead of inserting it out of view.
-    const header = { type: 'header', key: monthIndex === 0 ? 'first' : month, month, tiles: [] };
-    const monthRows = buildMonthRows(month, monthTiles);
-    return hasMonthHeaders ? [header, ...monthRows] : monthRows;
-  });
+export const buildGridRows = (tiles, { hasMonthHeaders, hasBanner }) => {
+  const [firstRow, ...otherRows] = [
+    ...(hasBanner ? [{ type: 'banner', tiles: [] }] : []),
+    ...(hasMonthHeaders ? buildMonthRows(tiles) : buildUngroupedRows(tiles)),
+  ];
+  // FlashList holds its first visible key in place. With a constant first key, a list that is
+  // scrolled to the top shows a new first row instead of inserting it out of view.
+  return [{ ...firstRow, key: 'first' }, ...otherRows];
+};

@@ -35,7 +35,10 @@ test('an invalid range is ignored in another date mode', () => {
 });
 
 test('one day is a range that starts and ends on it', () => {
-  expect(parseSearch({ dateMode: 'day' }).data).toMatchObject({ from: '2024-05-10', to: '2024-05-10' });
+  expect(parseSearch({ dateMode: 'day' }).data).toMatchObject({
+    from: '2024-05-10',
+    to: '2024-05-10',
+  });
 });
 
 test.each([

@@ -51,7 +51,7 @@ export const buildQueuedPhoto = ({ id = 'queued-1', failure = null, ...memory } 
     visibility: 'family',
     ...memory,
   },
-  items: [{ id: `${id}-cover`, kind: 'image', path: `uploads/user-1/${id}.jpg` }],
+  items: [{ id: `${id}-cover`, kind: 'image', originalPath: `uploads/user-1/${id}.jpg` }],
   failure,
 });
 

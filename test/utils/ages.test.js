@@ -59,6 +59,10 @@ test.each([
   expect(formatAgeInMonth(BORN_CHILD, month, '2027-01-01')).toBe(expectedAge);
 });
 
-test('the current month counts only as far as today', () => {
+test('an age that is still ahead in the current month is not stated as reached', () => {
+  expect(formatAgeInMonth(BORN_CHILD, '2024-04', '2024-04-02')).toBe('Turning 1 month');
+});
+
+test('the current month of a pregnancy counts only as far as today', () => {
   expect(formatAgeInMonth(UNBORN_CHILD, '2025-03', '2025-03-10')).toBe('Weeks 26–28');
 });

@@ -18,6 +18,14 @@ test('the same month of two years gets two headers', () => {
   expect(describeRows(tiles)).toEqual(['2025-05', 'tiles 1', '2024-05', 'tiles 1']);
 });
 
-test('month headers can be left out', () => {
-  expect(describeRows(buildDailyTiles(3), { hasMonthHeaders: false })).toEqual(['featured 3']);
+test('without month headers, a row continues across months', () => {
+  const tiles = ['2025-05-01', '2025-04-01', '2025-03-01'].map((date) =>
+    buildTile({ taken_on: date }),
+  );
+
+  expect(describeRows(tiles, { hasMonthHeaders: false })).toEqual(['featured 3']);
+});
+
+test('without month headers, two tiles share the whole width', () => {
+  expect(describeRows(buildDailyTiles(2), { hasMonthHeaders: false })).toEqual(['wide 2']);
 });

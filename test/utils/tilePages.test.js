@@ -21,7 +21,9 @@ const PAGES = [buildPage([28, 26]), buildPage([24, 22]), buildPage([20, 18])];
 
 describe('storeFirstPage', () => {
   test('keeps the tile that a new memory pushes out of the first page', () => {
-    expect(listIds(storeFirstPage(PAGES, buildPage([30, 28])))).toEqual([30, 28, 26, 24, 22, 20, 18]);
+    expect(listIds(storeFirstPage(PAGES, buildPage([30, 28])))).toEqual([
+      30, 28, 26, 24, 22, 20, 18,
+    ]);
   });
 
   test('drops a deleted tile without repeating the one that moves up', () => {

@@ -35,7 +35,6 @@ const AlbumTitleForm = ({ title, submitLabel, album, mutation, onSaved, onDismis
         name="title"
         label="Album name"
         placeholder="Days out, Bath time, First Christmas…"
-        autoFocus
         returnKeyType="done"
         onSubmitEditing={isSubmitting ? undefined : handleSave}
       />

@@ -14,13 +14,12 @@ import TileList from './TileList';
  * @param {object} props
  * @param {object} props.list The result of useChildMemoryList or useSearchResultList.
  * @param {object} [props.child] Adds this child's age to each month header.
- * @param {React.ReactNode} [props.header] Scrolls with the tiles, above the first month.
+ * @param {React.ReactNode} [props.banner] Scrolls with the tiles, above the first month.
  * @param {(tile: object) => object} [props.getTileProps] Returns further props of a MemoryTile.
  * @param {(tile: object) => void} [props.onTilePress] Replaces opening the memory.
  */
 const MemoryGrid = ({
   list,
-  header,
   emptyState,
   hasMonthHeaders = true,
   onTilePress,
@@ -56,7 +55,6 @@ const MemoryGrid = ({
       list={list}
       hasMonthHeaders={hasMonthHeaders}
       onTilePress={onTilePress ?? openTile}
-      ListHeaderComponent={header}
       {...refreshProps}
       {...tileListProps}
     />

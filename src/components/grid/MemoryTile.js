@@ -13,7 +13,7 @@ import TileMarks from './TileMarks';
 import UploadOverlay from './UploadOverlay';
 
 /** One memory in the grid. With a boolean `isSelected` it is a checkbox. */
-const MemoryTile = ({ tile, size, isFeatured = false, isSelected, childName, onPress }) => {
+const MemoryTile = ({ tile, size, isLarge = false, isSelected, childName, onPress }) => {
   const styles = useThemedStyles(createStyles);
   const isSelectable = isSelected !== undefined;
 
@@ -28,12 +28,12 @@ const MemoryTile = ({ tile, size, isFeatured = false, isSelected, childName, onP
       >
         <View style={[{ width: size, height: size }, isQueuedTile(tile) && styles.queued]}>
           {tile.cover_media ? (
-            <MediaImage media={tile.cover_media} isFullSize={isFeatured} style={styles.image} />
+            <MediaImage media={tile.cover_media} isFullSize={isLarge} style={styles.image} />
           ) : (
             <NotePreview text={tile.story_excerpt} size={size} />
           )}
         </View>
-        <TileMarks tile={tile} isFeatured={isFeatured} childName={childName} />
+        <TileMarks tile={tile} isLarge={isLarge} childName={childName} />
         {isSelectable && (
           <View style={[styles.checkbox, isSelected && styles.checked]}>
             {isSelected && <Icon name="check-bold" size={16} color="onPrimary" />}

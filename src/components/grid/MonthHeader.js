@@ -31,7 +31,7 @@ const MonthHeader = ({ month, age, onPress }) => {
         variant="labelMedium"
         color="textSecondary"
         align="right"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.age}
       >

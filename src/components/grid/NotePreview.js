@@ -7,7 +7,7 @@ import Icon from '../Icon';
 
 const MIN_LARGE_NOTE_SIZE = 180;
 const SMALL_NOTE = { variant: 'keepsakeSmall', iconSize: 20, padding: 10, paddingVertical: 6 };
-const LARGE_NOTE = { variant: 'keepsake', iconSize: 32, padding: 20, paddingVertical: 30 };
+const LARGE_NOTE = { variant: 'keepsake', iconSize: 32, padding: 24, paddingVertical: 30 };
 
 /** As many whole lines of a note as fit in a square tile of `size`. */
 const NotePreview = ({ text, size }) => {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNearbyPageQuery } from '../../hooks/useMemoryList';
 import { useToday } from '../../hooks/useToday';
 import { formatAgeInMonth } from '../../utils/ages';
-import { buildGridRows } from '../../utils/gridRows';
+import { buildGridRows, GRID_COLUMN_COUNT } from '../../utils/gridRows';
 import GridRow from './GridRow';
 import MemoryTile from './MemoryTile';
 import MonthHeader from './MonthHeader';
@@ -29,6 +29,7 @@ const getNearbyTiles = (rows, rowIndex) =>
 const TileList = ({
   list,
   child,
+  banner,
   hasMonthHeaders,
   getTileProps,
   onTilePress,
@@ -41,12 +42,13 @@ const TileList = ({
   const [screenOffset, setScreenOffset] = useState(0);
   const [visibleRowIndex, setVisibleRowIndex] = useState(0);
 
+  const hasBanner = Boolean(banner);
   const rows = useMemo(
-    () => buildGridRows(list.tiles, { hasMonthHeaders }),
-    [list.tiles, hasMonthHeaders],
+    () => buildGridRows(list.tiles, { hasMonthHeaders, hasBanner }),
+    [list.tiles, hasMonthHeaders, hasBanner],
   );
   const headerIndices = useMemo(
-    () => rows.flatMap((row, rowIndex) => (row.type === 'header' ? [rowIndex] : [])),
+    () => rows.flatMap((row, rowIndex) => (row.type === 'month' ? [rowIndex] : [])),
     [rows],
   );
   const pageQuery = useNearbyPageQuery(list, getNearbyTiles(rows, visibleRowIndex));
@@ -65,15 +67,16 @@ const TileList = ({
     return <StickyHeaderBackground screenOffset={screenOffset}>{header}</StickyHeaderBackground>;
   };
 
-  const renderTiles = (tiles, isFeatured) => (
+  const renderTiles = ({ type, tiles }) => (
     <GridRow
-      isFeatured={isFeatured}
+      isFeatured={type === 'featured'}
+      columnCount={type === 'wide' ? tiles.length : GRID_COLUMN_COUNT}
       renderCell={(cellIndex, size) =>
         cellIndex < tiles.length && (
           <MemoryTile
             tile={tiles[cellIndex]}
             size={size}
-            isFeatured={isFeatured && cellIndex === 0}
+            isLarge={type === 'wide' || (type === 'featured' && cellIndex === 0)}
             onPress={onTilePress}
             {...getTileProps?.(tiles[cellIndex])}
           />
@@ -82,10 +85,12 @@ const TileList = ({
     />
   );
 
-  const renderRow = ({ item: row, target }) =>
-    row.type === 'header'
-      ? renderHeader(row.month, target === 'StickyHeader')
-      : renderTiles(row.tiles, row.type === 'featured');
+  // The banner is a row because the sticky header would cover a ListHeaderComponent that loads late.
+  const renderRow = ({ item: row, target }) => {
+    if (row.type === 'banner') return banner;
+    if (row.type === 'month') return renderHeader(row.month, target === 'StickyHeader');
+    return renderTiles(row);
+  };
 
   return (
     <View ref={containerRef} onLayout={handleLayout} style={styles.container}>

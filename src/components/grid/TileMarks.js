@@ -17,11 +17,11 @@ const getReactionMarks = (tile) =>
     tile.comment_count > 0 && { icon: 'comment', text: tile.comment_count },
   ].filter(Boolean);
 
-const TileMarks = ({ tile, isFeatured, childName }) => (
+const TileMarks = ({ tile, isLarge, childName }) => (
   <>
     {childName && <MediaPill marks={[{ text: childName }]} style={styles.topLeft} />}
     <MediaPill marks={getContentMarks(tile)} style={styles.topRight} />
-    {isFeatured && <MediaPill marks={getReactionMarks(tile)} style={styles.bottomLeft} />}
+    {isLarge && <MediaPill marks={getReactionMarks(tile)} style={styles.bottomLeft} />}
     {tile.cover_media?.kind === 'video' && (
       <MediaPill
         marks={[{ icon: 'play', text: formatDuration(tile.cover_media.duration_s) }]}

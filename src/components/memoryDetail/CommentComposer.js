@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useCreateCommentMutation } from '../../hooks/useComments';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -41,11 +41,12 @@ const CommentComposer = ({ memoryId, onSent }) => {
         label="Add a comment"
         hideLabel
         multiline
+        rows={text === '' ? 1 : undefined}
         value={text}
         onChangeText={setText}
         error={validationError?.issues[0].message ?? (error && getErrorMessage(error))}
         style={styles.field}
-        inputStyle={[styles.input, text === '' && styles.emptyInput]}
+        inputStyle={styles.input}
       />
       <RoundIconButton
         variant="plain"
@@ -75,8 +76,13 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
     },
     field: { flex: 1 },
-    input: { minHeight: 0, maxHeight: 120, alignSelf: 'center' },
-    emptyInput: { height: 46 },
+    input: {
+      minHeight: 0,
+      maxHeight: 120,
+      paddingTop: 14,
+      borderRadius: RADIUS.card - 1,
+      backgroundColor: colors.surfaceVariant,
+    },
     sendButton: { marginTop: SPACING.xs },
   });
 

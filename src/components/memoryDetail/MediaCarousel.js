@@ -9,14 +9,17 @@ import MediaImage from '../grid/MediaImage';
 import MediaPill from '../grid/MediaPill';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
-import { HERO_OVERLAP, useHeroSize } from './heroLayout';
+import { HERO_OVERLAP } from './heroLayout';
 
 const BACKDROP_BLUR_RADIUS = 40;
 
+// Cropping more than this would cut people out of a group photo.
+const MIN_VISIBLE_WIDTH_FRACTION = 0.72;
+
 const CarouselPage = ({ item, label, size, onPress }) => {
   const styles = useThemedStyles(createStyles);
-  // Cropping a landscape photo to the portrait frame would cut people out of it.
-  const isLandscape = item.width > item.height;
+  const coverWidth = (size.height * item.width) / item.height;
+  const isLetterboxed = size.width / coverWidth < MIN_VISIBLE_WIDTH_FRACTION;
   const isVideo = item.kind === 'video';
 
   return (
@@ -25,13 +28,13 @@ const CarouselPage = ({ item, label, size, onPress }) => {
       onPress={onPress}
       style={[styles.page, size]}
     >
-      {isLandscape && (
+      {isLetterboxed && (
         <MediaImage media={item} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />
       )}
       <MediaImage
         media={item}
         isFullSize
-        contentFit={isLandscape ? 'contain' : 'cover'}
+        contentFit={isLetterboxed ? 'contain' : 'cover'}
         style={StyleSheet.absoluteFill}
       />
       {isVideo && (
@@ -46,9 +49,8 @@ const CarouselPage = ({ item, label, size, onPress }) => {
   );
 };
 
-const MediaCarousel = ({ media, onItemPress }) => {
+const MediaCarousel = ({ media, size, onItemPress }) => {
   const styles = useThemedStyles(createStyles);
-  const size = useHeroSize();
   const [pageIndex, setPageIndex] = useState(0);
   const pageNumber = Math.min(Math.max(pageIndex + 1, 1), media.length);
 

@@ -24,7 +24,7 @@ const MemoryDetail = ({ memory, child }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const headerHeight = useOverlayHeaderHeight();
-  const heroSize = useHeroSize();
+  const heroSize = useHeroSize(memory.media);
   const scrollViewRef = useRef(null);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const refreshProps = usePullToRefresh(() =>
@@ -62,7 +62,7 @@ const MemoryDetail = ({ memory, child }) => {
       >
         {hasMedia ? (
           <>
-            <MediaCarousel media={memory.media} onItemPress={handleMediaPress} />
+            <MediaCarousel media={memory.media} size={heroSize} onItemPress={handleMediaPress} />
             <LinearGradient
               colors={[colors.backdrop, 'transparent']}
               style={[styles.statusBarScrim, { height: headerHeight }]}

@@ -10,7 +10,7 @@ import { formatDate } from '../../utils/dates';
 import { formatAddedBy } from '../../utils/memoryLabels';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import Chip from '../Chip';
+import Button from '../Button';
 import Notice from '../Notice';
 
 const MemorySummary = ({ memory, child }) => {
@@ -38,7 +38,9 @@ const MemorySummary = ({ memory, child }) => {
         <AppText selectable>{memory.story}</AppText>
       )}
       {memory.album_title !== null && (
-        <Chip
+        <Button
+          compact
+          variant="text"
           icon="image-album"
           label={memory.album_title}
           aria-label={`Album, ${memory.album_title}`}
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  album: { alignSelf: 'flex-start' },
+  album: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -SPACING.md },
 });
 
 export default MemorySummary;

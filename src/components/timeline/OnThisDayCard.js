@@ -1,10 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useOnThisDayQuery } from '../../hooks/useMemories';
 import { useOpenTile } from '../../hooks/useOpenTile';
 import { useToday } from '../../hooks/useToday';
-import { dismissOnThisDay, useIsOnThisDayDismissed } from '../../stores/onThisDayStore';
 import { formatAge } from '../../utils/ages';
 import { formatAnniversary, formatTileLabel } from '../../utils/memoryLabels';
 import AppText from '../AppText';
@@ -15,13 +13,10 @@ import Touchable from '../Touchable';
 
 const THUMBNAIL_SIZE = 60;
 
-const OnThisDayCard = ({ child }) => {
+const OnThisDayCard = ({ child, tiles, onDismiss }) => {
   const today = useToday();
   const openTile = useOpenTile();
-  const isDismissed = useIsOnThisDayDismissed(child, today);
-  const { data: tiles = [] } = useOnThisDayQuery(child.id, today);
 
-  if (isDismissed || tiles.length === 0) return null;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -33,7 +28,7 @@ const OnThisDayCard = ({ child }) => {
           icon="close"
           color="textSecondary"
           label="Hide On this day until tomorrow"
-          onPress={() => dismissOnThisDay(child, today)}
+          onPress={onDismiss}
         />
       </View>
       <ScrollView

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import AlbumMenu from '../../components/albums/AlbumMenu';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -8,6 +10,7 @@ import HeaderTitle from '../../components/HeaderTitle';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import UnavailableState from '../../components/UnavailableState';
+import { SPACING } from '../../constants/theme';
 import { useAlbumsQuery } from '../../hooks/useAlbums';
 import { useChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
@@ -26,6 +29,7 @@ const AlbumDetail = ({ album, navigation }) => {
   return (
     <Screen
       scroll={false}
+      contentStyle={styles.content}
       headerLeft={
         <HeaderTitle
           title={album.title}
@@ -40,7 +44,7 @@ const AlbumDetail = ({ album, navigation }) => {
     >
       <MemoryGrid
         list={list}
-        child={child}
+        hasMonthHeaders={false}
         emptyState={
           <EmptyState
             illustration="albums"
@@ -65,11 +69,15 @@ const AlbumDetailScreen = ({ navigation, route }) => {
   if (album) return <AlbumDetail album={album} navigation={navigation} />;
   return (
     <Screen scroll={false} title="Album">
-      <QueryBoundary query={albumsQuery} skeleton={<MemoryGridSkeleton hasMonthHeader />}>
+      <QueryBoundary query={albumsQuery} skeleton={<MemoryGridSkeleton />}>
         {() => <UnavailableState />}
       </QueryBoundary>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm },
+});
 
 export default AlbumDetailScreen;

@@ -17,6 +17,7 @@ import UploadStatusBanner from '../../components/uploads/UploadStatusBanner';
 import { SPACING } from '../../constants/theme';
 import { useSelectedChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
+import { useOnThisDay } from '../../hooks/useOnThisDay';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
 import { getMonthEnd, getMonthOf } from '../../utils/dates';
@@ -27,6 +28,7 @@ const ChildTimeline = ({ child, navigation }) => {
   const [startMonth, setStartMonth] = useState();
   const [pressedMonth, setPressedMonth] = useState();
   const list = useChildMemoryList(child.id, { to: startMonth && getMonthEnd(startMonth) });
+  const onThisDay = useOnThisDay(child);
   const isEmpty = list.query.data !== undefined && list.tiles.length === 0;
 
   const showLatest = () => setStartMonth(undefined);
@@ -75,8 +77,19 @@ const ChildTimeline = ({ child, navigation }) => {
       <MemoryGrid
         list={list}
         child={child}
-        header={startMonth ? null : <OnThisDayCard child={child} />}
-        emptyState={<TimelineEmptyState child={child} onAddPress={handleAddPress} />}
+        banner={
+          !startMonth &&
+          onThisDay.tiles.length > 0 && (
+            <OnThisDayCard child={child} tiles={onThisDay.tiles} onDismiss={onThisDay.dismiss} />
+          )
+        }
+        emptyState={
+          startMonth ? (
+            <EmptyState illustration="calendar" title="Nothing this far back" />
+          ) : (
+            <TimelineEmptyState child={child} onAddPress={handleAddPress} />
+          )
+        }
         onMonthPress={setPressedMonth}
       />
       {startMonth && (

@@ -6,9 +6,11 @@ import { addCalendarDays, addCalendarYears, getToday } from '../../../src/utils/
 import { apiMock } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { buildTile } from '../../support/builders/memories';
+import { pressButton, pressControl } from '../../support/interactions';
 import { listTileLabels, mockMemoryList } from '../../support/memoryGrid';
-import { pressControl } from '../../support/pressControl';
 import { renderScreen } from '../../support/renderScreen';
+
+jest.useFakeTimers();
 
 beforeEach(() => {
   mockMemoryList([buildTile({ id: 'memory-2', taken_on: '2025-03-14' }), buildTile()]);
@@ -24,14 +26,14 @@ beforeEach(() => {
 });
 
 const chooseMay2024 = async () => {
-  await pressControl('2024', 'radio');
-  await pressControl('May 2024, 1 memory');
+  await pressControl('radio', '2024');
+  await pressButton('May 2024, 1 memory');
 };
 
 describe('the month picker', () => {
   beforeEach(async () => {
     await renderScreen(HomeScreen);
-    await pressControl('March 2025, jump to another month');
+    await pressButton('March 2025, jump to another month');
   });
 
   test('disables a month without memories', async () => {
@@ -47,7 +49,7 @@ describe('the month picker', () => {
   test('is undone by Back to latest', async () => {
     await chooseMay2024();
 
-    await pressControl('Back to latest');
+    await pressButton('Back to latest');
 
     expect(await screen.findByLabelText('Photo, 14 March 2025')).toBeOnTheScreen();
   });
@@ -56,11 +58,11 @@ describe('the month picker', () => {
 describe('the calendar', () => {
   test('reaches a marked day of another year', async () => {
     const { onNavigate } = await renderScreen(HomeScreen);
-    await pressControl('Calendar');
-    await pressControl(/choose a month and year/);
+    await pressButton('Calendar');
+    await pressButton(/choose a month and year/);
     await chooseMay2024();
 
-    await pressControl('10 May 2024, 1 memory');
+    await pressButton('10 May 2024, 1 memory');
 
     expect(onNavigate).toHaveBeenCalledWith('DateView', { childId: 'child-1', date: '2024-05-10' });
   });
@@ -68,9 +70,9 @@ describe('the calendar', () => {
   test('steps back from the month of the newest memory', async () => {
     await renderScreen(HomeScreen);
     await screen.findByLabelText('Photo, 14 March 2025');
-    await pressControl('Calendar');
+    await pressButton('Calendar');
 
-    await pressControl('Previous month');
+    await pressButton('Previous month');
 
     expect(await screen.findByLabelText('28 February 2025, 0 memories')).toBeOnTheScreen();
   });
@@ -85,7 +87,7 @@ describe('On this day', () => {
   test('opens a memory from a year ago', async () => {
     const { onNavigate } = await renderScreen(HomeScreen);
 
-    await pressControl(/^1 year ago/);
+    await pressButton(/^1 year ago/);
 
     expect(onNavigate).toHaveBeenCalledWith('MemoryDetail', { memoryId: 'memory-3' });
   });
@@ -93,7 +95,7 @@ describe('On this day', () => {
   test('can be dismissed', async () => {
     await renderScreen(HomeScreen);
 
-    await pressControl('Hide On this day until tomorrow');
+    await pressButton('Hide On this day until tomorrow');
 
     expect(screen.queryByText('On this day')).toBeNull();
   });

@@ -12,6 +12,7 @@ import {
   buildNoteTile,
   buildTile,
 } from '../../support/builders/memories';
+import { pressButton } from '../../support/interactions';
 import {
   buildQueuedPhoto,
   listTileLabels,
@@ -21,8 +22,9 @@ import {
   setQueueState,
   TIMELINE_URL,
 } from '../../support/memoryGrid';
-import { pressControl } from '../../support/pressControl';
 import { renderScreen } from '../../support/renderScreen';
+
+jest.useFakeTimers();
 
 const AS_FOLLOWER = { children: [buildChild({ role: 'family', can_add: false })] };
 
@@ -64,7 +66,7 @@ describe('the grid', () => {
   test('opens a memory', async () => {
     const { onNavigate } = await renderHome([buildTile()]);
 
-    await pressControl('Photo, 10 May 2024');
+    await pressButton('Photo, 10 May 2024');
 
     expect(onNavigate).toHaveBeenCalledWith('MemoryDetail', { memoryId: 'memory-1' });
   });
@@ -77,7 +79,7 @@ describe('the grid', () => {
     await screen.findByRole('button', { name: 'Try again' });
     mockMemoryList(tiles);
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText('Photo, 30 January 2025')).toBeOnTheScreen();
   });
@@ -87,7 +89,7 @@ describe('with nothing to show', () => {
   test('a parent is invited to add the first memory', async () => {
     const { onNavigate } = await renderHome([]);
 
-    await pressControl('Add a memory');
+    await pressButton('Add a memory');
 
     expect(screen.getByText('No memories yet. Add the first one.')).toBeOnTheScreen();
     expect(onNavigate).toHaveBeenCalledWith('AddMemory', { childId: 'child-1' });
@@ -103,7 +105,7 @@ describe('with nothing to show', () => {
     apiMock.onGet(TIMELINE_URL).replyOnce(500);
     await renderHome([buildTile()]);
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText('Photo, 10 May 2024')).toBeOnTheScreen();
   });
@@ -134,7 +136,7 @@ describe('a queued memory', () => {
     const { device, onNavigate } = await renderHome([]);
     await setQueueState(device, { entries: [buildQueuedPhoto()] });
 
-    await pressControl('Photo, 10 May 2024, waiting to upload');
+    await pressButton('Photo, 10 May 2024, waiting to upload');
 
     expect(onNavigate).toHaveBeenCalledWith('Uploads', undefined);
   });
@@ -143,7 +145,7 @@ describe('a queued memory', () => {
     const { device } = await renderHome([]);
     await setQueueState(device, { entries: [buildQueuedPhoto({ failure: { code: 'timeout' } })] });
 
-    await pressControl('Retry upload');
+    await pressButton('Retry upload');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
@@ -174,7 +176,8 @@ describe('a queued memory', () => {
 });
 
 describe('a change on another phone', () => {
-  const receiveChange = () => act(() => refreshMemory({ memoryId: 'memory-1', childId: 'child-1' }));
+  const receiveChange = () =>
+    act(() => refreshMemory({ memoryId: 'memory-1', childId: 'child-1' }));
 
   test('moves a memory to its new month', async () => {
     await renderHome([buildTile()]);

@@ -15,7 +15,9 @@ const CACHE_STORAGE_KEY = 'dandle.queryCache';
 const runAndKillApp = async () => {
   mockMemoryList([buildTile()]);
   await renderApp();
-  await waitFor(async () => expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toMatch('memory-1'));
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toMatch('memory-1'),
+  );
   const storedCache = await AsyncStorage.getItem(CACHE_STORAGE_KEY);
 
   await screen.unmountAsync();
@@ -38,7 +40,9 @@ test('a warm start shows the cached timeline before any request returns', async 
 test('an offline start shows the cached timeline and the banner', async () => {
   apiMock.onGet(/.*/).networkError();
 
-  await renderApp({ device: createFakeDevice({ network: createFakeNetwork({ isOnline: false }) }) });
+  await renderApp({
+    device: createFakeDevice({ network: createFakeNetwork({ isOnline: false }) }),
+  });
 
   expect(await screen.findByLabelText('Photo, 10 May 2024')).toBeOnTheScreen();
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();

@@ -29,7 +29,13 @@ export const buildTile = ({ id = 'memory-1', ...overrides } = {}) => ({
 });
 
 export const buildNoteTile = (story, overrides) =>
-  buildTile({ type: 'note', story_excerpt: story, media_count: 0, cover_media: null, ...overrides });
+  buildTile({
+    type: 'note',
+    story_excerpt: story,
+    media_count: 0,
+    cover_media: null,
+    ...overrides,
+  });
 
 /** Returns tiles in the API's order, one for each day back from 31 March 2025. */
 export const buildDailyTiles = (tileCount) =>

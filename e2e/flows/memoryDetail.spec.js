@@ -1,0 +1,84 @@
+import {
+  callApi,
+  createAccount,
+  createChild,
+  createMemory,
+  getSamplePhoto,
+  getSampleVideo,
+} from '../support/api';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseMenuOption,
+  getButton,
+  getSheetButton,
+  getTiles,
+  openRecentlyDeleted,
+} from '../support/memories';
+
+let parent;
+let child;
+
+test.beforeEach(async () => {
+  parent = await createAccount();
+  child = await createChild(parent);
+});
+
+const deleteOnlyMemory = async (page) => {
+  await getTiles(page).click();
+  await chooseMenuOption(page, 'More options', 'Delete memory');
+  await getSheetButton(page, 'Delete').click();
+  await expect(page.getByRole('heading', { name: 'No memories yet' })).toBeVisible();
+};
+
+test('the full-screen viewer moves from a photo to a video that can seek', async ({ openApp }) => {
+  const files = [await getSamplePhoto(), await getSampleVideo({ duration_s: 60 })];
+  await createMemory(parent, child, { files });
+  const page = await openApp(parent);
+  await getTiles(page).click();
+
+  await getButton(page, 'Photo 1 of 2, view full screen').click();
+  await getButton(page, 'Next').click();
+
+  const getSeekableSeconds = () =>
+    page.locator('video').evaluate(({ seekable }) => seekable.length && seekable.end(0));
+  await expect.poll(getSeekableSeconds).toBeCloseTo(60, 0);
+});
+
+test('Undo brings a deleted memory back', async ({ openApp }) => {
+  await createMemory(parent, child);
+  const page = await openApp(parent);
+  await deleteOnlyMemory(page);
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getTiles(page)).toHaveCount(1);
+});
+
+test('a parent restores a memory from Recently deleted with its comments', async ({ openApp }) => {
+  const memory = await createMemory(parent, child);
+  await callApi(parent, 'POST', `/memories/${memory.id}/comments`, { body: 'Best day yet.' });
+  const page = await openApp(parent);
+  await deleteOnlyMemory(page);
+
+  await openRecentlyDeleted(page);
+  await expect(page.getByText('30 days left')).toBeVisible();
+  await getButton(page, /^Restore Note/).click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await getTiles(page).click();
+
+  await expect(page.getByText('Best day yet.')).toBeVisible();
+});
+
+test('an erased memory cannot be restored', async ({ openApp }) => {
+  const memory = await createMemory(parent, child);
+  await callApi(parent, 'DELETE', `/memories/${memory.id}`);
+  const page = await openApp(parent);
+  await openRecentlyDeleted(page);
+
+  await getButton(page, /^Erase Note/).click();
+  await getSheetButton(page, 'Erase for good').click();
+
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
+  await expect(callApi(parent, 'POST', `/memories/${memory.id}/restore`)).rejects.toThrow('403');
+});

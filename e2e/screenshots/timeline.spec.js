@@ -1,0 +1,108 @@
+import { addCalendarDays, getToday } from '../../src/utils/dates';
+import { createAccount, createChild, createMember, getDemoAccount } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { chooseDate } from '../support/chooseDate';
+import { test } from '../support/fixtures';
+import { getButton, getSheetButton, getTiles, openMonthPicker } from '../support/memories';
+
+const TIMELINE_URL_PATTERN = '**/children/*/memories*';
+const MARKED_DAY_NAME = /, [1-9]\d* memor/;
+
+test('Home for a parent', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await page.getByText('On this day').waitFor();
+  await captureScreenshot(page, 'home-on-this-day');
+
+  await getButton(page, /^Hide On this day/).click();
+  await captureScreenshot(page, 'home');
+
+  await page.getByTestId('memory-grid').evaluate((list) => (list.scrollTop = 220));
+  await captureScreenshot(page, 'home-scrolled');
+
+  await openMonthPicker(page);
+  await page.getByRole('radio').nth(-2).click();
+  await captureScreenshot(page, 'home-month-picker');
+
+  await getSheetButton(page, MARKED_DAY_NAME).last().click();
+  await getTiles(page).first().waitFor();
+  await captureScreenshot(page, 'home-month-jump');
+});
+
+test('Home for a follower', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Alex'));
+  await getTiles(page).first().waitFor();
+  await captureScreenshot(page, 'home-follower');
+});
+
+test('Home when empty', async ({ openApp }) => {
+  const parent = await createAccount();
+  const child = await createChild(parent, {
+    name: 'Bean',
+    birth_date: null,
+    due_date: addCalendarDays(getToday(), 60),
+  });
+  const page = await openApp(parent);
+  await page.getByText('Add the first one').waitFor();
+  await page.context().setOffline(true);
+  await captureScreenshot(page, 'home-empty-offline');
+
+  const followerPage = await openApp(await createMember(parent, child));
+  await followerPage.getByText('No memories yet').waitFor();
+  await captureScreenshot(followerPage, 'home-empty-follower');
+});
+
+test('Home when the timeline does not load', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'), {
+    beforeLoad: (newPage) => newPage.route(TIMELINE_URL_PATTERN, (route) => route.abort()),
+  });
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'home-error');
+
+  await page.route(TIMELINE_URL_PATTERN, () => {});
+  await getButton(page, 'Try again').click();
+  await captureScreenshot(page, 'home-loading');
+});
+
+test('Calendar and date view', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await getTiles(page).first().waitFor();
+  await getButton(page, 'Calendar').click();
+  await getSheetButton(page, MARKED_DAY_NAME).first().waitFor();
+  await captureScreenshot(page, 'calendar');
+
+  await getSheetButton(page, MARKED_DAY_NAME).last().click();
+  await getTiles(page).first().waitFor();
+  await captureScreenshot(page, 'date-view');
+
+  await getButton(page, 'Calendar').click();
+  await getSheetButton(page, 'Previous month').click();
+  await getSheetButton(page, MARKED_DAY_NAME).first().waitFor();
+  await getSheetButton(page, /, 0 memories/)
+    .first()
+    .click();
+  await page.getByText('Nothing from this day').waitFor();
+  await captureScreenshot(page, 'date-view-empty');
+});
+
+test('Search', async ({ openApp }) => {
+  const page = await openApp(await getDemoAccount('Mum'));
+  await getButton(page, 'Search').click();
+  await page.getByRole('checkbox', { name: 'All children' }).click();
+  await captureScreenshot(page, 'search');
+
+  await getButton(page, 'Search').click();
+  await getTiles(page).first().waitFor();
+  await captureScreenshot(page, 'search-results');
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('textbox').fill('giraffe');
+  await getButton(page, 'Search').click();
+  await page.getByText('No memories found').waitFor();
+  await captureScreenshot(page, 'search-no-results');
+
+  await getButton(page, 'Change search').click();
+  await page.getByRole('radio', { name: 'Date range' }).click();
+  await chooseDate(page, 'Start date', '2024-06-30');
+  await chooseDate(page, 'End date', '2024-01-01');
+  await captureScreenshot(page, 'search-invalid-range');
+});

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import SearchResultsScreen from '../../../src/screens/memories/SearchResultsScreen';
+import { buildChild } from '../../support/builders/accounts';
+import { buildTile } from '../../support/builders/memories';
+import { pressButton } from '../../support/interactions';
+import { listRequestParams, listTileLabels, mockMemoryList } from '../../support/memoryGrid';
+import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+
+jest.useFakeTimers();
+
+const renderResults = (tiles, filters) => {
+  mockMemoryList(tiles, '/memories');
+  return renderScreen(SearchResultsScreen, {
+    params: { filters },
+    children: [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })],
+  });
+};
+
+test('requests the filters and repeats them in the header', async () => {
+  const filters = {
+    child_id: ['child-1'],
+    search_text: 'duck',
+    from: '2024-01-01',
+    to: '2024-06-30',
+  };
+
+  await renderResults([buildTile()], filters);
+
+  await screen.findByLabelText('Photo, 10 May 2024');
+  expect(listRequestParams('/memories')).toEqual([filters]);
+  expect(screen.getByText('“duck” · Mia · 1 Jan 2024 – 30 Jun 2024')).toBeOnTheScreen();
+});
+
+test('names the child on each tile when several were searched', async () => {
+  await renderResults([buildTile({ child_id: 'child-2' })], { child_id: [] });
+
+  await waitFor(() => expect(listTileLabels()).toEqual(['Photo, 10 May 2024, Leo']));
+});
+
+test('without results, Change search returns to the form', async () => {
+  await renderResults([], { child_id: [] });
+
+  await pressButton('Change search');
+
+  expect(getCurrentRouteName()).toBe('Previous');
+});
