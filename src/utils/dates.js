@@ -12,9 +12,11 @@ import {
   isValid,
   parseISO,
 } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
 
 export const MONTHS_PER_YEAR = 12;
 
+const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
@@ -26,9 +28,16 @@ const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 export const parseCalendarDate = (date) => parseISO(date);
 
 /** Returns the calendar date that a Date falls on in the device's time zone. */
-export const toCalendarDate = (localDate) => format(localDate, 'yyyy-MM-dd');
+export const toCalendarDate = (localDate) => format(localDate, CALENDAR_DATE_FORMAT);
 
-export const getToday = () => toCalendarDate(new Date());
+/**
+ * @param {string | null} timeZone The phone's IANA zone, where it has one. Hermes keeps Date in
+ * the previous zone until the app restarts.
+ */
+export const getToday = (timeZone) =>
+  timeZone
+    ? formatInTimeZone(new Date(), timeZone, CALENDAR_DATE_FORMAT)
+    : toCalendarDate(new Date());
 
 export const isCalendarDate = (text) => CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
 

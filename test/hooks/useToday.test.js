@@ -1,42 +1,46 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { DeviceContext } from '../../src/context/DeviceContext';
 import { useToday } from '../../src/hooks/useToday';
 
-const HOUR_MS = 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
 
-const returnToForeground = () => act(() => AppState.addEventListener.mock.lastCall[1]('active'));
+const device = { locale: { getTimeZone: jest.fn() } };
+const wrapper = ({ children }) => <DeviceContext value={device}>{children}</DeviceContext>;
 
-beforeEach(() => {
-  globalThis.setTimeZone('America/Los_Angeles');
-  jest.useFakeTimers({ now: new Date(2024, 4, 10, 23, 0) });
-});
+const renderToday = (timeZone) => {
+  device.locale.getTimeZone.mockReturnValue(timeZone);
+  return renderHook(useToday, { wrapper }).result;
+};
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date('2024-05-10T18:08:00Z') }));
 
-test('today is the local date when UTC has reached tomorrow', () => {
-  const { result } = renderHook(useToday);
-
-  expect(result.current).toBe('2024-05-10');
+test.each([
+  ['America/Los_Angeles', '2024-05-10'],
+  ['Pacific/Auckland', '2024-05-11'],
+])('at 18:08 UTC on 10 May, today in %s is %s', (timeZone, expectedDate) => {
+  expect(renderToday(timeZone).current).toBe(expectedDate);
 });
 
 test.each([
-  [1, '2024-05-11'],
-  [25, '2024-05-12'],
-])('%i hours after 23:00, today has changed to %s', (hourCount, expectedDate) => {
-  const { result } = renderHook(useToday);
+  [6, '2024-05-10'],
+  [7, '2024-05-11'],
+  [7 + 24 * 60, '2024-05-12'],
+])('%i minutes after 23:53 in Kathmandu, today is %s', (minuteCount, expectedDate) => {
+  const today = renderToday('Asia/Kathmandu');
 
-  act(() => jest.advanceTimersByTime(hourCount * HOUR_MS));
+  act(() => jest.advanceTimersByTime(minuteCount * MINUTE_MS));
 
-  expect(result.current).toBe(expectedDate);
+  expect(today.current).toBe(expectedDate);
 });
 
 test('today follows a time zone change on return to the foreground', () => {
-  const { result } = renderHook(useToday);
+  const today = renderToday('America/Los_Angeles');
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
 
-  globalThis.setTimeZone('Pacific/Auckland');
-  returnToForeground();
+  device.locale.getTimeZone.mockReturnValue('Pacific/Auckland');
+  act(() => handleAppStateChange('active'));
 
-  expect(result.current).toBe('2024-05-11');
+  expect(today.current).toBe('2024-05-11');
 });

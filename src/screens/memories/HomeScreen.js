@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import ChildSwitcherButton from '../../components/ChildSwitcherButton';
+import EmptyState from '../../components/EmptyState';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import MemoryGrid from '../../components/grid/MemoryGrid';
 import InboxButton from '../../components/inbox/InboxButton';

@@ -3,14 +3,14 @@ import MemoryGrid from '../../components/grid/MemoryGrid';
 import HeaderTitle from '../../components/HeaderTitle';
 import Screen from '../../components/Screen';
 import { useAlbumsOfChildren } from '../../hooks/useAlbums';
-import { useChildrenQuery } from '../../hooks/useChildren';
+import { useCachedChildren } from '../../hooks/useChildren';
 import { useSearchResultList } from '../../hooks/useMemoryList';
 import { formatSearchSummary, getSearchedChildren } from '../../utils/searchFilters';
 
 const SearchResultsScreen = ({ navigation, route }) => {
   const { filters } = route.params;
   const list = useSearchResultList(filters);
-  const searchedChildren = getSearchedChildren(useChildrenQuery().data, filters.child_id);
+  const searchedChildren = getSearchedChildren(useCachedChildren(), filters.child_id);
   const albums = useAlbumsOfChildren(searchedChildren.map((child) => child.id));
   const album = albums.find(({ id }) => id === filters.album_id);
   const hasSeveralChildren = searchedChildren.length > 1;

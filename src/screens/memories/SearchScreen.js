@@ -9,7 +9,7 @@ import ChildFilter from '../../components/search/ChildFilter';
 import SectionTitle from '../../components/SectionTitle';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
-import { useChildrenQuery, useSelectedChild } from '../../hooks/useChildren';
+import { useCachedChildren, useSelectedChild } from '../../hooks/useChildren';
 import { useToday } from '../../hooks/useToday';
 import { searchSchema } from '../../schemas/searchSchema';
 import { getSearchedChildren } from '../../utils/searchFilters';
@@ -22,7 +22,7 @@ const DATE_MODES = [
 
 const SearchScreen = ({ navigation }) => {
   const today = useToday();
-  const { data: children } = useChildrenQuery();
+  const children = useCachedChildren();
   const selectedChild = useSelectedChild();
   const [values, setValues] = useState({
     text: '',
