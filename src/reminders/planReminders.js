@@ -1,17 +1,17 @@
-import { setHours, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
+import { fromZonedTime } from 'date-fns-tz';
 
 import {
   addCalendarDays,
   countDaysBetween,
   formatDayAndMonth,
   formatWeekday,
-  parseCalendarDate,
-  toCalendarDate,
 } from '../utils/dates';
+import { getDateInTimeZone } from '../utils/timeZones';
 
 export const REMINDER_TYPE = 'vaccine_reminder';
 
-const REMINDER_HOUR = 9;
+const REMINDER_TIME = '09:00';
 // iOS keeps at most 64 pending local notifications for an app.
 const MAX_SCHEDULED_REMINDERS = 64;
 // Longer than the largest remind_days_before, so a record outlasts its due date.
@@ -19,11 +19,10 @@ const FIRED_RETENTION_DAYS = 30;
 
 export const getReminderId = (dose) => `${REMINDER_TYPE}:${dose.id}:${dose.due_on}`;
 
-const getReminderTime = (date) => setHours(parseCalendarDate(date), REMINDER_HOUR).getTime();
-
 /** Returns the first 09:00 after now from the reminder day to due_on, or undefined. */
-const findFireTime = (dose, now) => {
-  const today = toCalendarDate(now);
+const findFireTime = (dose, now, timeZone) => {
+  const getReminderTime = (date) => fromZonedTime(`${date}T${REMINDER_TIME}`, timeZone).getTime();
+  const today = getDateInTimeZone(now, timeZone);
   const earliestDay = getReminderTime(today) > now.getTime() ? today : addCalendarDays(today, 1);
   const reminderDay = addCalendarDays(dose.due_on, -dose.remind_days_before);
   const fireDay = reminderDay > earliestDay ? reminderDay : earliestDay;
@@ -37,10 +36,10 @@ const formatDueDay = (dueOn, fireDay) => {
   return `on ${formatWeekday(dueOn)} ${formatDayAndMonth(dueOn)}`;
 };
 
-const buildReminder = (dose, date) => ({
+const buildReminder = (dose, date, timeZone) => ({
   id: getReminderId(dose),
   title: `${dose.child_name}’s vaccination`,
-  body: `${dose.name} is due ${formatDueDay(dose.due_on, toCalendarDate(date))}.`,
+  body: `${dose.name} is due ${formatDueDay(dose.due_on, getDateInTimeZone(date, timeZone))}.`,
   data: { type: REMINDER_TYPE, childId: dose.child_id },
   date,
 });
@@ -52,7 +51,7 @@ const buildReminder = (dose, date) => ({
  * milliseconds. A time that has passed means that the reminder has fired, and it is not repeated.
  * The returned fireTimes is the input of the next call.
  */
-export const planReminders = ({ doses, fireTimes, now }) => {
+export const planReminders = ({ doses, fireTimes, now, timeZone }) => {
   const retentionStart = subDays(now, FIRED_RETENTION_DAYS).getTime();
   const firedTimes = Object.fromEntries(
     Object.entries(fireTimes).filter(([, time]) => time > retentionStart && time <= now.getTime()),
@@ -62,8 +61,8 @@ export const planReminders = ({ doses, fireTimes, now }) => {
     .filter((dose) => !(getReminderId(dose) in firedTimes))
     .flatMap((dose) => {
       // After a time zone change skips the last 09:00, the reminder keeps its previous time.
-      const fireTime = findFireTime(dose, now) ?? fireTimes[getReminderId(dose)];
-      return fireTime > now.getTime() ? [buildReminder(dose, new Date(fireTime))] : [];
+      const fireTime = findFireTime(dose, now, timeZone) ?? fireTimes[getReminderId(dose)];
+      return fireTime > now.getTime() ? [buildReminder(dose, new Date(fireTime), timeZone)] : [];
     })
     .sort((first, second) => first.date - second.date)
     .slice(0, MAX_SCHEDULED_REMINDERS);

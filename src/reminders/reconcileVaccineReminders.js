@@ -29,7 +29,7 @@ const isSameReminder = (first, second) =>
   first.body === second.body &&
   first.date.getTime() === second.date.getTime();
 
-const runReconciliation = async ({ notifications }) => {
+const runReconciliation = async ({ notifications, locale }) => {
   const doses = (await areRemindersEnabled(notifications)) ? await loadPendingDoses() : [];
   if (!doses) return;
 
@@ -40,6 +40,8 @@ const runReconciliation = async ({ notifications }) => {
     doses,
     fireTimes: useReminderStore.getState().fireTimes,
     now: new Date(),
+    // Hermes caches the UTC offset, so a local Date ignores a time zone change until a restart.
+    timeZone: locale.getTimeZone(),
   });
   // Android can deliver an alarm late, so a reminder past its fire time stays while its dose does.
   const currentIds = doses.map(getReminderId).filter((id) => id in fireTimes);

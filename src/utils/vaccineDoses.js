@@ -1,5 +1,3 @@
-import { format } from 'date-fns';
-
 import { formatAgeSinceBirth, isBornBy } from './ages';
 import { formatCount } from './counts';
 import {
@@ -8,8 +6,8 @@ import {
   countMonthsBetween,
   formatCompactDate,
   formatRelativeDate,
-  toCalendarDate,
 } from './dates';
+import { getDateInTimeZone, getTimeInTimeZone } from './timeZones';
 
 const MAX_AGE_IN_WEEKS = 16;
 const MAX_AGE_IN_MONTHS = 23;
@@ -79,11 +77,12 @@ export const formatRemindDays = (dayCount) =>
   dayCount === 0 ? 'On the day' : `${formatCount(dayCount, 'day')} before`;
 
 /** 'Reminder at 09:00' on the due date, otherwise with its day. Null once it has fired. */
-export const formatReminderTime = (fireTime, dueOn, now = new Date()) => {
+export const formatReminderTime = ({ fireTime, dueOn, timeZone, now = new Date() }) => {
   if (fireTime === undefined || fireTime <= now.getTime()) return null;
-  const fireDay = toCalendarDate(fireTime);
-  const day = fireDay === dueOn ? '' : ` ${formatDateInSentence(fireDay, toCalendarDate(now))}`;
-  return `Reminder${day} at ${format(fireTime, 'HH:mm')}`;
+  const today = getDateInTimeZone(now, timeZone);
+  const fireDay = getDateInTimeZone(fireTime, timeZone);
+  const day = fireDay === dueOn ? '' : ` ${formatDateInSentence(fireDay, today)}`;
+  return `Reminder${day} at ${getTimeInTimeZone(fireTime, timeZone)}`;
 };
 
 /** '1 due tomorrow', '2 overdue', 'Next on 14 September' or 'All given'. */

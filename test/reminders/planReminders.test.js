@@ -1,14 +1,17 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { planReminders } from '../../src/reminders/planReminders';
 import { addCalendarDays } from '../../src/utils/dates';
 import { buildPendingDose } from '../support/builders/health';
 
-const planAt = (time, { doses = [buildPendingDose()], fireTimes = {} } = {}) =>
-  planReminders({ doses, fireTimes, now: new Date(time) });
+const planAt = (time, overrides) =>
+  planReminders({
+    doses: [buildPendingDose()],
+    fireTimes: {},
+    now: new Date(time),
+    timeZone: 'Europe/London',
+    ...overrides,
+  });
 
 const getFireDates = (plan) => plan.reminders.map(({ date }) => date);
-
-beforeEach(() => globalThis.setTimeZone('Europe/London'));
 
 test.each([
   ['2025-03-20T12:00Z', '2025-03-28T09:00Z'],
@@ -31,26 +34,25 @@ test.each([
   ['Pacific/Auckland', '2025-04-05', '2025-04-04T20:00Z'],
   ['Pacific/Auckland', '2025-04-06', '2025-04-05T21:00Z'],
 ])('in %s, 09:00 on %s follows daylight saving', (timeZone, dueOn, expectedTime) => {
-  globalThis.setTimeZone(timeZone);
   const doses = [buildPendingDose({ due_on: dueOn, remind_days_before: 0 })];
 
-  expect(getFireDates(planAt('2025-01-01T00:00Z', { doses }))).toEqual([new Date(expectedTime)]);
+  expect(getFireDates(planAt('2025-01-01T00:00Z', { doses, timeZone }))).toEqual([
+    new Date(expectedTime),
+  ]);
 });
 
 test('a time zone change moves a pending reminder to the new 09:00', () => {
   const { fireTimes } = planAt('2025-03-20T12:00Z');
-  globalThis.setTimeZone('Asia/Tokyo');
 
-  const plan = planAt('2025-03-21T12:00Z', { fireTimes });
+  const plan = planAt('2025-03-21T12:00Z', { fireTimes, timeZone: 'Asia/Tokyo' });
 
   expect(getFireDates(plan)).toEqual([new Date('2025-03-28T00:00Z')]);
 });
 
 test('a reminder keeps its time when a time zone change skips the last 09:00', () => {
   const { fireTimes } = planAt('2025-03-28T12:00Z');
-  globalThis.setTimeZone('Asia/Tokyo');
 
-  const plan = planAt('2025-03-29T03:00Z', { fireTimes });
+  const plan = planAt('2025-03-29T03:00Z', { fireTimes, timeZone: 'Asia/Tokyo' });
 
   expect(getFireDates(plan)).toEqual([new Date('2025-03-29T09:00Z')]);
 });

@@ -3,11 +3,12 @@ import { useReminderStore } from '../../src/stores/reminderStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { apiMock } from '../support/apiMock';
 import { buildUser } from '../support/builders/accounts';
+import { createFakeDevice } from '../support/fakes';
 import { createNotificationFakes } from '../support/fakes/notifications';
 import { mockPendingDoses } from '../support/pendingDoses';
 
 const createReconciledDevice = async (options) => {
-  const device = createNotificationFakes(options);
+  const device = createFakeDevice(createNotificationFakes(options));
   mockPendingDoses([{}]);
   await reconcileVaccineReminders(device);
   return device;
@@ -21,7 +22,7 @@ test('a pending dose gets a reminder that identifies its child', async () => {
   const device = await createReconciledDevice();
 
   expect(device.notifications.scheduled).toMatchObject([
-    { date: new Date(2099, 2, 28, 9), data: { type: 'vaccine_reminder', childId: 'child-1' } },
+    { date: new Date('2099-03-28T09:00Z'), data: { type: 'vaccine_reminder', childId: 'child-1' } },
   ]);
 });
 
@@ -43,7 +44,7 @@ test('a dose that is no longer pending loses its reminder', async () => {
 test.each([
   [{ name: 'Flu' }, { body: 'Flu is due tomorrow.' }],
   [{ child_name: 'Amelia' }, { title: 'Amelia’s vaccination' }],
-  [{ due_on: '2099-04-10' }, { date: new Date(2099, 3, 9, 9) }],
+  [{ due_on: '2099-04-10' }, { date: new Date('2099-04-09T08:00Z') }],
 ])('the edit %p replaces the reminder', async (changes, expectedReminder) => {
   const device = await createReconciledDevice();
   mockPendingDoses([changes]);
@@ -53,8 +54,16 @@ test.each([
   expect(device.notifications.scheduled).toMatchObject([expectedReminder]);
 });
 
+test('a change of the phone’s time zone moves the reminder', async () => {
+  const device = await createReconciledDevice();
+
+  await reconcileVaccineReminders({ ...device, locale: { getTimeZone: () => 'Asia/Tokyo' } });
+
+  expect(device.notifications.scheduled).toMatchObject([{ date: new Date('2099-03-28T00:00Z') }]);
+});
+
 test('concurrent calls schedule a reminder once', async () => {
-  const device = createNotificationFakes();
+  const device = createFakeDevice();
   const scheduleSpy = jest.spyOn(device.notifications, 'scheduleNotification');
   mockPendingDoses([{}]);
 
@@ -74,7 +83,7 @@ test('a failed request falls back to the last known doses', async () => {
 });
 
 test('a failed request without known doses cancels nothing', async () => {
-  const device = createNotificationFakes();
+  const device = createFakeDevice();
   await device.notifications.scheduleNotification({ id: '1', data: { type: 'vaccine_reminder' } });
   apiMock.onGet('/me/pending-vaccine-doses').networkError();
 

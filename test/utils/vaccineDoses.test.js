@@ -44,7 +44,10 @@ test.each([
   [21, 'Reminder tomorrow at 09:00'],
   [20, null],
 ])('a reminder on %p March for 29 March is %p', (day, expectedText) => {
-  const fireTime = new Date(2025, 2, day, 9).getTime();
+  const fireTime = Date.UTC(2025, 2, day, 0);
+  const now = new Date('2025-03-20T06:00Z');
 
-  expect(formatReminderTime(fireTime, '2025-03-29', new Date(2025, 2, 20, 15))).toBe(expectedText);
+  const text = formatReminderTime({ fireTime, dueOn: '2025-03-29', timeZone: 'Asia/Tokyo', now });
+
+  expect(text).toBe(expectedText);
 });

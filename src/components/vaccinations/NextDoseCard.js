@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { VACCINE_STATUSES } from '../../constants/vaccineStatuses';
+import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
 import { useReminderTime } from '../../hooks/useVaccineReminders';
 import { formatDoseDate, formatReminderTime } from '../../utils/vaccineDoses';
@@ -12,10 +13,11 @@ import Card from '../Card';
 import Icon from '../Icon';
 
 const NextDoseCard = ({ dose, onMarkGiven }) => {
+  const timeZone = useDevice().locale.getTimeZone();
   const today = useToday();
-  const reminderTime = useReminderTime(dose);
+  const fireTime = useReminderTime(dose);
   const { label, tone } = VACCINE_STATUSES[dose.status];
-  const reminderText = formatReminderTime(reminderTime, dose.due_on);
+  const reminderText = formatReminderTime({ fireTime, dueOn: dose.due_on, timeZone });
 
   return (
     <Card>
