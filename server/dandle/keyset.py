@@ -20,7 +20,8 @@ class Keyset:
         self.descending = descending
         self.order = [column.desc() if descending else column.asc() for column in columns]
         value_types = tuple(column.type.python_type for column in columns)
-        self.adapter: TypeAdapter[Any] = TypeAdapter(GenericAlias(tuple, value_types))
+        key_type: Any = GenericAlias(tuple, value_types)
+        self.adapter: TypeAdapter[Any] = TypeAdapter(key_type)
 
     async def fetch_page(
         self, db: AsyncSession, statement: Select[*tuple[Any, ...]], page: PageParameters

@@ -13,23 +13,21 @@ from dandle.memories.models import IS_PUBLISHED, NEWEST_FIRST, Memory
 from dandle.notifications.live_updates import publish_child_change
 
 IS_IN_ALBUM = and_(Memory.child_id == Album.child_id, Memory.album_id == Album.id, IS_PUBLISHED)
+IS_COVER_CANDIDATE = and_(IS_IN_ALBUM, Memory.media_count > 0)
+IS_CHOSEN_COVER = and_(IS_COVER_CANDIDATE, Memory.id == Album.cover_memory_id)
 
-SELECT_COVER_CANDIDATES = (
-    select(Memory.id).where(IS_IN_ALBUM, Memory.media_count > 0).correlate(Album)
-)
-CHOSEN_COVER_ID = SELECT_COVER_CANDIDATES.where(
-    Memory.id == Album.cover_memory_id
-).scalar_subquery()
-NEWEST_COVER_ID = SELECT_COVER_CANDIDATES.order_by(*NEWEST_FIRST.order).limit(1).scalar_subquery()
+SELECT_COVER = select(select_cover(Memory.id))
+CHOSEN_COVER = SELECT_COVER.where(IS_CHOSEN_COVER)
+NEWEST_COVER = SELECT_COVER.where(IS_COVER_CANDIDATE).order_by(*NEWEST_FIRST.order).limit(1)
 
 SELECT_ALBUMS = select(
     Album.id,
     Album.child_id,
     Album.title,
     Album.created_at,
-    CHOSEN_COVER_ID.label("cover_memory_id"),
+    select(Memory.id).where(IS_CHOSEN_COVER).label("cover_memory_id"),
     select(func.count()).select_from(Memory).where(IS_IN_ALBUM).label("memory_count"),
-    select_cover(func.coalesce(CHOSEN_COVER_ID, NEWEST_COVER_ID)),
+    func.coalesce(CHOSEN_COVER.scalar_subquery(), NEWEST_COVER.scalar_subquery()).label("cover"),
 ).order_by(Album.created_at.desc(), Album.id)
 
 
@@ -72,7 +70,9 @@ async def create_album(db: AsyncSession, *, child_id: UUID, payload: AlbumCreate
 
 
 async def validate_cover(db: AsyncSession, *, album_id: UUID, memory_id: UUID) -> None:
-    statement = SELECT_COVER_CANDIDATES.where(Album.id == album_id, Memory.id == memory_id)
+    statement = select(Memory.id).where(
+        IS_COVER_CANDIDATE, Album.id == album_id, Memory.id == memory_id
+    )
     if await db.scalar(statement) is None:
         raise FieldError(
             "cover_memory_id", "cover_memory_id must be a photo or video memory in this album"

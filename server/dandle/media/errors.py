@@ -1,4 +1,17 @@
+import errno
+
 from dandle.errors import ConflictError, ForbiddenError, TooLargeError, UnsupportedMediaError
+
+# Decoders also raise OSError for damaged input, with no errno or with one such as EINVAL.
+SERVER_FAULT_ERRNOS = {
+    *(errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EIO, errno.EROFS),
+    *(errno.EACCES, errno.ENOENT, errno.EMFILE, errno.ENFILE, errno.ENOMEM),
+}
+
+
+def is_server_fault(error: Exception) -> bool:
+    """Such an error must not become a 415, because clients do not retry a refused file."""
+    return getattr(error, "errno", None) in SERVER_FAULT_ERRNOS
 
 
 class DamagedMediaError(UnsupportedMediaError):

@@ -11,7 +11,7 @@ from PIL import ExifTags, Image, ImageChops, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from dandle.errors import UnsupportedMediaError
-from dandle.media.errors import DamagedMediaError, ImageTooLargeError
+from dandle.media.errors import DamagedMediaError, ImageTooLargeError, is_server_fault
 
 MAX_SOURCE_PIXELS = 80_000_000
 MAX_LONG_EDGE_PX = 2048
@@ -43,6 +43,8 @@ def decode_image(source: BinaryIO) -> Image.Image:
         image.draft(None, output_size)
         image.load()
     except DECODER_ERRORS as error:
+        if is_server_fault(error):
+            raise
         raise DamagedMediaError(f"image cannot be decoded: {error}") from error
 
     transpose = get_transpose(image)

@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument, Label, func, select
+from sqlalchemy import Label, func, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from dandle.media.models import MediaItem
 from dandle.media.schemas import CoverMediaRead, MediaItemRead
@@ -12,8 +13,11 @@ from dandle.media.signing import MediaUrlSigner, build_media_item_path
 MEDIA_ITEM_ORDER = (MediaItem.position, MediaItem.id)
 
 
-def select_cover(memory_id: ColumnExpressionArgument[UUID]) -> Label[Any]:
-    """Return the column `cover`, which holds the input of build_cover_media."""
+def select_cover(memory_id: InstrumentedAttribute[UUID]) -> Label[Any]:
+    """Return the column `cover`, which holds the input of build_cover_media.
+
+    memory_id must be a plain column: under row-level security, a subquery cannot be an index key.
+    """
     cover = func.json_build_object(
         "id", MediaItem.id, "kind", MediaItem.kind, "duration_s", MediaItem.duration_s
     )

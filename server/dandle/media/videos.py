@@ -2,14 +2,14 @@
 
 from dataclasses import dataclass
 from pathlib import Path
-from typing import BinaryIO
+from typing import Any, BinaryIO
 
 import av
 from av.container import InputContainer, OutputContainer
 from PIL import Image
 
 from dandle.errors import UnsupportedMediaError
-from dandle.media.errors import DamagedMediaError, VideoTooLongError
+from dandle.media.errors import DamagedMediaError, VideoTooLongError, is_server_fault
 
 MAX_DURATION_S = 180
 # Encoder padding makes a clip that was cut at MAX_DURATION_S slightly longer.
@@ -43,11 +43,10 @@ def remux_video(source: BinaryIO, output_path: Path) -> RemuxedVideo:
             copy_streams(container, video=video, output_path=output_path)
         # Decoding the output instead of the source also proves that the output is playable.
         return RemuxedVideo(poster=decode_poster(output_path), duration_s=duration_s)
-    except OSError:
-        # A failure to write output_path is both an OSError and an FFmpegError.
-        raise
-    except av.FFmpegError as error:
-        raise DamagedMediaError(f"video cannot be remuxed: {error.strerror}") from error
+    except (av.FFmpegError, OSError, ValueError) as error:
+        if is_server_fault(error):
+            raise
+        raise DamagedMediaError("video cannot be remuxed") from error
 
 
 def get_video_stream(container: InputContainer) -> av.VideoStream:
@@ -84,9 +83,10 @@ def copy_streams(container: InputContainer, *, video: av.VideoStream, output_pat
             video.index: add_video_stream(output, video),
             **{audio.index: add_audio_stream(output, audio) for audio in audio_streams},
         }
+        needs_transcoding = any(audio.name != "aac" for audio in audio_streams)
         for packet in container.demux([video, *audio_streams]):
-            output_stream = output_streams[packet.stream.index]
-            if isinstance(output_stream, av.AudioStream) and packet.stream.name != "aac":
+            output_stream = output_streams[packet.stream_index]
+            if isinstance(output_stream, av.AudioStream) and needs_transcoding:
                 transcode_audio_packet(output, packet=packet, stream=output_stream)
             elif packet.size > 0:
                 packet.stream = output_stream
@@ -109,9 +109,9 @@ def add_audio_stream(output: OutputContainer, template: av.AudioStream) -> av.Au
 
 
 def transcode_audio_packet(
-    output: OutputContainer, *, packet: "av.Packet[av.stream.Stream]", stream: av.AudioStream
+    output: OutputContainer, *, packet: "av.Packet[Any]", stream: av.AudioStream
 ) -> None:
-    for frame in packet.stream.decode(packet):
+    for frame in packet.decode():
         output.mux(stream.encode(frame))
     # An empty packet marks the end of its stream.
     if packet.size == 0:

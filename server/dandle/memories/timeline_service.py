@@ -1,9 +1,10 @@
 """Lists and counts the published memories that the caller can see."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.errors import ForbiddenError
@@ -19,6 +20,19 @@ SELECT_DAY_COUNTS = (
     .where(IS_PUBLISHED)
     .group_by(Memory.taken_on)
 )
+
+
+def select_published_tiles(child_ids: Sequence[UUID]) -> Select[*tuple[Any, ...]]:
+    # The policy alone cannot drive an index scan, so child_ids is always explicit.
+    return SELECT_TILES.where(Memory.child_id.in_(child_ids), IS_PUBLISHED)
+
+
+def select_month_counts(child_id: UUID) -> Select[str, int]:
+    # Grouping by day first follows the index order and formats one date for each day, not each row.
+    day_counts = SELECT_DAY_COUNTS.where(Memory.child_id == child_id).subquery()
+    month = func.to_char(day_counts.c.day, "YYYY-MM").label("month")
+    memory_count = func.sum(day_counts.c.memory_count).label("memory_count")
+    return select(month, memory_count).group_by(month).order_by(month.desc())
 
 
 async def resolve_child_ids(db: AsyncSession, *, child_ids: Sequence[UUID]) -> Sequence[UUID]:
@@ -37,22 +51,14 @@ async def list_tiles(
     page: PageParameters,
     signer: MediaUrlSigner,
 ) -> Page[MemoryTile]:
-    # The policy alone cannot drive an index scan, so child_ids is always explicit.
-    statement = SELECT_TILES.where(Memory.child_id.in_(child_ids), IS_PUBLISHED, *filters)
+    statement = select_published_tiles(child_ids).where(*filters)
     rows, next_cursor = await NEWEST_FIRST.fetch_page(db, statement, page)
     tiles = [MemoryTile(**build_tile_fields(row, signer)) for row in rows]
     return Page[MemoryTile](items=tiles, next_cursor=next_cursor)
 
 
 async def count_memories_by_month(db: AsyncSession, *, child_id: UUID) -> list[MonthCount]:
-    # Grouping by day first follows the index order and formats one date for each day, not each row.
-    day_counts = SELECT_DAY_COUNTS.where(Memory.child_id == child_id).subquery()
-    month = func.to_char(day_counts.c.day, "YYYY-MM").label("month")
-    rows = await db.execute(
-        select(month, func.sum(day_counts.c.memory_count).label("memory_count"))
-        .group_by(month)
-        .order_by(month.desc())
-    )
+    rows = await db.execute(select_month_counts(child_id))
     return [MonthCount.model_validate(row) for row in rows]
 
 

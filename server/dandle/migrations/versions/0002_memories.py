@@ -194,7 +194,8 @@ def create_memory_functions() -> None:
 
 def build_memory_check(condition: str = "true") -> str:
     """Return SQL that tests condition on the row's memory, under that table's select policy."""
-    return f"EXISTS (SELECT FROM memories WHERE memories.id = memory_id AND {condition})"
+    # The subquery is scalar because the planner can turn EXISTS into a hash of the whole table.
+    return f"(SELECT {condition} FROM memories WHERE memories.id = memory_id)"
 
 
 def create_dependent_policies() -> None:
