@@ -21,8 +21,21 @@ def find_free_port() -> int:
         return int(server_socket.getsockname()[1])
 
 
+def build_environment(settings: Settings) -> dict[str, str]:
+    """An empty value overrides an inherited variable and counts as unset."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "PUBLIC_URL": str(settings.public_url),
+        "SMTP_URL": str(settings.smtp_url or ""),
+        "MAIL_FROM": settings.mail_from or "",
+        "SMS_GATEWAY_URL": str(settings.sms_gateway_url or ""),
+    }
+
+
 class ServerProcess:
-    """One uvicorn worker on loopback, without mail or SMS. Its output is appended to log_path."""
+    """One uvicorn worker on loopback. Its output is appended to log_path."""
 
     process: subprocess.Popen[bytes]
 
@@ -41,21 +54,12 @@ class ServerProcess:
 
     def start(self) -> None:
         """Return when the server accepts connections."""
-        environment = os.environ | {
-            "DATABASE_URL": self.settings.database_url,
-            "SECRET_KEY": self.settings.secret_key.get_secret_value(),
-            "MEDIA_DIRECTORY": str(self.settings.media_directory),
-            "PUBLIC_URL": self.url,
-            "SMTP_URL": "",
-            "MAIL_FROM": "",
-            "SMS_GATEWAY_URL": "",
-        }
         options = [f"--host={HOST}", f"--port={self.port}", "--workers=1"]
         with self.log_path.open("ab") as log_file:
             self.process = subprocess.Popen(
                 [sys.executable, "-m", "uvicorn", "dandle.main:app", *options],
                 cwd=SERVER_DIRECTORY,
-                env=environment,
+                env=os.environ | build_environment(self.settings),
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
             )
