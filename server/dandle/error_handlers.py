@@ -59,6 +59,10 @@ def build_error_response(error: DomainError) -> JSONResponse:
     return JSONResponse(jsonable_encoder(body), error.status_code, error.headers)
 
 
+def build_body_limit_response() -> JSONResponse:
+    return build_error_response(TooLargeError("the request body exceeds this route's size limit"))
+
+
 def build_validation_response(errors: Iterable[Mapping[str, Any]]) -> JSONResponse:
     """Keep the first message of each field, and drop the input, which can be a password."""
     errors_by_location: dict[tuple[str | int, ...], FieldErrorRead] = {}
@@ -100,6 +104,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == TooLargeError.status_code:
+            return build_body_limit_response()
         body = {"code": HTTPStatus(error.status_code).name.lower(), "detail": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
@@ -141,8 +147,7 @@ class JsonBodyLimitErrorMiddleware:
             nonlocal is_replaced
             if is_plain_text_413(message):
                 is_replaced = True
-                error = TooLargeError("the request body exceeds this route's size limit")
-                await build_error_response(error)(scope, receive, send)
+                await build_body_limit_response()(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

@@ -4,7 +4,7 @@ import pytest
 
 from dandle.cli import main
 from dev.databases import replace_database_name
-from tests.support.server_process import build_environment
+from dev.server_process import build_environment
 
 
 @pytest.fixture

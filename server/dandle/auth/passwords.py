@@ -23,19 +23,21 @@ def normalize_password(password: str) -> str:
 
 
 async def hash_password(password: str) -> str:
-    return await to_thread.run_sync(
+    password_hash: str = await to_thread.run_sync(
         password_context.hash, normalize_password(password), limiter=hashing_limiter
     )
+    return password_hash
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """With password_hash=None, passlib verifies a dummy hash, so that the timing is the same."""
-    return await to_thread.run_sync(
+    is_match: bool = await to_thread.run_sync(
         password_context.verify,
         normalize_password(password),
         password_hash,
         limiter=hashing_limiter,
     )
+    return is_match
 
 
 async def find_user_by_credentials(

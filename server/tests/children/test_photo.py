@@ -1,11 +1,7 @@
 import pytest
 
-from tests.support.image_files import build_jpeg
+from tests.support.family_records import put_child_photo
 from tests.support.memories import list_stored_files
-
-
-async def upload_photo(actor, child, content):
-    return await actor.put(f"/children/{child['id']}/photo", files={"file": ("mia.jpg", content)})
 
 
 async def get_photo(actor, child):
@@ -14,7 +10,7 @@ async def get_photo(actor, child):
 
 @pytest.fixture
 async def photo(parent, child):
-    return (await upload_photo(parent, child, build_jpeg())).raise_for_status().json()["photo"]
+    return (await put_child_photo(parent, child)).raise_for_status().json()["photo"]
 
 
 @pytest.mark.usefixtures("photo")
@@ -34,7 +30,7 @@ async def test_photo_url_stops_working_when_its_member_is_removed(parent, friend
 
 
 async def test_new_photo_gets_a_new_id(parent, child, photo):
-    response = await upload_photo(parent, child, build_jpeg())
+    response = await put_child_photo(parent, child)
 
     assert response.json()["photo"]["id"] != photo["id"]
 
@@ -43,13 +39,13 @@ async def test_new_photo_gets_a_new_id(parent, child, photo):
 async def test_replacing_the_photo_deletes_the_old_files(parent, child, settings):
     old_files = list_stored_files(settings.media_directory)
 
-    await upload_photo(parent, child, build_jpeg())
+    await put_child_photo(parent, child)
 
     assert [path.exists() for path in old_files] == [False, False]
 
 
 async def test_refused_file_keeps_the_current_photo(parent, child, photo):
-    response = await upload_photo(parent, child, b"not an image")
+    response = await put_child_photo(parent, child, b"not an image")
 
     assert response.status_code == 415
     assert (await get_photo(parent, child))["id"] == photo["id"]
