@@ -1,3 +1,6 @@
+// The fake device reports the same zone, so no test depends on the machine's.
+process.env.TZ = 'Europe/London';
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
