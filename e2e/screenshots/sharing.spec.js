@@ -1,5 +1,12 @@
 import { fillField, pressButton } from '../support/accountSteps';
-import { createAccount, createChild, createMember, getDemoAccount } from '../support/api';
+import {
+  createAccount,
+  createChild,
+  createMember,
+  createMemory,
+  getDemoAccount,
+  getSamplePhoto,
+} from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { downloadExport } from '../support/downloadExport';
 import { test } from '../support/fixtures';
@@ -90,8 +97,8 @@ test('inbox', async ({ openApp }) => {
   await captureWithText(page, 'liked your', 'inbox');
 });
 
-test('inbox without notifications', async ({ openApp }) => {
-  const { member } = await createFamily();
+test('inbox of a new follower', async ({ openApp }) => {
+  const { parent, child, member } = await createFamily();
   const page = await openApp(member, { beforeLoad: presetPermission('denied') });
   await page.route(/\/notifications\?/, (route) => route.abort());
   await pressButton(page, 'Notifications');
@@ -99,6 +106,13 @@ test('inbox without notifications', async ({ openApp }) => {
   await page.unrouteAll();
   await pressButton(page, 'Try again');
   await captureWithText(page, 'All quiet for now', 'inbox-empty-denied');
+  await createMemory(parent, child);
+  await Promise.all(
+    [1, 2, 3].map(async (sceneIndex) =>
+      createMemory(parent, child, { files: [await getSamplePhoto({ scene_index: sceneIndex })] }),
+    ),
+  );
+  await captureWithText(page, 'added 4 memories', 'inbox-batch');
 });
 
 test('export', async ({ openApp }) => {

@@ -3,7 +3,7 @@ const MEGABYTES_PER_GIGABYTE = 1000;
 
 /** '1 MB', '640 MB', '2.3 GB' */
 export const formatByteCount = (byteCount) => {
-  const megabyteCount = Math.max(1, Math.round(byteCount / BYTES_PER_MEGABYTE));
+  const megabyteCount = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
   return megabyteCount < MEGABYTES_PER_GIGABYTE
     ? `${megabyteCount} MB`
     : `${(megabyteCount / MEGABYTES_PER_GIGABYTE).toFixed(1)} GB`;

@@ -1,4 +1,5 @@
 import { formatCount, formatMemoryCount } from '../../utils/counts';
+import { formatByteCount } from '../../utils/formatByteCount';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 
@@ -9,7 +10,7 @@ const ExportContents = ({ summary }) => (
       icon="image-multiple-outline"
       tone="accent"
       title={`${formatCount(summary.photo_count, 'photo')} and ${formatCount(summary.video_count, 'video')}`}
-      subtitle="Dated, and sorted by year and month"
+      subtitle={`${formatByteCount(summary.media_bytes)}, sorted by year and month`}
     />
     <ListRow
       icon="format-quote-open"

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
@@ -32,6 +35,7 @@ const ParentRow = ({ child, membership }) => {
             icon="dots-horizontal"
             label={`Options for ${name}`}
             onPress={menu.open}
+            style={styles.menuButton}
           />
         }
       />
@@ -53,5 +57,9 @@ const ParentRow = ({ child, membership }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  menuButton: { marginRight: -SPACING.sm },
+});
 
 export default ParentRow;

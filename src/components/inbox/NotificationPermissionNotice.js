@@ -2,8 +2,15 @@ import { useDevice } from '../../context/DeviceContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import Notice from '../Notice';
 
+const DEFAULT_DENIED_MESSAGE =
+  'Notifications are off in your phone’s settings. The bell on Home still shows what’s new.';
+
 /** Offers to allow notifications, for the given `reason`. Renders nothing once they are allowed. */
-const NotificationPermissionNotice = ({ reason, style }) => {
+const NotificationPermissionNotice = ({
+  reason,
+  deniedMessage = DEFAULT_DENIED_MESSAGE,
+  style,
+}) => {
   const { links } = useDevice();
   const { status, requestPermission } = useNotificationPermission();
 
@@ -23,7 +30,7 @@ const NotificationPermissionNotice = ({ reason, style }) => {
       <Notice
         tone="warning"
         icon="bell-off-outline"
-        message="Notifications are off in your phone’s settings. You’ll still see what’s new under the bell on Home."
+        message={deniedMessage}
         actionLabel="Open Settings"
         onAction={() => links.openSettings()}
         style={style}

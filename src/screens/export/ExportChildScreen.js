@@ -11,7 +11,6 @@ import { useChild } from '../../hooks/useChildren';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useExportLinkMutation, useExportSummaryQuery } from '../../hooks/useExport';
 import { showToast } from '../../stores/toastStore';
-import { formatByteCount } from '../../utils/formatByteCount';
 
 const ExportChildScreen = ({ route }) => {
   const child = useChild(route.params.childId);
@@ -34,7 +33,7 @@ const ExportChildScreen = ({ route }) => {
       )}
       <Button
         icon="tray-arrow-down"
-        label={`Download (about ${formatByteCount(summaryQuery.data.media_bytes)})`}
+        label="Download album"
         loading={downloadMutation.isPending}
         onPress={() => downloadMutation.mutate()}
       />
@@ -54,8 +53,8 @@ const ExportChildScreen = ({ route }) => {
           <>
             <StepHeading
               illustration="export"
-              title={`${child.name}’s album is yours to keep`}
-              message="One ZIP file, with a page that shows it all in any browser. No app or internet needed."
+              title="Yours to keep"
+              message={`${child.name}’s whole album in one ZIP file, with a page that opens in any browser, even offline.`}
             />
             <ExportContents summary={summary} />
           </>

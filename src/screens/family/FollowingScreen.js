@@ -4,6 +4,7 @@ import FollowedChildRow from '../../components/family/FollowedChildRow';
 import ListCard from '../../components/ListCard';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import StepHeading from '../../components/StepHeading';
 import { useChildrenQuery } from '../../hooks/useChildren';
 
 const INVITE_CODE_LABEL = 'I have an invite code';
@@ -19,6 +20,11 @@ const FollowedChildren = ({ followedChildren, onInviteCodePress }) =>
     />
   ) : (
     <>
+      <StepHeading
+        illustration="following"
+        title="Watch them grow"
+        message="You see what their parents share with you."
+      />
       <ListCard>
         {followedChildren.map((child) => (
           <FollowedChildRow key={child.id} child={child} />

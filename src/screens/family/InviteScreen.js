@@ -59,8 +59,8 @@ const InviteScreen = ({ navigation, route }) => {
     >
       <StepHeading
         illustration="invite"
-        title={`Who is joining ${child.name}’s album?`}
-        message="You’ll get a link and a code for one person."
+        title="Who’s it for?"
+        message={`You’ll get a link and a code that let one person into ${child.name}’s album.`}
       />
       <RolePicker value={role} onChange={setRole} />
     </Screen>

@@ -154,8 +154,8 @@ nav a:hover {
 }
 .months {
   flex-wrap: wrap;
-  justify-content: center;
-  margin-top: 8px;
+  max-width: 820px;
+  margin: 8px auto 0;
   font-size: 14px;
 }
 .months b {
@@ -181,7 +181,7 @@ nav a:hover {
 }
 .cards {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(300px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
   gap: 20px;
 }
 .card {
@@ -353,6 +353,23 @@ th {
 }
 td {
   border-top: 1px solid var(--outline);
+}
+
+/* A month with one memory shows it as a spread. */
+@media (min-width: 700px) {
+  .memory:only-child {
+    display: grid;
+    grid-auto-flow: column;
+    grid-auto-columns: minmax(0, 1fr);
+    align-items: center;
+  }
+  .memory:only-child .text {
+    gap: 14px;
+    padding: 32px 48px;
+  }
+  .memory:only-child .story {
+    font: italic 24px/1.4 var(--serif);
+  }
 }
 
 @media print {
