@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useSelectedChild } from '../hooks/useChildren';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { useToday } from '../hooks/useToday';
 import { formatAge } from '../utils/ages';
@@ -16,11 +17,12 @@ import Touchable from './Touchable';
 const ChildTitle = ({ child, label, onPress }) => {
   const styles = useThemedStyles(createStyles);
   const today = useToday();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.title}>
       <View style={styles.ring}>
-        <ChildAvatar child={child} size={46} />
+        <ChildAvatar child={child} size={isNarrowWindow ? 36 : 46} />
       </View>
       <View style={styles.shrink}>
         <View style={styles.nameRow}>
@@ -34,7 +36,11 @@ const ChildTitle = ({ child, label, onPress }) => {
           </AppText>
           <Icon name="chevron-down" size={22} />
         </View>
-        <AppText variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <AppText
+          variant={isNarrowWindow ? 'caption' : 'labelMedium'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatAge(child, today)}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useChildrenQuery, useSelectedChild } from '../hooks/useChildren';
+import { useCachedChildren, useSelectedChild } from '../hooks/useChildren';
 import { useToday } from '../hooks/useToday';
 import { selectChild } from '../stores/selectedChildStore';
 import { formatAge } from '../utils/ages';
@@ -12,7 +12,7 @@ import OptionSheet from './OptionSheet';
 /** Chooses the selected child. `parentsOnly` leaves out the children that the user only follows. */
 const ChildSwitcherSheet = ({ visible, onDismiss, parentsOnly = false }) => {
   const navigation = useNavigation();
-  const { data: children = [] } = useChildrenQuery();
+  const children = useCachedChildren();
   const selectedChild = useSelectedChild();
   const today = useToday();
 

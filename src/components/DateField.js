@@ -3,7 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useDevice } from '../context/DeviceContext';
 import { useDisclosure } from '../hooks/useDisclosure';
-import { formatDate, getToday } from '../utils/dates';
+import { useToday } from '../hooks/useToday';
+import { formatDate } from '../utils/dates';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
@@ -36,6 +37,7 @@ const DateField = ({
   style,
 }) => {
   const { DatePicker } = useDevice();
+  const today = useToday();
   const picker = useDisclosure();
   const text = value ? formatDate(value) : placeholder;
 
@@ -82,7 +84,7 @@ const DateField = ({
       <DatePicker
         visible={picker.visible}
         title={label}
-        value={clampDate(value || getToday(), minimumDate, maximumDate)}
+        value={clampDate(value || today, minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onConfirm={handleConfirm}

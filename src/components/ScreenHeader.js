@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, SPACING } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 const LEADING_BUTTONS = {
   back: { icon: 'arrow-left', label: 'Back' },
@@ -15,9 +14,8 @@ const LEADING_BUTTONS = {
 /** The header row of a `Screen`. The title is large when there is no leading button. */
 const ScreenHeader = ({ title, left, right, leading, onLeadingPress }) => {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
   const leadingButton = LEADING_BUTTONS[leading];
-  const inlineTitleVariant = width < NARROW_WINDOW_WIDTH ? 'titleSmall' : 'title';
+  const inlineTitleVariant = useIsNarrowWindow() ? 'titleSmall' : 'title';
 
   return (
     <View style={styles.header}>

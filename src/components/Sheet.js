@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/theme';
 import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { dismissToast } from '../stores/toastStore';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
 
@@ -32,6 +33,7 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
 
   useEffect(() => {
     Keyboard.dismiss();
+    dismissToast();
     modalRef.current.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleDismiss();
@@ -111,10 +113,14 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
  */
 const Sheet = ({ visible, ...sheetProps }) => (visible ? <PresentedSheet {...sheetProps} /> : null);
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, shadows }) =>
   StyleSheet.create({
     backdrop: { backgroundColor: colors.backdrop },
-    background: { borderRadius: RADIUS.card, backgroundColor: colors.background },
+    background: {
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.background,
+      ...shadows.raised,
+    },
     handle: { width: 36, backgroundColor: colors.outlineStrong, opacity: 0.5 },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
     header: { flexDirection: 'row', gap: SPACING.sm },

@@ -10,7 +10,7 @@ const LILAC_SEED_ANGLES = [-145, -87, -29, 29, 87, 145];
 const buildLine = (d, stroke, strokeWidth) => ({ d, fill: 'none', stroke, strokeWidth });
 
 const buildDisc = (y, radius, fill) => ({
-  d: `M0 ${y - radius}a${radius} ${radius} 0 1 0 .01 0Z`,
+  d: `M${-radius} ${y}A${radius} ${radius} 0 0 0 ${radius} ${y}A${radius} ${radius} 0 0 0 ${-radius} ${y}Z`,
   fill,
 });
 

@@ -86,7 +86,7 @@ const DARK_COLORS = {
   backgroundTransparent: '#14172A00',
   surface: '#20253F',
   surfaceVariant: '#2B3150',
-  outline: '#353C5E',
+  outline: '#3F476E',
   outlineStrong: '#7881A3',
   skeleton: '#2B3150',
   text: '#EEF0FA',
@@ -205,8 +205,9 @@ export const darkTheme = buildTheme(MD3DarkTheme, {
   art: DARK_ART,
   gradient: ['#55284A', '#2B2A58', '#17433C'],
   shadows: {
-    card: { boxShadow: '0 2px 10px #05060C33' },
-    raised: { boxShadow: '0 4px 16px #05060C66' },
+    // A shadow does not show on a dark background, so a faint ring marks the edge.
+    card: { boxShadow: '0 0 0 1px #FFFFFF14' },
+    raised: { boxShadow: '0 0 0 1px #FFFFFF14, 0 4px 16px #05060C66' },
     accent: { boxShadow: '0 4px 14px #05060C80' },
   },
 });

@@ -1,6 +1,6 @@
 import Screen from '../components/Screen';
 import UnavailableState from '../components/UnavailableState';
-import { useChildrenQuery } from '../hooks/useChildren';
+import { useCachedChildren } from '../hooks/useChildren';
 import ChildrenLoadingScreen from '../screens/children/ChildrenLoadingScreen';
 
 const CHILD_INDEPENDENT_ROUTES = [
@@ -18,22 +18,24 @@ const CHILD_INDEPENDENT_ROUTES = [
 ];
 
 const hasChildAccess = ({ name, params }, accessibleChildren) =>
-  name === 'Main' || accessibleChildren.some(({ id }) => id === (params?.childId ?? id));
+  params?.childId
+    ? accessibleChildren.some(({ id }) => id === params.childId)
+    : name === 'Main' || accessibleChildren.length > 0;
 
 /**
  * Renders a screen only while the user has access to `route.params.childId`, or to any child
  * when the route names none. No screen has to handle an undefined child.
  */
 const ChildAccessGuard = ({ route, children: screen }) => {
-  const childrenQuery = useChildrenQuery();
+  const accessibleChildren = useCachedChildren();
 
   if (CHILD_INDEPENDENT_ROUTES.includes(route.name)) {
     return screen;
   }
-  if (!childrenQuery.data) {
-    return <ChildrenLoadingScreen query={childrenQuery} />;
+  if (!accessibleChildren) {
+    return <ChildrenLoadingScreen />;
   }
-  if (!hasChildAccess(route, childrenQuery.data)) {
+  if (!hasChildAccess(route, accessibleChildren)) {
     return (
       <Screen>
         <UnavailableState />

@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import FormSheet from '../../src/components/FormSheet';
 import OptionSheet from '../../src/components/OptionSheet';
 import Sheet from '../../src/components/Sheet';
+import { showToast } from '../../src/stores/toastStore';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderScreen } from '../support/renderScreen';
 
@@ -18,6 +19,14 @@ test('a hidden sheet renders nothing', async () => {
   await renderScreen(() => <Sheet {...SHEET_PROPS} visible={false} />);
 
   expect(screen.queryByText('Album')).toBeNull();
+});
+
+test('a sheet removes the toast that would cover it', async () => {
+  showToast('Dose marked as given.');
+
+  await renderScreen(() => <Sheet {...SHEET_PROPS} />);
+
+  expect(screen.queryByText('Dose marked as given.')).toBeNull();
 });
 
 test('the back button dismisses an open sheet and goes no further', async () => {

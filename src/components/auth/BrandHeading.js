@@ -5,8 +5,11 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import AppText from '../AppText';
 import LogoDisc from '../LogoDisc';
 
-/** The logo, the name and the tagline. A short window puts the logo beside the name. */
-const BrandHeading = () => {
+/**
+ * The logo, the name and the tagline. A short window puts the logo beside the name, and gives the
+ * tagline's space to the notice below when `hasNotice` is true.
+ */
+const BrandHeading = ({ hasNotice = false }) => {
   const isShortWindow = useIsShortWindow();
 
   return (
@@ -17,9 +20,11 @@ const BrandHeading = () => {
           Dandle
         </AppText>
       </View>
-      <AppText variant="bodyMedium" align="center" style={styles.tagline}>
-        Every little moment, kept for the people who love them most.
-      </AppText>
+      {!(isShortWindow && hasNotice) && (
+        <AppText variant="bodyMedium" align="center" style={styles.tagline}>
+          Every little moment, kept for the people who love them most.
+        </AppText>
+      )}
     </View>
   );
 };

@@ -20,7 +20,10 @@ const CodeField = ({ control, onComplete }) => {
   } = useController({ control, name: 'code' });
 
   const handleChangeText = (text) => {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    // Text that is added to a complete code, such as a second autofill, replaces that code.
+    const isAppended = code.length === CODE_LENGTH && text.startsWith(code);
+    const newText = isAppended ? text.slice(CODE_LENGTH) : text;
+    const digits = newText.replace(/\D/g, '').slice(0, CODE_LENGTH);
     onChange(digits);
     if (digits.length === CODE_LENGTH && digits !== code) {
       onComplete();

@@ -1,33 +1,21 @@
-import AccountFormScreen from '../../components/auth/AccountFormScreen';
-import CodeField from '../../components/auth/CodeField';
+import CodeEntryScreen from '../../components/auth/CodeEntryScreen';
 import ResendCodeButton from '../../components/auth/ResendCodeButton';
 import { useRequestPhoneCodeMutation, useVerifyPhoneCodeMutation } from '../../hooks/useAuth';
-import { useMutationForm } from '../../hooks/useMutationForm';
-import { codeSchema } from '../../schemas/accountSchemas';
 
 const PhoneCodeScreen = ({ route }) => {
   const { phone } = route.params;
   const requestMutation = useRequestPhoneCodeMutation();
   const verifyMutation = useVerifyPhoneCodeMutation(phone);
-  const { control, submitForm } = useMutationForm({
-    schema: codeSchema,
-    defaultValues: { code: '' },
-    mutation: verifyMutation,
-    fieldsByErrorCode: { code_invalid: 'code' },
-  });
 
   return (
-    <AccountFormScreen
+    <CodeEntryScreen
       illustration="textMessage"
       title="Check your texts"
-      message={`We’ve sent a code to ${phone}. It works for 10 minutes.`}
-      submitLabel="Continue"
+      recipient={phone}
       mutation={verifyMutation}
-      onSubmit={submitForm}
     >
-      <CodeField control={control} onComplete={submitForm} />
       <ResendCodeButton mutation={requestMutation} variables={{ phone }} />
-    </AccountFormScreen>
+    </CodeEntryScreen>
   );
 };
 

@@ -14,6 +14,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useAuthMethods, useSignInMutation } from '../../hooks/useAuth';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { credentialsSchema } from '../../schemas/accountSchemas';
+import { useHasPendingInvite } from '../../stores/pendingDestinationStore';
 import { useSessionStore } from '../../stores/sessionStore';
 
 /** From the password field's caret to the bottom of the Sign in button. */
@@ -22,6 +23,7 @@ const SUBMIT_BUTTON_CLEARANCE = 140;
 const SignInScreen = ({ navigation }) => {
   const insets = useSafeAreaInsets();
   const isSessionExpired = useSessionStore((state) => state.isExpired);
+  const hasPendingInvite = useHasPendingInvite();
   const methods = useAuthMethods();
   const signInMutation = useSignInMutation();
   const { control, getValues, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
@@ -40,9 +42,9 @@ const SignInScreen = ({ navigation }) => {
       caretClearance={SUBMIT_BUTTON_CLEARANCE}
       contentStyle={[styles.content, { paddingTop: insets.top + SPACING.sm }]}
     >
-      <BrandHeading />
+      <BrandHeading hasNotice={isSessionExpired || hasPendingInvite} />
       {isSessionExpired && (
-        <Notice message="You’ve been signed out. Sign in again to carry on: your drafts and unsent memories are safe." />
+        <Notice message="You’ve been signed out. Your drafts and unsent memories are safe." />
       )}
       <PendingInviteNotice />
       <EmailField control={control} pill hideLabel {...getNextFieldProps('password')} />

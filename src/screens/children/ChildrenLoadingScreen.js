@@ -6,9 +6,11 @@ import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import LogoDisc from '../../components/LogoDisc';
 import Screen from '../../components/Screen';
+import { useChildrenQuery } from '../../hooks/useChildren';
 
 /** Shown after sign-in until the list of children, which decides the first screen, has loaded. */
-const ChildrenLoadingScreen = ({ query }) => {
+const ChildrenLoadingScreen = () => {
+  const query = useChildrenQuery();
   const navigation = useNavigation();
 
   if (query.isError) {

@@ -1,27 +1,20 @@
 import AccountFormScreen from '../../components/auth/AccountFormScreen';
-import CodeField from '../../components/auth/CodeField';
+import CodeEntryScreen from '../../components/auth/CodeEntryScreen';
 import ResendCodeButton from '../../components/auth/ResendCodeButton';
 import Button from '../../components/Button';
 import { useConfirmEmailMutation, useRequestEmailCodeMutation } from '../../hooks/useAccount';
-import { useMutationForm } from '../../hooks/useMutationForm';
 import { useCurrentUser } from '../../hooks/useUser';
-import { codeSchema } from '../../schemas/accountSchemas';
 import { showToast } from '../../stores/toastStore';
 
 const EmailConfirmation = ({ email, navigation }) => {
   const requestMutation = useRequestEmailCodeMutation();
   const resendMutation = useRequestEmailCodeMutation();
   const confirmMutation = useConfirmEmailMutation();
-  const { control, submitForm } = useMutationForm({
-    schema: codeSchema,
-    defaultValues: { code: '' },
-    mutation: confirmMutation,
-    fieldsByErrorCode: { code_invalid: 'code' },
-    onSuccess: () => {
-      showToast('Your email is confirmed.');
-      navigation.goBack();
-    },
-  });
+
+  const handleConfirmed = () => {
+    showToast('Your email is confirmed.');
+    navigation.goBack();
+  };
 
   const changeEmailButton = (
     <Button
@@ -49,18 +42,16 @@ const EmailConfirmation = ({ email, navigation }) => {
   }
 
   return (
-    <AccountFormScreen
+    <CodeEntryScreen
       illustration="invite"
       title="Check your email"
-      message={`We’ve sent a code to ${email}. It works for 10 minutes.`}
-      submitLabel="Confirm"
+      recipient={email}
       mutation={confirmMutation}
-      onSubmit={submitForm}
+      onSuccess={handleConfirmed}
     >
-      <CodeField control={control} onComplete={submitForm} />
       <ResendCodeButton mutation={resendMutation} />
       {changeEmailButton}
-    </AccountFormScreen>
+    </CodeEntryScreen>
   );
 };
 

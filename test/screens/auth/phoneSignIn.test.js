@@ -64,6 +64,17 @@ test('a wrong code is reported', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or has expired/);
 });
 
+test('a digit typed after a refused code starts a new code', async () => {
+  apiMock.onPost('/auth/code/verify').reply(401, { code: 'code_invalid' });
+  await renderPhoneCode();
+  await fillField('6-digit code', '000000');
+  await screen.findByRole('alert');
+
+  await fillField('6-digit code', '0000004');
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('4');
+});
+
 test('a new account stores its display name', async () => {
   apiMock.onPatch('/me', { display_name: 'Joe' }).reply(200, buildUser({ display_name: 'Joe' }));
   await renderScreen(DisplayNameScreen, { user: buildUser({ needs_display_name: true }) });
