@@ -1,7 +1,7 @@
 import { resolveMediaUrl } from '../api/client';
 import { createNetworkError } from '../api/errors';
 
-// The first step prints at about 250 dpi. The last keeps even a photo of pure noise under 250 KB.
+// The first step prints at about 250 dpi. The last keeps even a photo of pure noise near 150 KB.
 const COMPRESSION_STEPS = [
   { maxEdgePx: 1400, quality: 0.8 },
   { maxEdgePx: 1200, quality: 0.65 },

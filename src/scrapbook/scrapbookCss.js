@@ -1,5 +1,5 @@
 import { FONTS, lightTheme } from '../constants/theme';
-import { BODY_HEIGHT, BODY_WIDTH } from './pageLayout';
+import { BODY_HEIGHT, BODY_WIDTH, NOTE_PADDING } from './pageLayout';
 
 const { colors, gradient } = lightTheme;
 
@@ -29,9 +29,13 @@ h1, h2 { font-family: ${FONTS.title}, serif; overflow-wrap: anywhere; }
 h2 { margin-top: 10px; font-size: 34px; line-height: 42px; text-wrap: balance; }
 
 .body { display: flex; flex-direction: column; justify-content: center; height: ${BODY_HEIGHT}px; }
-.continued .body { justify-content: flex-start; }
+.continued .body { justify-content: flex-start; padding-top: 12px; }
 .text { font-family: ${FONTS.keepsake}, serif; white-space: pre-wrap; overflow-wrap: anywhere; }
-.quote { height: 84px; font: 140px/140px ${FONTS.title}, serif; color: ${gradient[0]}; }
+.note {
+  position: relative; display: flex; flex-direction: column; justify-content: center;
+  min-height: 440px; padding: ${NOTE_PADDING}px; border-radius: 20px;
+}
+.quote { height: 76px; font: 120px/120px ${FONTS.title}, serif; }
 
 figure {
   position: relative; align-self: center; margin: 22px 0 30px; padding: 14px 14px 42px;
@@ -39,7 +43,7 @@ figure {
   box-shadow: 3px 4px 0 ${colors.paperEdge}; transform: rotate(1.5deg);
 }
 .page:nth-child(odd) figure { transform: rotate(-1.5deg); }
-figure::before {
+figure::before, .note::before {
   content: ''; position: absolute; top: -17px; left: 50%; width: 130px; height: 34px;
   margin-left: -65px; background: ${colors.tape}; transform: rotate(-4deg);
 }
@@ -60,7 +64,7 @@ footer svg { display: block; width: 48px; height: 48px; margin: 4px auto 0; }
 .cover .text { font-size: 24px; }
 .cover .paper > svg {
   width: 96px; height: 96px; margin: 20px 0; padding: 12px;
-  border-radius: 50%; background: ${colors.paper};
+  overflow: visible; border-radius: 50%; background: ${colors.paper};
 }
 .cover .paper > svg:first-child { width: 280px; height: 280px; padding: 36px; }
 `;

@@ -22,6 +22,10 @@ const renderText = (text, { fontSize, lineHeight }, alignment) =>
   `<p class="text" dir="auto" style="font-size: ${fontSize}px; line-height: ${lineHeight}px;` +
   ` text-align: ${alignment}">${escapeHtml(text)}</p>`;
 
+const renderNote = (textHtml, { foreground, background }) =>
+  `<div class="note" style="background: ${background}">` +
+  `<p class="quote" style="color: ${foreground}">“</p>${textHtml}</div>`;
+
 const renderCover = ({ caption, name, isNameLong, dateLine }, photo) => `
 <section class="page cover"><div class="paper">
   ${photo ? renderPhoto(fitPhoto(photo, MAX_COVER_PHOTO_SIZE, MAX_COVER_PHOTO_SIZE)) : LOGO_SVG}
@@ -33,21 +37,20 @@ const renderCover = ({ caption, name, isNameLong, dateLine }, photo) => `
 
 const renderPage = ({ entry, text, textStyle, photo, dateLine, isContinued }, pageIndex) => {
   const { section, prompt, answer } = entry;
-  const { foreground } = lightTheme.tones[getSectionStyle(section).tone];
-  const alignment = isLongText(answer.text) ? 'start' : 'center';
+  const tone = lightTheme.tones[getSectionStyle(section).tone];
+  const textHtml = renderText(text, textStyle, isLongText(answer.text) ? 'start' : 'center');
 
   return `
 <section class="page${isContinued ? ' continued' : ''}"><div class="paper">
   <header>
-    <p class="caption" style="color: ${foreground}">
+    <p class="caption" style="color: ${tone.foreground}">
       ${escapeHtml(section)}${isContinued ? ' · continued' : ''}
     </p>
     <h2>${escapeHtml(prompt)}</h2>
   </header>
   <div class="body">
     ${photo ? renderPhoto(photo) : ''}
-    ${textStyle.isDisplay ? '<p class="quote">“</p>' : ''}
-    ${renderText(text, textStyle, alignment)}
+    ${textStyle.isNote ? renderNote(textHtml, tone) : textHtml}
   </div>
   <footer>
     <p class="date">${dateLine}</p>

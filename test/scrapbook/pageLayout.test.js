@@ -14,8 +14,8 @@ test('a word wider than the line breaks between code points', () => {
   expect(wrapText('🍼🍼🍼', 3)).toEqual(['🍼🍼', '🍼']);
 });
 
-test('a few words without a photo get a display style', () => {
-  expect(layOutEntry({ text: 'Duck.' })).toMatchObject([{ textStyle: { isDisplay: true } }]);
+test('a few words without a photo are set on a note', () => {
+  expect(layOutEntry({ text: 'Duck.' })).toMatchObject([{ textStyle: { isNote: true } }]);
 });
 
 test('a photo keeps its aspect ratio', () => {

@@ -11,14 +11,14 @@ import AnswerPhotoField from './AnswerPhotoField';
 
 const LOW_REMAINING_LENGTH = 200;
 
-const getTextHint = (text, child) => {
+const getTextHint = (text) => {
   const remainingLength = MAX_ANSWER_LENGTH - countCodePoints(text.trim());
   if (remainingLength < 0) {
     return `${formatCount(-remainingLength, 'character')} too many`;
   }
   return remainingLength <= LOW_REMAINING_LENGTH
     ? `${formatCount(remainingLength, 'character')} left`
-    : `Only ${child.name}’s parents can see this.`;
+    : 'Only parents can see the record book.';
 };
 
 /** The text, date and photo of `editor`, the result of `useAnswerDraft`. */
@@ -35,7 +35,7 @@ const AnswerFields = ({ child, editor, textError }) => {
         value={draft.text}
         onChangeText={(text) => updateDraft({ text })}
         error={textError}
-        hint={getTextHint(draft.text, child)}
+        hint={getTextHint(draft.text)}
         inputStyle={styles.input}
       />
       <DateField

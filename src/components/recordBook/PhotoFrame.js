@@ -24,7 +24,7 @@ const createStyles = ({ colors, shadows }) =>
       position: 'absolute',
       top: -11,
       alignSelf: 'center',
-      width: 92,
+      width: '40%',
       height: 24,
       backgroundColor: colors.tape,
       transform: [{ rotate: '-5deg' }],

@@ -17,7 +17,7 @@ const MAX_PHOTO_WIDTH = 104;
 const ScrapbookCard = ({ child, entries, onOpen }) => {
   const styles = useThemedStyles(createStyles);
   const windowWidth = useWindowDimensions().width;
-  const { photo } = buildCover(child, entries);
+  const { photo, isNameLong } = buildCover(child, entries);
   const width = Math.min(windowWidth * PHOTO_TO_WINDOW_WIDTH_RATIO, MAX_PHOTO_WIDTH);
 
   return (
@@ -32,7 +32,7 @@ const ScrapbookCard = ({ child, entries, onOpen }) => {
         )}
       </PhotoFrame>
       <View style={styles.details}>
-        <AppText role="heading" variant="titleSmall">
+        <AppText role="heading" variant="titleSmall" style={isNameLong && styles.longTitle}>
           {formatScrapbookTitle(child)}
         </AppText>
         <RecordProgress entries={entries} />
@@ -48,6 +48,7 @@ const createStyles = ({ art }) =>
     photo: { aspectRatio: 0.94 },
     logo: { alignItems: 'center', justifyContent: 'center', backgroundColor: art.roseTint },
     details: { flex: 1 },
+    longTitle: { fontSize: 16, lineHeight: 21 },
     button: { marginTop: SPACING.md },
   });
 

@@ -7,18 +7,10 @@ import FramedPhoto from '../recordBook/FramedPhoto';
 import BookPage from './BookPage';
 import PageCaption from './PageCaption';
 
-const COVER_PHOTO_SCALE = 1.3;
-
 const CoverPage = ({ cover, photoBounds }) => (
   <BookPage contentStyle={styles.content}>
     {cover.photo ? (
-      <FramedPhoto
-        photo={cover.photo}
-        label="Cover photo"
-        tiltDegrees={-3}
-        maxWidth={photoBounds.maxWidth}
-        maxHeight={photoBounds.maxHeight * COVER_PHOTO_SCALE}
-      />
+      <FramedPhoto photo={cover.photo} label="Cover photo" tiltDegrees={-3} {...photoBounds} />
     ) : (
       <Logo size={140} />
     )}

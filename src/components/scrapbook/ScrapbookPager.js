@@ -14,7 +14,7 @@ import EntryPage from './EntryPage';
 const COVER_ITEM = { id: 'cover' };
 /** The width that the screen's margins, the page's padding and the frame take from a photo. */
 const PHOTO_HORIZONTAL_INSET = 116;
-const PHOTO_TO_PAGE_HEIGHT_RATIO = 0.36;
+const PHOTO_HEIGHT_RATIOS = { cover: 0.47, entry: 0.36, compact: 0.3 };
 
 /** The cover and the answered `entries` as pages that turn by swipe or by button. */
 const ScrapbookPager = ({ child, entries }) => {
@@ -28,10 +28,11 @@ const ScrapbookPager = ({ child, entries }) => {
   const items = [COVER_ITEM, ...entries];
   const pageIndex = Math.max(0, Math.min(scrolledIndex, items.length - 1));
   const isCompact = useIsShortWindow();
-  const photoBounds = {
+
+  const getPhotoBounds = (heightRatio) => ({
     maxWidth: width - PHOTO_HORIZONTAL_INSET,
-    maxHeight: pageHeight * PHOTO_TO_PAGE_HEIGHT_RATIO,
-  };
+    maxHeight: pageHeight * (isCompact ? PHOTO_HEIGHT_RATIOS.compact : heightRatio),
+  });
 
   const scrollToPage = (index) =>
     listRef.current.scrollToOffset({ offset: index * width, animated: !isMotionReduced });
@@ -42,9 +43,16 @@ const ScrapbookPager = ({ child, entries }) => {
   const renderPage = ({ item, index }) => (
     <View aria-hidden={index !== pageIndex} style={[styles.page, { width, height: pageHeight }]}>
       {item === COVER_ITEM ? (
-        <CoverPage cover={buildCover(child, entries)} photoBounds={photoBounds} />
+        <CoverPage
+          cover={buildCover(child, entries)}
+          photoBounds={getPhotoBounds(PHOTO_HEIGHT_RATIOS.cover)}
+        />
       ) : (
-        <EntryPage entry={item} photoBounds={photoBounds} isCompact={isCompact} />
+        <EntryPage
+          entry={item}
+          photoBounds={getPhotoBounds(PHOTO_HEIGHT_RATIOS.entry)}
+          isCompact={isCompact}
+        />
       )}
     </View>
   );
