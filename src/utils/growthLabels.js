@@ -25,11 +25,11 @@ export const formatPercentile = (percentile) => {
 };
 
 /** '9.3 kg · 75 cm' */
-export const formatEntryMeasurements = (entry, unitSystem) =>
+export const formatEntryMeasurements = (entry, unitSystem, separator = ' · ') =>
   Object.values(GROWTH_INDICATORS)
     .filter(({ field }) => entry[field] !== null)
     .map(({ field, getParts }) => formatParts(getParts(entry[field], unitSystem)))
-    .join(' · ');
+    .join(separator);
 
 /** '62nd · 48th percentile', in the order of formatEntryMeasurements, or null without any. */
 export const formatEntryPercentiles = (entry) => {

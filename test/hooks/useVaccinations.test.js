@@ -15,7 +15,7 @@ const mockDoseStatus = (status) =>
 afterEach(() => jest.useRealTimers());
 
 test('statuses are refetched at midnight', async () => {
-  jest.useFakeTimers({ now: new Date(2025, 2, 29, 23) });
+  jest.useFakeTimers({ now: new Date('2025-03-29T23:00Z') });
   mockDoseStatus('due');
   const { result } = await renderAppHook(() => useVaccineDosesQuery('child-1').data?.[0].status);
   await waitFor(() => expect(result.current).toBe('due'));

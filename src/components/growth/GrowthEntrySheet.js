@@ -62,7 +62,7 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
       <FormSheet
         visible
         title={entry ? 'Edit measurement' : 'New measurement'}
-        subtitle={`${child.name}’s weight, height or both.`}
+        subtitle={`For ${child.name}`}
         isDirty={isDirty}
         onDismiss={onDismiss}
       >

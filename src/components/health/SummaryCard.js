@@ -1,34 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconTile from '../IconTile';
 import Skeleton from '../Skeleton';
 
 /** A link card with a one-line summary, which is undefined while it loads. */
-const SummaryCard = ({ title, icon, tone, summary, emphasisColor, onPress }) => (
-  <Card label={summary ? `${title}, ${summary}` : title} onPress={onPress} style={styles.card}>
-    <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} />
-      <AppText variant="bodyStrong">{title}</AppText>
-    </View>
-    {summary ? (
-      <AppText
-        variant={emphasisColor ? 'label' : 'bodySmall'}
-        color={emphasisColor ?? 'textSecondary'}
-      >
-        {summary}
-      </AppText>
-    ) : (
-      <Skeleton width={100} height={20} />
-    )}
-  </Card>
-);
+const SummaryCard = ({ title, icon, tone, summary, emphasisColor, onPress }) => {
+  const isCompact = useIsCompactLayout();
+
+  return (
+    <Card label={summary ? `${title}, ${summary}` : title} onPress={onPress} style={styles.card}>
+      <View style={[styles.header, !isCompact && styles.inlineHeader]}>
+        <IconTile icon={icon} tone={tone} />
+        <AppText variant="bodyStrong">{title}</AppText>
+      </View>
+      {summary ? (
+        <AppText
+          variant={emphasisColor ? 'label' : 'bodySmall'}
+          color={emphasisColor ?? 'textSecondary'}
+        >
+          {summary}
+        </AppText>
+      ) : (
+        <Skeleton width={100} height={20} />
+      )}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  header: { gap: SPACING.sm },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
 });
 
 export default SummaryCard;

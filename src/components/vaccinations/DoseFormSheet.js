@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
@@ -67,11 +68,16 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
         label="Note (optional)"
         placeholder="The clinic, a batch number, how it went"
         multiline
+        inputStyle={styles.noteInput}
       />
       <ErrorNotice error={mutation.error} />
       <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
     </FormSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  noteInput: { minHeight: 68 },
+});
 
 export default DoseFormSheet;

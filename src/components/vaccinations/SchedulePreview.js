@@ -54,7 +54,7 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
           {schedule.description} It’s a starting point: always follow your clinic’s schedule.
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {`Source: ${schedule.source} (${schedule.source_date}). Seasonal, catch-up and risk-group doses aren’t included.`}
+          {`Source: ${schedule.source} (${schedule.source_date})`}
         </AppText>
       </Card>
       {pastDoseNames.length > 0 && (
@@ -81,6 +81,9 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
           </ListCard>
         </Fragment>
       ))}
+      <AppText variant="caption" color="textSecondary" align="center">
+        Seasonal, catch-up and risk-group doses aren’t included.
+      </AppText>
     </>
   );
 };
