@@ -1,7 +1,8 @@
 import math
 from dataclasses import dataclass
+from datetime import datetime
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import Executable, case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +13,25 @@ from dandle.errors import RateLimitedError
 from dandle.hashing import compute_keyed_hash
 from dandle.rate_limits.limits import RateLimit
 from dandle.rate_limits.models import RateLimitCounter
+
+
+def build_increment(limit: RateLimit, *, key_hash: str, now: datetime) -> Executable:
+    """Return an upsert that yields key_hash, or no row if the counter has reached the limit."""
+    is_expired = RateLimitCounter.expires_at <= now
+    new_expiry = now + limit.window
+    return (
+        insert(RateLimitCounter)
+        .values(key_hash=key_hash, attempt_count=1, expires_at=new_expiry)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "expires_at": case((is_expired, new_expiry), else_=RateLimitCounter.expires_at),
+            },
+            where=is_expired | (RateLimitCounter.attempt_count < limit.max_attempt_count),
+        )
+        .returning(RateLimitCounter.key_hash)
+    )
 
 
 @dataclass(frozen=True)
@@ -27,30 +47,19 @@ class RateLimiter:
     client_address: str
 
     async def count_attempt(self, limit: RateLimit, subject: str) -> None:
+        """Raise RateLimitedError, without counting the attempt, if the limit has been reached."""
         now = get_current_time()
-        is_expired = RateLimitCounter.expires_at <= now
-        new_expiry = now + limit.window
-        statement = (
-            insert(RateLimitCounter)
-            .values(key_hash=self._hash_key(limit, subject), attempt_count=1, expires_at=new_expiry)
-            .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key_hash],
-                set_={
-                    "attempt_count": case(
-                        (is_expired, 1), else_=RateLimitCounter.attempt_count + 1
-                    ),
-                    "expires_at": case((is_expired, new_expiry), else_=RateLimitCounter.expires_at),
-                },
-            )
-            .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
-        )
+        key_hash = self._hash_key(limit, subject)
         async with self.database.autocommit_engine.connect() as connection:
-            attempt_count, expires_at = (await connection.execute(statement)).one()
-        if attempt_count > limit.max_attempt_count:
-            raise RateLimitedError(
-                f"{limit.name} exceeds max_attempt_count={limit.max_attempt_count}",
-                retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
+            if await connection.scalar(build_increment(limit, key_hash=key_hash, now=now)):
+                return
+            expires_at = await connection.scalar(
+                select(RateLimitCounter.expires_at).where(RateLimitCounter.key_hash == key_hash)
             )
+        raise RateLimitedError(
+            f"{limit.name} has reached max_attempt_count={limit.max_attempt_count}",
+            retry_after_seconds=math.ceil(((expires_at or now) - now).total_seconds()),
+        )
 
     async def count_address_attempt(self, limit: RateLimit) -> None:
         await self.count_attempt(limit, self.client_address)

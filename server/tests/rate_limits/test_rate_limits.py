@@ -1,8 +1,12 @@
+from datetime import timedelta
 from itertools import count
 
 import pytest
 
+from dandle.errors import RateLimitedError
 from dandle.rate_limits.dependencies import normalize_client_address
+from dandle.rate_limits.limits import RateLimit
+from dandle.rate_limits.service import RateLimiter
 from tests.support.accounts import PHONE, repeat_request, sign_in, sign_up
 from tests.support.actors import ApiClient
 from tests.support.responses import get_error, get_sorted_status_codes
@@ -44,6 +48,18 @@ async def test_successful_sign_ins_are_not_counted(anonymous, parent):
     response = await sign_in(anonymous, parent.email)
 
     assert response.status_code == 200
+
+
+async def test_refused_attempts_are_not_counted(database, settings, execute_owner_sql):
+    limiter = RateLimiter(database, settings, client_address="192.0.2.7")
+    limit = RateLimit("example", max_attempt_count=1, window=timedelta(hours=1))
+    await limiter.count_address_attempt(limit)
+
+    with pytest.raises(RateLimitedError):
+        await limiter.count_address_attempt(limit)
+
+    result = await execute_owner_sql("SELECT attempt_count FROM rate_limit_counters")
+    assert result.scalar_one() == 1
 
 
 async def test_household_can_create_20_accounts_from_one_address(anonymous):
