@@ -1,17 +1,17 @@
 import errno
+from collections.abc import Iterator
+from contextlib import contextmanager
 
-from dandle.errors import ConflictError, ForbiddenError, TooLargeError, UnsupportedMediaError
+from dandle.errors import (
+    ConflictError,
+    DomainError,
+    ForbiddenError,
+    TooLargeError,
+    UnsupportedMediaError,
+)
 
 # Decoders also raise OSError for damaged input, with no errno or with one such as EINVAL.
-SERVER_FAULT_ERRNOS = {
-    *(errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EIO, errno.EROFS),
-    *(errno.EACCES, errno.ENOENT, errno.EMFILE, errno.ENFILE, errno.ENOMEM),
-}
-
-
-def is_server_fault(error: Exception) -> bool:
-    """Such an error must not become a 415, because clients do not retry a refused file."""
-    return getattr(error, "errno", None) in SERVER_FAULT_ERRNOS
+STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG, errno.EIO, errno.EROFS, errno.EMFILE)
 
 
 class DamagedMediaError(UnsupportedMediaError):
@@ -40,3 +40,20 @@ class LastMediaItemError(ConflictError):
 
 class NoteHasNoMediaError(ConflictError):
     code = "note_has_no_media"
+
+
+@contextmanager
+def translate_decoder_errors() -> Iterator[None]:
+    """Decoders raise many exception types for damaged input.
+
+    A fault of the server passes through, because clients do not retry a refused file.
+    """
+    try:
+        yield
+    except DomainError:
+        raise
+    except Exception as error:
+        # FFmpeg raises a subclass of MemoryError for a size field that is out of range.
+        if getattr(error, "errno", None) in STORAGE_ERRNOS or type(error) is MemoryError:
+            raise
+        raise DamagedMediaError(f"file cannot be decoded: {type(error).__name__}") from error

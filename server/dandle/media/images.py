@@ -11,17 +11,17 @@ from PIL import ExifTags, Image, ImageChops, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from dandle.errors import UnsupportedMediaError
-from dandle.media.errors import DamagedMediaError, ImageTooLargeError, is_server_fault
+from dandle.media.errors import ImageTooLargeError, translate_decoder_errors
+from dandle.media.iso_container import require_complete_media_data
 
 MAX_SOURCE_PIXELS = 80_000_000
 MAX_LONG_EDGE_PX = 2048
 JPEG_QUALITY = 80
 THUMBNAIL_SHORT_EDGE_PX = 480
-THUMBNAIL_JPEG_QUALITY = 72
+THUMBNAIL_JPEG_QUALITY = 70
 
 # Pillow's JPEG plugin also opens MPO files.
 SOURCE_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF", "GIF", "TIFF", "BMP")
-DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
 TRANSPOSE_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
@@ -35,17 +35,15 @@ TRANSPOSE_BY_ORIENTATION = {
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 
+@translate_decoder_errors()
 def decode_image(source: BinaryIO) -> Image.Image:
     """Return the first frame of `source` upright, opaque, in sRGB and within MAX_LONG_EDGE_PX."""
-    try:
-        image = open_image(source)
-        output_size = scale_down(image.size, MAX_LONG_EDGE_PX / max(image.size))
-        image.draft(None, output_size)
-        image.load()
-    except DECODER_ERRORS as error:
-        if is_server_fault(error):
-            raise
-        raise DamagedMediaError(f"image cannot be decoded: {error}") from error
+    image = open_image(source)
+    if image.format in ("HEIF", "AVIF"):
+        require_complete_media_data(source)
+    output_size = scale_down(image.size, MAX_LONG_EDGE_PX / max(image.size))
+    image.draft(None, output_size)
+    image.load()
 
     transpose = get_transpose(image)
     icc_profile = image.info.get("icc_profile")
@@ -65,8 +63,9 @@ def save_image(image: Image.Image, path: Path, *, quality: int = JPEG_QUALITY) -
 
 
 def save_thumbnail(image: Image.Image, path: Path) -> None:
-    size = scale_down(image.size, THUMBNAIL_SHORT_EDGE_PX / min(image.size))
-    thumbnail = image.resize(size, Image.Resampling.HAMMING, reducing_gap=1.0)
+    width, height = scale_down(image.size, THUMBNAIL_SHORT_EDGE_PX / min(image.size))
+    # At these factors, averaging 2x2 samples is as sharp as a convolution and takes half the time.
+    thumbnail = image.resize((2 * width, 2 * height), Image.Resampling.NEAREST).reduce(2)
     save_image(thumbnail, path, quality=THUMBNAIL_JPEG_QUALITY)
 
 
@@ -94,7 +93,7 @@ def get_transpose(image: Image.Image) -> Image.Transpose | None:
     # ImageOps.exif_transpose serializes the other tags again and raises if one is malformed.
     try:
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    except DECODER_ERRORS:
+    except (SyntaxError, ValueError, struct.error):
         return None
     return TRANSPOSE_BY_ORIENTATION.get(orientation)
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from PIL import Image
 
 from dandle.media.images import decode_image, save_image, save_thumbnail
+from dandle.media.iso_container import is_video
 from dandle.media.storage import (
     IMAGE_SUFFIX,
     THUMBNAIL_SUFFIX,
@@ -15,7 +16,7 @@ from dandle.media.storage import (
     build_key,
     parse_file_id,
 )
-from dandle.media.videos import is_video, remux_video
+from dandle.media.videos import remux_video
 
 
 @dataclass(frozen=True)

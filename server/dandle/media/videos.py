@@ -9,16 +9,13 @@ from av.container import InputContainer, OutputContainer
 from PIL import Image
 
 from dandle.errors import UnsupportedMediaError
-from dandle.media.errors import DamagedMediaError, VideoTooLongError, is_server_fault
+from dandle.media.errors import DamagedMediaError, VideoTooLongError, translate_decoder_errors
+from dandle.media.iso_container import require_complete_media_data
 
 MAX_DURATION_S = 180
 # Encoder padding makes a clip that was cut at MAX_DURATION_S slightly longer.
 DURATION_TOLERANCE_S = 1
 VIDEO_CODECS = ("h264", "hevc", "mpeg4", "av1", "vp9")
-# The types of the first box of an MP4 or QuickTime file.
-LEADING_BOX_TYPES = (b"ftyp", b"moov", b"mdat", b"wide", b"free")
-# HEIF and AVIF images use the same container and differ in the major brand.
-IMAGE_BRANDS = (b"heic", b"heix", b"hevc", b"hevx", b"mif1", b"msf1", b"avif", b"avis")
 
 
 @dataclass(frozen=True)
@@ -27,26 +24,16 @@ class RemuxedVideo:
     duration_s: int
 
 
-def is_video(source: BinaryIO) -> bool:
-    header = source.read(12)
-    source.seek(0)
-    return header[4:8] in LEADING_BOX_TYPES and header[8:12] not in IMAGE_BRANDS
-
-
+@translate_decoder_errors()
 def remux_video(source: BinaryIO, output_path: Path) -> RemuxedVideo:
-    try:
-        # A fixed format keeps FFmpeg from probing for playlists, which can reference other files.
-        with av.open(source, "r", format="mp4") as container:
-            video = get_video_stream(container)
-            duration_s = get_duration_s(container)
-            require_complete_file(container)
-            copy_streams(container, video=video, output_path=output_path)
-        # Decoding the output instead of the source also proves that the output is playable.
-        return RemuxedVideo(poster=decode_poster(output_path), duration_s=duration_s)
-    except (av.FFmpegError, OSError, ValueError) as error:
-        if is_server_fault(error):
-            raise
-        raise DamagedMediaError("video cannot be remuxed") from error
+    require_complete_media_data(source)
+    # A fixed format keeps FFmpeg from probing for playlists, which can reference other files.
+    with av.open(source, "r", format="mp4") as container:
+        video = get_video_stream(container)
+        duration_s = get_duration_s(container)
+        copy_streams(container, video=video, output_path=output_path)
+    # Decoding the output instead of the source also proves that the output is playable.
+    return RemuxedVideo(poster=decode_poster(output_path), duration_s=duration_s)
 
 
 def get_video_stream(container: InputContainer) -> av.VideoStream:
@@ -63,14 +50,6 @@ def get_duration_s(container: InputContainer) -> int:
     if duration_s >= MAX_DURATION_S + DURATION_TOLERANCE_S:
         raise VideoTooLongError(f"duration_s={duration_s:.1f} exceeds {MAX_DURATION_S}")
     return min(max(1, round(duration_s)), MAX_DURATION_S)
-
-
-def require_complete_file(container: InputContainer) -> None:
-    # The demuxer treats truncation as the end of the file, so the index is checked instead.
-    entries = (entry for stream in container.streams for entry in stream.index_entries)
-    expected_size = max((entry.pos + entry.size for entry in entries), default=0)
-    if expected_size > (container.size or 0):
-        raise DamagedMediaError(f"video is truncated: {container.size} of {expected_size} bytes")
 
 
 def copy_streams(container: InputContainer, *, video: av.VideoStream, output_path: Path) -> None:

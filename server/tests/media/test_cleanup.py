@@ -1,10 +1,8 @@
 import io
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from dandle.clock import get_current_time
 from dandle.media.cleanup import delete_interrupted_uploads, delete_queued_files
 from dandle.media.processing import store_image
 from dandle.media.storage import MediaStorage, parse_file_id
@@ -73,10 +71,10 @@ async def test_cleanup_keeps_a_queued_file_that_has_a_row(
 
 
 async def test_cleanup_deletes_an_upload_that_crashed_before_its_commit(
-    storage, run_cleanup, count_stored_files, time_machine
+    storage, run_cleanup, count_stored_files, advance_clock
 ):
     store_image(io.BytesIO(build_jpeg()), storage, uuid4())
-    time_machine.move_to(get_current_time() + timedelta(hours=2))
+    advance_clock(hours=2)
 
     await run_cleanup()
 
@@ -84,12 +82,12 @@ async def test_cleanup_deletes_an_upload_that_crashed_before_its_commit(
 
 
 async def test_cleanup_keeps_an_upload_that_crashed_after_its_commit(
-    parent, child, settings, storage, run_cleanup, time_machine
+    parent, child, settings, storage, run_cleanup, advance_clock
 ):
     await create_photo_memory(parent, child)
     stored_files = list_stored_files(settings.media_directory)
     storage.start_upload(parse_file_id(stored_files[0].name))
-    time_machine.move_to(get_current_time() + timedelta(hours=2))
+    advance_clock(hours=2)
 
     await run_cleanup()
 
@@ -105,12 +103,12 @@ async def test_cleanup_keeps_an_upload_in_progress(storage, run_cleanup):
 
 
 async def test_cleanup_keeps_a_file_that_a_restored_database_does_not_know(
-    storage, run_cleanup, time_machine
+    storage, run_cleanup, advance_clock
 ):
     file_id = uuid4()
     stored_media = store_image(io.BytesIO(build_jpeg()), storage, file_id)
     storage.finish_upload(file_id)
-    time_machine.move_to(get_current_time() + timedelta(days=365))
+    advance_clock(days=365)
 
     await run_cleanup()
 

@@ -55,14 +55,14 @@ async def test_url_stops_working_when_the_memory_is_deleted(parent, anonymous, m
     assert (await anonymous.get(url)).status_code == 403
 
 
-async def test_url_is_valid_after_29_minutes(anonymous, url, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(minutes=29))
+async def test_url_is_valid_after_29_minutes(anonymous, url, advance_clock):
+    advance_clock(minutes=29)
 
     assert (await anonymous.get(url)).status_code == 200
 
 
-async def test_url_expires_within_an_hour(anonymous, url, time_machine):
-    time_machine.move_to(get_current_time() + timedelta(hours=1))
+async def test_url_expires_within_an_hour(anonymous, url, advance_clock):
+    advance_clock(hours=1)
 
     response = await anonymous.get(url)
 

@@ -199,6 +199,14 @@ def test_truncated_image_is_refused(image_format):
         decode_content(content[: len(content) * 3 // 4])
 
 
+def test_heic_that_lacks_its_last_tile_is_refused():
+    content = encode_image(draw_quadrants((256, 256)), "HEIF", tile_size=64)
+
+    with pytest.raises(DamagedMediaError, match="truncated"):
+        decode_content(content[:-10])
+
+
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("size", [(9000, 9000), (10_000, 10_000), (14_000, 14_000)])
 def test_image_over_80_megapixels_is_refused_from_its_header(size):
     header = encode_image(Image.new("1", size), "BMP")[:100]

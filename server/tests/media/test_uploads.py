@@ -6,6 +6,7 @@ from PIL import Image
 
 from dandle.media import uploads
 from tests.support.image_files import build_gps_exif, build_jpeg, encode_image, parse_image
+from tests.support.locks import race_requests
 from tests.support.memories import (
     create_memory,
     create_photo_memory,
@@ -47,10 +48,12 @@ async def test_first_item_makes_the_memory_uploading(parent, pending_memory):
     assert (await get_memory(parent, pending_memory))["upload_state"] == "uploading"
 
 
-async def test_concurrent_last_items_make_the_memory_ready(parent, pending_memory):
-    await asyncio.gather(
+async def test_concurrent_last_items_make_the_memory_ready(parent, pending_memory, database):
+    await race_requests(
+        database,
         upload_media(parent, pending_memory, position=0),
         upload_media(parent, pending_memory, position=1),
+        written_table="media_items",
     )
 
     assert (await get_memory(parent, pending_memory))["upload_state"] == "ready"

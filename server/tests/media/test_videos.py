@@ -5,7 +5,8 @@ import pytest
 
 from dandle.errors import UnsupportedMediaError
 from dandle.media.errors import DamagedMediaError, VideoTooLongError
-from dandle.media.videos import is_video, remux_video
+from dandle.media.iso_container import is_video
+from dandle.media.videos import remux_video
 from tests.support.image_files import (
     UPRIGHT_QUADRANT_COLOURS,
     draw_quadrants,
@@ -104,6 +105,11 @@ def test_truncated_video_is_refused(fast_start, output_path):
 
     with pytest.raises(DamagedMediaError):
         remux_content(truncated_content, output_path)
+
+
+def test_video_without_a_sample_table_is_refused(output_path):
+    with pytest.raises(DamagedMediaError):
+        remux_content(build_video().replace(b"stsz", b"free"), output_path)
 
 
 def test_file_without_a_video_stream_is_refused(output_path):

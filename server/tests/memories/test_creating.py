@@ -1,10 +1,10 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
 
 from dandle.clock import get_current_time
 from tests.support.actors import create_child
+from tests.support.locks import race_requests
 from tests.support.memories import (
     build_memory_payload,
     create_album,
@@ -64,11 +64,14 @@ async def test_repeated_request_succeeds_after_can_add_is_revoked(
     assert await create_memory(contributor, child, id=memory["id"]) == memory
 
 
-async def test_concurrent_repeats_create_one_memory(parent, child):
+async def test_concurrent_repeats_create_one_memory(parent, child, database):
     memory_id = build_memory_payload(child)["id"]
 
-    await asyncio.gather(
-        create_memory(parent, child, id=memory_id), create_memory(parent, child, id=memory_id)
+    await race_requests(
+        database,
+        create_memory(parent, child, id=memory_id),
+        create_memory(parent, child, id=memory_id),
+        written_table="memories",
     )
 
     assert get_ids(await list_items(parent, "/memories")) == [memory_id]

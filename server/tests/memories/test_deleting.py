@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from dandle.clock import get_current_time
 from dandle.memories.deletion_service import erase_expired_memories
 from tests.support.memories import (
     create_memory,
@@ -100,9 +99,9 @@ async def test_deleted_list_is_for_parents(family, deleted_list_path):
 
 
 async def test_memory_cannot_be_restored_after_30_days(
-    parent, deleted_memory, deleted_list_path, time_machine
+    parent, deleted_memory, deleted_list_path, advance_clock
 ):
-    time_machine.move_to(get_current_time() + timedelta(days=30))
+    advance_clock(days=30)
 
     assert (await restore_memory(parent, deleted_memory)).status_code == 403
     assert await list_items(parent, deleted_list_path) == []
@@ -132,12 +131,12 @@ async def test_memory_that_is_not_deleted_cannot_be_erased(parent, child):
     [(29, ["Deleted", "Ready", "Unfinished"]), (30, ["Ready"])],
 )
 async def test_cleanup_erases_deleted_and_unfinished_memories_after_30_days(
-    elapsed_days, expected_stories, parent, child, database, execute_owner_sql, time_machine
+    elapsed_days, expected_stories, parent, child, database, execute_owner_sql, advance_clock
 ):
     await delete_memory(parent, await create_memory(parent, child, story="Deleted"))
     await create_memory(parent, child, story="Ready")
     await create_memory(parent, child, story="Unfinished", media_count=1)
-    time_machine.move_to(get_current_time() + timedelta(days=elapsed_days))
+    advance_clock(days=elapsed_days)
 
     async with database.open_privileged_session() as db:
         await erase_expired_memories(db)
