@@ -3,7 +3,13 @@ import { createAccount, createChild, createMemory, getSamplePhoto } from '../sup
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { expect, test } from '../support/fixtures';
-import { getButton, getSheetButton, getTiles, openMonthPicker } from '../support/memories';
+import {
+  getButton,
+  getSheetButton,
+  getTiles,
+  openAlbumsTab,
+  openMonthPicker,
+} from '../support/memories';
 
 let parent;
 let child;
@@ -108,10 +114,13 @@ test('a timeline that is scrolled past its first page keeps its position', async
   await expect(async () => {
     await page.getByTestId('memory-grid').evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(oldestTile).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
 
   await oldestTile.click();
   await getButton(page, 'Back').click();
+  await openAlbumsTab(page);
+  await page.getByText('No albums yet').waitFor();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(oldestTile).toBeInViewport();
 
   await createNote(child, '2024-05-10');
