@@ -7,9 +7,9 @@ import { showToast } from '../stores/toastStore';
 import { isSplitDraft } from '../uploads/drafts';
 import { buildDailyTemplates, buildMemoryTemplates } from '../uploads/entryTemplates';
 import { formatMemoryCount } from '../utils/counts';
-import { getToday } from '../utils/dates';
 import { useChildrenQuery, useSelectedChild } from './useChildren';
 import { useDraftForm } from './useDraftForm';
+import { useToday } from './useToday';
 import { useUploadQueue } from './useUploadQueue';
 
 const EMPTY_DRAFT = {
@@ -27,6 +27,7 @@ export const useWritableChildren = () =>
 /** The draft form of Add Memory and Import by day. The user must have a writable child. */
 export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) => {
   const queue = useUploadQueue();
+  const today = useToday();
   const selectedChild = useSelectedChild();
   const writableChildren = useWritableChildren();
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
@@ -41,7 +42,7 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
     const children = listChosenChildren(draft);
     const buildTemplates = isSplitDraft(draft) ? buildDailyTemplates : buildMemoryTemplates;
     const entryCount = await queue.submitDraft(formKey, (storedDraft) =>
-      buildTemplates(storedDraft, children, getToday()),
+      buildTemplates(storedDraft, children, today),
     );
     if (!draft.childIds.includes(selectedChild.id)) selectChild(children[0].id);
     showToast(entryCount === 1 ? 'Memory saved' : `${formatMemoryCount(entryCount)} saved`);

@@ -1,4 +1,5 @@
 import { isValid, parseISO } from 'date-fns';
+import { toZonedTime } from 'date-fns-tz';
 
 import { getToday, isCalendarDate, toCalendarDate } from '../utils/dates';
 
@@ -10,26 +11,31 @@ const EARLIEST_CAPTURE_DATE = '1900-01-01';
 
 const readLeadingDate = (text) => LEADING_DATE_PATTERN.exec(text)?.slice(1).join('-') ?? '';
 
-const validateCaptureDate = (date) =>
-  isCalendarDate(date) && date >= EARLIEST_CAPTURE_DATE && date <= getToday() ? date : null;
+const validateCaptureDate = (date, timeZone) =>
+  isCalendarDate(date) && date >= EARLIEST_CAPTURE_DATE && date <= getToday(timeZone) ? date : null;
 
 /**
  * @param {string | null} exifDate the camera's wall-clock time, 'YYYY:MM:DD HH:MM:SS'
  * @returns {string | null} null for a missing, zero, malformed or future date
  */
-export const parsePhotoCaptureDate = (exifDate) => validateCaptureDate(readLeadingDate(exifDate));
+export const parsePhotoCaptureDate = (exifDate, timeZone) =>
+  validateCaptureDate(readLeadingDate(exifDate), timeZone);
 
 /**
- * A timestamp with an offset is the camera's wall-clock time. One in UTC is converted to the
- * device's time zone.
+ * A timestamp with an offset is the camera's wall-clock time. One in UTC is converted to
+ * `timeZone`, the phone's IANA zone, or to the engine's zone when that is null.
  * @param {string | null} timestamp '2019-07-24T11:25:40+0300' or '20190327T121558.000Z'
  * @returns {string | null} null for a missing, unset, malformed or future date
  */
-export const parseVideoCaptureDate = (timestamp) => {
+export const parseVideoCaptureDate = (timestamp, timeZone) => {
   if (UNSET_TIMESTAMP_PATTERN.test(timestamp)) return null;
-  if (!UTC_SUFFIX_PATTERN.test(timestamp)) return validateCaptureDate(readLeadingDate(timestamp));
+  if (!UTC_SUFFIX_PATTERN.test(timestamp)) {
+    return validateCaptureDate(readLeadingDate(timestamp), timeZone);
+  }
   const instant = parseISO(timestamp);
-  return isValid(instant) ? validateCaptureDate(toCalendarDate(instant)) : null;
+  if (!isValid(instant)) return null;
+  const localTime = timeZone ? toZonedTime(instant, timeZone) : instant;
+  return validateCaptureDate(toCalendarDate(localTime), timeZone);
 };
 
 /** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'missing' | 'today' }} */

@@ -11,7 +11,7 @@ const listPaths = (items) =>
     .filter(Boolean);
 
 /** Keeps the files of one user's draft and queued items in the document directory. */
-export const createItemFiles = ({ crypto, files, mediaCompressor }, userId) => {
+export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, userId) => {
   const directoryPath = `uploads/${userId}`;
 
   const createPath = (uri, kind) =>
@@ -38,7 +38,7 @@ export const createItemFiles = ({ crypto, files, mediaCompressor }, userId) => {
     const timestamp = await mediaCompressor.readVideoTimestamp(uri).catch(() => null);
     const posterUri = await mediaCompressor.createVideoPoster(uri).catch(() => null);
     return {
-      capturedOn: parseVideoCaptureDate(timestamp),
+      capturedOn: parseVideoCaptureDate(timestamp, locale.getTimeZone()),
       posterPath: posterUri && (await storeFile(posterUri, 'image')),
     };
   };
@@ -51,7 +51,10 @@ export const createItemFiles = ({ crypto, files, mediaCompressor }, userId) => {
       const details =
         asset.kind === 'video'
           ? await readVideoDetails(asset.uri)
-          : { capturedOn: parsePhotoCaptureDate(asset.exifDate), posterPath: null };
+          : {
+              capturedOn: parsePhotoCaptureDate(asset.exifDate, locale.getTimeZone()),
+              posterPath: null,
+            };
       return {
         id: crypto.createUuid(),
         kind: asset.kind,

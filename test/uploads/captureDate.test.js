@@ -41,6 +41,12 @@ test.each([
   expect(parseVideoCaptureDate(timestamp)).toBe(expectedDate);
 });
 
+test('a UTC timestamp follows the phone’s zone while the engine still has the previous one', () => {
+  setTimeZone('Europe/London');
+
+  expect(parseVideoCaptureDate('20231231T040500.000Z', 'America/Los_Angeles')).toBe('2023-12-30');
+});
+
 test.each(TIME_ZONES)('a video with a UTC offset keeps the camera’s date in %s', (timeZone) => {
   setTimeZone(timeZone);
 

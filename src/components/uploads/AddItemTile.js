@@ -6,7 +6,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
-const AddItemTile = ({ icon, label, caption, onPress, style }) => {
+const AddItemTile = ({ icon, label, hideLabel = false, caption, onPress, style }) => {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -17,14 +17,16 @@ const AddItemTile = ({ icon, label, caption, onPress, style }) => {
       style={[styles.tile, style]}
     >
       <Icon name={icon} size={28} color="primary" />
-      <AppText
-        variant="label"
-        color="primary"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {label}
-      </AppText>
+      {!hideLabel && (
+        <AppText
+          variant="label"
+          color="primary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      )}
       {Boolean(caption) && (
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {caption}

@@ -56,7 +56,8 @@ const ItemsField = ({ type, items, itemCount = items.length, canAdd = true, onPi
         <View style={cellStyle}>
           <AddItemTile
             icon="camera-plus-outline"
-            label={isCompact ? 'Add' : 'Add more'}
+            label="Add more"
+            hideLabel={isCompact}
             caption={`${itemCount} of ${MAX_ITEMS_PER_MEMORY}`}
             onPress={sourceSheet.open}
             style={tileStyle}

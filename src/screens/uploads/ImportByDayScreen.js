@@ -8,7 +8,7 @@ import { MEDIA_LIBRARY } from '../../constants/mediaSources';
 import { useNewMemoryForm } from '../../hooks/useNewMemoryForm';
 import { FORM_KEYS } from '../../uploads/drafts';
 
-const TITLE = 'Import by day';
+const TITLE = 'Import';
 
 const ImportForm = ({ navigation, route }) => {
   const form = useNewMemoryForm({

@@ -31,7 +31,7 @@ const renderEditScreen = ({ itemCount = 1, children, ...overrides } = {}) => {
 };
 
 const addPhoto = async (device) => {
-  await pressButton(/^Add( more)?$/);
+  await pressButton('Add more');
   await pickFromLibrary(device, [buildPickedPhoto()]);
 };
 
