@@ -10,10 +10,10 @@ import {
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles, denyMediaPermission } from '../support/chooseFiles';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/memories';
 import {
   expectStoredMemories,
   fillNewMemory,
-  getTile,
   pressSave,
   saveNewMemory,
 } from '../support/uploadSteps';
@@ -32,7 +32,7 @@ test('a late-evening photo keeps its capture date far east of UTC', async ({ ope
 
   await saveNewMemory(page, { files: [photo], story: 'Still awake' });
 
-  await expect(getTile(page, 'Photo, 30 December 2024')).toBeVisible();
+  await expect(getButton(page, 'Photo, 30 December 2024')).toBeVisible();
   await expectStoredMemories(parent, child, [
     { type: 'photo', story: 'Still awake', taken_on: '2024-12-30', visibility: 'family' },
   ]);
@@ -100,7 +100,7 @@ test('a twin keeps their copy when the other’s album is deleted', async ({ ope
 test('an edit changes the story and date and replaces the only item', async ({ openApp }) => {
   await createMemory(parent, child, { files: [await getSamplePhoto()] });
   const page = await openApp(parent);
-  await getTile(page, 'Photo, 10 May 2024').click();
+  await getButton(page, 'Photo, 10 May 2024').click();
   await pressButton(page, 'More options');
   await pressButton(page, 'Edit memory');
 

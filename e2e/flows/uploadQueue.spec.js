@@ -4,11 +4,11 @@ import { callApi, createAccount, createChild, createMember, getSamplePhoto } fro
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/memories';
 import {
   DAMAGED_VIDEO,
   expectStoredMemories,
   fillNewMemory,
-  getTile,
   openImportByDay,
   pressSave,
   saveNewMemory,
@@ -52,10 +52,10 @@ test('a memory saved offline shows as pending, and becomes ready on reconnect', 
   await page.context().setOffline(true);
 
   await saveNewMemory(page, { files: [photo] });
-  await expect(getTile(page, `${TILE_NAME}, waiting to upload`)).toBeVisible();
+  await expect(getButton(page, `${TILE_NAME}, waiting to upload`)).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect(getTile(page, TILE_NAME)).toBeVisible();
+  await expect(getButton(page, TILE_NAME)).toBeVisible();
   await expectStoredMemories(parent, child, [{ upload_state: 'ready' }]);
 });
 
@@ -73,7 +73,7 @@ test('an offline start shows the cached timeline, the pending memory and the ban
 
   await expect(page.getByText('You’re offline')).toBeVisible();
   await expect(page.getByText('Sent earlier')).toBeVisible();
-  await expect(getTile(page, `${TILE_NAME}, waiting to upload`)).toBeVisible();
+  await expect(getButton(page, `${TILE_NAME}, waiting to upload`)).toBeVisible();
 });
 
 test('three failed attempts show a retry icon, which sends the memory', async ({ openApp }) => {
@@ -112,7 +112,7 @@ test('a draft and its photo survive an expired session and a restart', async ({ 
 
   await expect(page.getByRole('textbox', { name: 'Story' })).toHaveValue('Half a thought');
   await pressSave(page);
-  await expect(getTile(page, TILE_NAME)).toBeVisible();
+  await expect(getButton(page, TILE_NAME)).toBeVisible();
 });
 
 test('an import is grouped by day and finishes after a restart', async ({ openApp }) => {

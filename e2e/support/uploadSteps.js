@@ -30,8 +30,6 @@ export const openImportByDay = async (page) => {
   await pressButton(page, 'Import from camera roll');
 };
 
-export const getTile = (page, name) => page.getByRole('button', { name, exact: true });
-
 /** Waits until the child's ready memories, newest first, match `expectedMemories`. */
 export const expectStoredMemories = (account, child, expectedMemories) =>
   expect
