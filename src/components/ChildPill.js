@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import ChildAvatar from './ChildAvatar';
@@ -13,6 +14,8 @@ const MAX_WINDOW_FRACTION = 0.34;
 const ChildPill = ({ child, text = child.name, label, onPress }) => {
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
+  // A narrow header needs the space for its title, and the avatar identifies the child.
+  const isTextHidden = useIsNarrowWindow() && text === child.name;
 
   return (
     <Touchable
@@ -21,14 +24,16 @@ const ChildPill = ({ child, text = child.name, label, onPress }) => {
       style={[styles.pill, { maxWidth: width * MAX_WINDOW_FRACTION }]}
     >
       <ChildAvatar child={child} size={32} />
-      <AppText
-        variant="bodyStrong"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.name}
-      >
-        {text}
-      </AppText>
+      {!isTextHidden && (
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.name}
+        >
+          {text}
+        </AppText>
+      )}
       <Icon name="chevron-down" size={20} />
     </Touchable>
   );

@@ -6,10 +6,12 @@ import {
 import AccountFormScreen from '../../components/auth/AccountFormScreen';
 import PendingInviteNotice from '../../components/auth/PendingInviteNotice';
 import { useSignUpMutation } from '../../hooks/useAuth';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { signUpSchema } from '../../schemas/accountSchemas';
 
 const SignUpScreen = () => {
+  const isShortWindow = useIsShortWindow();
   const signUpMutation = useSignUpMutation();
   const { control, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
     schema: signUpSchema,
@@ -22,7 +24,7 @@ const SignUpScreen = () => {
     <AccountFormScreen
       illustration="family"
       title="Create your account"
-      message="Only the people you invite will ever see your family’s memories."
+      message={isShortWindow ? null : 'Only the people you invite will see your family’s memories.'}
       submitLabel="Create account"
       mutation={signUpMutation}
       onSubmit={submitForm}
