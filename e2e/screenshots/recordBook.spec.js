@@ -1,6 +1,7 @@
 import { pressButton } from '../support/accountSteps';
 import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
+import { chooseFiles } from '../support/chooseFiles';
 import { expect, test } from '../support/fixtures';
 import {
   createParentWithChild,
@@ -55,6 +56,11 @@ test('an empty book of a child with a long name', async ({ openApp }) => {
 
   await pressButton(page, 'Save answer');
   await captureScreenshot(page, 'record-answer-invalid');
+
+  await pressButton(page, 'Add a photo');
+  await chooseFiles(page, [await getSamplePhoto({ scene_index: 0 })]);
+  await page.getByText('Change photo').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'record-answer-draft-photo');
 });
 
 test('loading and error', async ({ openApp }) => {

@@ -59,8 +59,10 @@ export const useAnswerDraft = (childId, { id: questionId, answer }) => {
 
   return {
     draft,
-    /** `{ uri }` for a new photo, the server's photo, or null. */
-    photo: draft.photoPath ? { uri: device.files.getDocumentUri(draft.photoPath) } : savedPhoto,
+    /** `{ id, local_uri }` for a new photo, the server's photo, or null. */
+    photo: draft.photoPath
+      ? { id: draft.photoPath, local_uri: device.files.getDocumentUri(draft.photoPath) }
+      : savedPhoto,
     isDirty: storedDraft !== undefined,
     hasStorageFailed,
     updateDraft: (changes) => trackWrite(writeChanges(changes)),

@@ -1,31 +1,8 @@
-import { Image } from 'expo-image';
+import MediaImage from '../grid/MediaImage';
 
-import RemoteImage from '../RemoteImage';
-
-/** A photo from the server, or a draft's local `{ uri }`. Other props go to the image. */
-const AnswerPhoto = ({ photo, isThumbnail = false, label, ...imageProps }) => {
-  if (photo.uri) {
-    return (
-      <Image
-        source={{ uri: photo.uri }}
-        accessible={Boolean(label)}
-        accessibilityLabel={label}
-        {...imageProps}
-      />
-    );
-  }
-
-  const thumbnailCacheKey = `${photo.id}:thumbnail`;
-  const sourceProps = isThumbnail
-    ? { path: photo.thumbnail_url, cacheKey: thumbnailCacheKey }
-    : {
-        path: photo.url,
-        cacheKey: photo.id,
-        placeholderPath: photo.thumbnail_url,
-        placeholderCacheKey: thumbnailCacheKey,
-      };
-
-  return <RemoteImage label={label} {...sourceProps} {...imageProps} />;
-};
+/** A photo from the server, or a draft's `{ id, local_uri }`. Other props go to the image. */
+const AnswerPhoto = ({ photo, isThumbnail = false, ...imageProps }) => (
+  <MediaImage media={{ ...photo, kind: 'image' }} isFullSize={!isThumbnail} {...imageProps} />
+);
 
 export default AnswerPhoto;
