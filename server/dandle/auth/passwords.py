@@ -12,7 +12,7 @@ from dandle.rate_limits.service import RateLimiter
 from dandle.users.models import User
 
 # bcrypt alone reads only 72 bytes, which is 24 characters in many scripts.
-password_context = CryptContext(schemes=["bcrypt_sha256"])
+password_context = CryptContext(schemes=["bcrypt_sha256"])  # type: ignore[no-untyped-call]
 # One hash at a time in each worker leaves the other cores to requests.
 hashing_limiter = CapacityLimiter(1)
 

@@ -23,7 +23,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_PRECISION = timedelta(hours=1)
 
 SELECT_SESSION_USER = (
-    select(User.id, User.display_name, User.email, User.time_zone, AuthSession.last_used_at)
+    select(User.id, User.email, User.time_zone, AuthSession.last_used_at)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"))
 )
@@ -33,7 +33,6 @@ SELECT_SESSION_USER = (
 class AuthenticatedUser:
     id: UUID
     session_id: UUID
-    display_name: str
     email: str | None
     time_zone: str
 
@@ -84,7 +83,6 @@ async def authenticate_token(
     return AuthenticatedUser(
         id=row.id,
         session_id=session_id,
-        display_name=row.display_name,
         email=row.email,
         time_zone=row.time_zone,
     )

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from unittest.mock import ANY
+from uuid import uuid4
 
 import pytest
 
@@ -74,6 +75,18 @@ async def test_every_query_parameter_refuses_a_nul_character(send_to_fields):
 
 async def test_every_path_parameter_refuses_a_nul_character(send_to_fields):
     assert await send_to_fields("a%00b", location="path_values") == {403: ANY, 410: ANY, 422: ANY}
+
+
+async def test_every_unknown_id_is_forbidden_like_a_hidden_one(send_to_fields):
+    fields_by_status = await send_to_fields(
+        str(uuid4()),
+        location="path_values",
+        is_selected=lambda _, schema: schema.get("format") == "uuid",
+    )
+
+    # Removing an item from an editable memory is idempotent, so that the app can repeat it.
+    idempotent_field = "DELETE /memories/{memory_id}/media/{media_id} media_id"
+    assert fields_by_status == {403: ANY, 204: [idempotent_field]}
 
 
 @pytest.mark.parametrize("location", ["body", "query"])
