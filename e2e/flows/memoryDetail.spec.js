@@ -30,6 +30,35 @@ const deleteOnlyMemory = async (page) => {
   await expect(page.getByRole('heading', { name: 'No memories yet' })).toBeVisible();
 };
 
+const pinchOpen = async (page) => {
+  const devTools = await page.context().newCDPSession(page);
+  const sendTouch = (type, offsets) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 420 })),
+    });
+
+  await sendTouch('touchStart', [-20, 20]);
+  for (let offset = 30; offset <= 150; offset += 10) {
+    await sendTouch('touchMove', [-offset, offset]);
+  }
+  await sendTouch('touchEnd', []);
+};
+
+test('a pinch zooms a photo in the full-screen viewer', async ({ openApp }) => {
+  await createMemory(parent, child, { files: [await getSamplePhoto()] });
+  const page = await openApp(parent);
+  await getTiles(page).click();
+  await getButton(page, 'Photo 1 of 1, view full screen').click();
+  const photo = page.getByRole('img', { name: 'Photo 1 of 1' }).last();
+  const getPhotoWidth = async () => (await photo.boundingBox())?.width;
+  await expect.poll(getPhotoWidth).toBe(390);
+
+  await pinchOpen(page);
+
+  await expect.poll(getPhotoWidth).toBeGreaterThan(2 * 390);
+});
+
 test('the full-screen viewer moves from a photo to a video that can seek', async ({ openApp }) => {
   const files = [await getSamplePhoto(), await getSampleVideo({ duration_s: 60 })];
   await createMemory(parent, child, { files });

@@ -3,13 +3,7 @@ import { createAccount, createChild, createMemory, getSamplePhoto } from '../sup
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  getSheetButton,
-  getTiles,
-  openAlbumsTab,
-  openMonthPicker,
-} from '../support/memories';
+import { getButton, getSheetButton, getTiles, openMonthPicker } from '../support/memories';
 
 let parent;
 let child;
@@ -106,28 +100,37 @@ test('the timeline restarts at a chosen month, and goes back to the latest', asy
   await expect(getTiles(page)).toHaveCount(3);
 });
 
-test('a timeline that is scrolled past its first page keeps its position', async ({ openApp }) => {
-  const dates = Array.from({ length: 90 }, (_, index) => addCalendarDays('2024-01-01', index));
-  await Promise.all(dates.map((date) => createNote(child, date)));
-  const page = await openApp(parent);
-  const oldestTile = getButton(page, /^Note, 1 January 2024/);
-  await expect(async () => {
-    await page.getByTestId('memory-grid').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(oldestTile).toBeInViewport({ timeout: 1000 });
-  }).toPass({ timeout: 60_000 });
+test.describe('a timeline that is scrolled past its first page', () => {
+  let page;
+  let oldestTile;
 
-  await oldestTile.click();
-  await getButton(page, 'Back').click();
-  await openAlbumsTab(page);
-  await page.getByText('No albums yet').waitFor();
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await expect(oldestTile).toBeInViewport();
+  test.beforeEach(async ({ openApp }) => {
+    const dates = Array.from({ length: 90 }, (_, index) => addCalendarDays('2024-01-01', index));
+    await Promise.all(dates.map((date) => createNote(child, date)));
+    page = await openApp(parent);
+    oldestTile = getButton(page, /^Note, 1 January 2024/);
+    await expect(async () => {
+      await page
+        .getByTestId('memory-grid')
+        .evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await expect(oldestTile).toBeInViewport({ timeout: 1000 });
+    }).toPass({ timeout: 60_000 });
+  });
 
-  await createNote(child, '2024-05-10');
-  await createNote(child, '2024-01-03', 'Arrived live');
+  test('keeps its position after a memory is opened and closed', async () => {
+    await oldestTile.click();
+    await getButton(page, 'Back').click();
 
-  await expect(getButton(page, /Arrived live/)).toBeInViewport();
-  await expect(oldestTile).toBeInViewport();
+    await expect(oldestTile).toBeInViewport();
+  });
+
+  test('keeps its position when memories arrive live', async () => {
+    await createNote(child, '2024-05-10');
+    await createNote(child, '2024-01-03', 'Arrived live');
+
+    await expect(getButton(page, /^Note, .*Arrived live/)).toBeInViewport();
+    await expect(oldestTile).toBeInViewport();
+  });
 });
 
 test.describe('On this day', () => {

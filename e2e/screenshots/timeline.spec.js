@@ -1,12 +1,28 @@
 import { addCalendarDays, getToday } from '../../src/utils/dates';
-import { createAccount, createChild, createMember, getDemoAccount } from '../support/api';
+import {
+  createAccount,
+  createChild,
+  createMember,
+  getDemoAccount,
+  getSamplePhoto,
+} from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
+import { chooseFiles } from '../support/chooseFiles';
 import { test } from '../support/fixtures';
 import { getButton, getSheetButton, getTiles, openMonthPicker } from '../support/memories';
 
 const TIMELINE_URL_PATTERN = '**/children/*/memories*';
+const UPLOAD_URL_PATTERN = '**/memories/*/media';
 const MARKED_DAY_NAME = /, [1-9]\d* memor/;
+
+const addPhoto = async (page, sceneIndex, expectedState) => {
+  await getButton(page, 'Add a memory').click();
+  await chooseFiles(page, [await getSamplePhoto({ scene_index: sceneIndex })]);
+  await page.getByText('1 of 20').waitFor();
+  await getButton(page, /^Save and share/).click();
+  await getButton(page, new RegExp(`^Photo, .*${expectedState}$`)).waitFor();
+};
 
 test('Home for a parent', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
@@ -49,6 +65,21 @@ test('Home when empty', async ({ openApp }) => {
   const followerPage = await openApp(await createMember(parent, child));
   await followerPage.getByText('No memories yet').waitFor();
   await captureScreenshot(followerPage, 'home-empty-follower');
+});
+
+test('Home with a failed, an uploading and a pending memory', async ({ openApp }) => {
+  const parent = await createAccount();
+  await createChild(parent);
+  const page = await openApp(parent);
+
+  await page.route(UPLOAD_URL_PATTERN, (route) =>
+    route.fulfill({ status: 415, json: { code: 'damaged_media' } }),
+  );
+  await addPhoto(page, 3, 'upload failed');
+  await page.route(UPLOAD_URL_PATTERN, () => {});
+  await addPhoto(page, 8, 'uploading');
+  await addPhoto(page, 5, 'waiting to upload');
+  await captureScreenshot(page, 'home-queued');
 });
 
 test('Home when the timeline does not load', async ({ openApp }) => {

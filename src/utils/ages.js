@@ -53,6 +53,12 @@ export const formatAge = (child, date) =>
     ? formatAgeSinceBirth(child.birth_date, date)
     : formatPregnancyWeek(getPregnancyWeek(child, date));
 
+/** As formatAge, for text in which '2 weeks' alone would be ambiguous: '2 weeks old'. */
+export const formatAgePhrase = (child, date) =>
+  isBornBy(child, date) && date !== child.birth_date
+    ? `${formatAge(child, date)} old`
+    : formatAge(child, date);
+
 /** The age that the child reaches in a month: '12 months', 'Turning 13 months' or 'Weeks 27–31'. */
 export const formatAgeInMonth = (child, month, today) => {
   const firstDate = getMonthStart(month);

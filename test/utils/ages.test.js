@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import { formatAge, formatAgeInMonth } from '../../src/utils/ages';
+import { formatAge, formatAgeInMonth, formatAgePhrase } from '../../src/utils/ages';
 
 const BORN_CHILD = { birth_date: '2024-03-14', due_date: null };
 const UNBORN_CHILD = { birth_date: null, due_date: '2025-06-01' };
@@ -29,6 +29,14 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) =
   ])('on %s a pregnancy due on 1 June 2025 is "%s"', (date, expectedAge) => {
     expect(formatAge(UNBORN_CHILD, date)).toBe(expectedAge);
   });
+});
+
+test.each([
+  ['2024-03-07', 'Week 39'],
+  ['2024-03-14', 'Newborn'],
+  ['2024-03-28', '2 weeks old'],
+])('the age phrase for %s is "%s"', (date, expectedPhrase) => {
+  expect(formatAgePhrase(BORN_CHILD, date)).toBe(expectedPhrase);
 });
 
 test('the pregnancy week stops at 42', () => {

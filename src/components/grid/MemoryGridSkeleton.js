@@ -17,8 +17,8 @@ const MemoryGridSkeleton = ({ hasMonthHeader }) => (
 );
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
-  monthHeader: { marginHorizontal: SPACING.lg, marginVertical: SPACING.md },
+  container: { flex: 1, marginTop: SPACING.sm, overflow: 'hidden' },
+  monthHeader: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: SPACING.md },
 });
 
 export default MemoryGridSkeleton;

@@ -16,6 +16,7 @@ import UploadOverlay from './UploadOverlay';
 const MemoryTile = ({ tile, size, isLarge = false, isSelected, childName, onPress }) => {
   const styles = useThemedStyles(createStyles);
   const isSelectable = isSelected !== undefined;
+  const hasTopLeftMark = isSelectable || Boolean(childName);
 
   return (
     <View>
@@ -30,13 +31,13 @@ const MemoryTile = ({ tile, size, isLarge = false, isSelected, childName, onPres
           {tile.cover_media ? (
             <MediaImage media={tile.cover_media} isFullSize={isLarge} style={styles.image} />
           ) : (
-            <NotePreview text={tile.story_excerpt} size={size} />
+            <NotePreview text={tile.story_excerpt} size={size} isQuoteMarkHidden={hasTopLeftMark} />
           )}
         </View>
         <TileMarks tile={tile} isLarge={isLarge} childName={childName} />
         {isSelectable && (
           <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon name="check-bold" size={16} color="onPrimary" />}
+            {isSelected && <Icon name="check-bold" size={14} color="onPrimary" />}
           </View>
         )}
       </Touchable>
@@ -53,8 +54,8 @@ const createStyles = ({ colors }) =>
       position: 'absolute',
       top: 6,
       left: 6,
-      width: 26,
-      height: 26,
+      width: 22,
+      height: 22,
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: 2,

@@ -10,7 +10,7 @@ const SMALL_NOTE = { variant: 'keepsakeSmall', iconSize: 20, padding: 10, paddin
 const LARGE_NOTE = { variant: 'keepsake', iconSize: 32, padding: 24, paddingVertical: 30 };
 
 /** As many whole lines of a note as fit in a square tile of `size`. */
-const NotePreview = ({ text, size }) => {
+const NotePreview = ({ text, size, isQuoteMarkHidden }) => {
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const { variant, iconSize, ...spacing } = size < MIN_LARGE_NOTE_SIZE ? SMALL_NOTE : LARGE_NOTE;
@@ -19,7 +19,12 @@ const NotePreview = ({ text, size }) => {
 
   return (
     <View style={[styles.note, spacing]}>
-      <Icon name="format-quote-open" size={iconSize} color="note" style={styles.quoteMark} />
+      <Icon
+        name="format-quote-open"
+        size={iconSize}
+        color="note"
+        style={[styles.quoteMark, isQuoteMarkHidden && styles.hidden]}
+      />
       <AppText
         variant={variant}
         numberOfLines={Math.max(lineCount, 1)}
@@ -35,6 +40,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     note: { flex: 1, justifyContent: 'center', backgroundColor: colors.noteContainer },
     quoteMark: { marginLeft: -3 },
+    hidden: { opacity: 0 },
   });
 
 export default NotePreview;

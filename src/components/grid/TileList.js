@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useNearbyPageQuery } from '../../hooks/useMemoryList';
 import { useToday } from '../../hooks/useToday';
 import { formatAgeInMonth } from '../../utils/ages';
@@ -93,7 +94,11 @@ const TileList = ({
   };
 
   return (
-    <View ref={containerRef} onLayout={handleLayout} style={styles.container}>
+    <View
+      ref={containerRef}
+      onLayout={handleLayout}
+      style={[styles.container, !hasMonthHeaders && styles.topMargin]}
+    >
       <FlashList
         ref={listRef}
         testID="memory-grid"
@@ -119,6 +124,7 @@ const TileList = ({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  topMargin: { marginTop: SPACING.sm },
 });
 
 export default TileList;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useCreateCommentMutation } from '../../hooks/useComments';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { commentBodySchema } from '../../schemas/commentSchema';
@@ -16,6 +17,7 @@ import TextField from '../TextField';
 const CommentComposer = ({ memoryId, onSent }) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const { crypto, haptics } = useDevice();
   const [text, setText] = useState('');
   const { mutate, isPending, error, variables } = useCreateCommentMutation(memoryId);
@@ -45,6 +47,7 @@ const CommentComposer = ({ memoryId, onSent }) => {
         value={text}
         onChangeText={setText}
         error={validationError?.issues[0].message ?? (error && getErrorMessage(error))}
+        hint={isOnline ? undefined : 'You’re offline. Likes and comments need a connection.'}
         style={styles.field}
         inputStyle={styles.input}
       />

@@ -82,7 +82,7 @@ const DayStrip = ({ childId, selectedDate, onSelect }) => {
 const createStyles = ({ colors, shadows }) =>
   StyleSheet.create({
     strip: { flexGrow: 0, flexShrink: 0 },
-    days: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+    days: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
     day: {
       width: DAY_WIDTH,
       alignItems: 'center',

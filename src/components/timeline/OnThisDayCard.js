@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useOpenTile } from '../../hooks/useOpenTile';
 import { useToday } from '../../hooks/useToday';
-import { formatAge } from '../../utils/ages';
+import { formatAgePhrase } from '../../utils/ages';
 import { formatAnniversary, formatTileLabel } from '../../utils/memoryLabels';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -47,7 +47,7 @@ const OnThisDayCard = ({ child, tiles, onDismiss }) => {
             <View>
               <AppText variant="label">{formatAnniversary(tile.taken_on, today)}</AppText>
               <AppText variant="bodySmall" color="textSecondary">
-                {formatAge(child, tile.taken_on)}
+                {formatAgePhrase(child, tile.taken_on)}
               </AppText>
             </View>
           </Touchable>

@@ -6,13 +6,11 @@ import ErrorNotice from '../../components/ErrorNotice';
 import MemoryGrid from '../../components/grid/MemoryGrid';
 import Screen from '../../components/Screen';
 import { useAlbumsQuery, useUpdateAlbumMutation } from '../../hooks/useAlbums';
-import { useChild } from '../../hooks/useChildren';
 import { useReadyMemoryList } from '../../hooks/useMemoryList';
 import { showToast } from '../../stores/toastStore';
 
 const AlbumCoverScreen = ({ navigation, route }) => {
   const { childId, albumId } = route.params;
-  const child = useChild(childId);
   const album = useAlbumsQuery(childId).data?.find(({ id }) => id === albumId);
   const list = useReadyMemoryList(childId, { album_id: albumId });
   const updateMutation = useUpdateAlbumMutation(childId, albumId);
@@ -51,7 +49,7 @@ const AlbumCoverScreen = ({ navigation, route }) => {
     >
       <MemoryGrid
         list={list}
-        child={child}
+        hasMonthHeaders={false}
         getTileProps={getSelectionProps}
         onTilePress={handleTilePress}
         emptyState={<EmptyState illustration="albums" title="This album is empty" />}

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import AlbumMenu from '../../components/albums/AlbumMenu';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -10,7 +8,6 @@ import HeaderTitle from '../../components/HeaderTitle';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import UnavailableState from '../../components/UnavailableState';
-import { SPACING } from '../../constants/theme';
 import { useAlbumsQuery } from '../../hooks/useAlbums';
 import { useChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
@@ -29,11 +26,10 @@ const AlbumDetail = ({ album, navigation }) => {
   return (
     <Screen
       scroll={false}
-      contentStyle={styles.content}
       headerLeft={
         <HeaderTitle
           title={album.title}
-          subtitle={`${child.name} · ${formatMemoryCount(album.memory_count)}`}
+          subtitle={`${formatMemoryCount(album.memory_count)} of ${child.name}`}
         />
       }
       headerRight={isParent && <AlbumMenu album={album} />}
@@ -75,9 +71,5 @@ const AlbumDetailScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.sm },
-});
 
 export default AlbumDetailScreen;

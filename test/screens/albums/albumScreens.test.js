@@ -41,7 +41,7 @@ describe('Album Detail', () => {
   test('has no menu for a follower', async () => {
     await renderScreen(AlbumDetailScreen, { params, children: [buildChild({ role: 'family' })] });
 
-    await screen.findByText('Mia · 2 memories');
+    await screen.findByText('2 memories of Mia');
     expect(screen.queryByRole('button', { name: 'Album options' })).toBeNull();
   });
 
