@@ -19,6 +19,8 @@ from dandle.pagination import Page, PageParameters
 from dandle.users.models import User
 
 PREVIEW_COUNT = 4
+# Each counted row costs a visibility check, and the app's badge ends at 99+.
+MAX_UNREAD_COUNT = 100
 NEWEST_FIRST = Keyset(Notification.created_at, Notification.id, descending=True)
 IS_IN_NOTIFICATION = NotificationMemory.notification_id == Notification.id
 
@@ -65,7 +67,8 @@ def build_notification_read(row: Row[*tuple[Any, ...]], signer: MediaUrlSigner) 
 
 
 async def count_unread_notifications(db: AsyncSession) -> int:
-    result = await db.execute(select(func.count()).where(Notification.read_at.is_(None)))
+    unread = select(Notification.id).where(Notification.read_at.is_(None)).limit(MAX_UNREAD_COUNT)
+    result = await db.execute(select(func.count()).select_from(unread.subquery()))
     return result.scalar_one()
 
 

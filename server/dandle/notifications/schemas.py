@@ -28,7 +28,7 @@ class NotificationRead(BaseModel):
 
 
 class UnreadCountRead(BaseModel):
-    unread_count: int
+    unread_count: int = Field(description="Counting stops at 100.")
 
 
 class NotificationSelection(BaseModel):

@@ -1,5 +1,6 @@
 import pytest
 
+from dandle.notifications import inbox_service
 from tests.support.memories import create_memory, create_photo_memory
 from tests.support.notifications import (
     create_comment,
@@ -41,6 +42,12 @@ async def test_marking_all_affects_only_the_caller(parent, family, commented_mem
     await parent.post("/notifications/read", json={})
 
     assert (await get_unread_count(parent), await get_unread_count(family)) == (0, 1)
+
+
+async def test_unread_count_stops_at_its_maximum(parent, commented_memory, monkeypatch):
+    monkeypatch.setattr(inbox_service, "MAX_UNREAD_COUNT", 1)
+
+    assert await get_unread_count(parent) == 1
 
 
 async def test_preview_has_a_working_thumbnail_url(parent, family, child, anonymous):

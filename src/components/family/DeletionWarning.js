@@ -25,14 +25,14 @@ const DeletionWarning = ({ child, memberships }) => {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <ChildAvatar child={child} size={52} />
+        <ChildAvatar child={child} />
         <AppText role="heading" variant="titleSmall" style={styles.title}>
-          Delete {child.name}’s whole album?
+          This can’t be undone
         </AppText>
       </View>
       <AppText color="textSecondary">
-        Every photo, video, story and comment will be erased, with the record book, growth and
-        vaccinations. This can’t be undone.
+        {child.name}’s whole album will be erased: every photo, video, story and comment, and the
+        baby book.
       </AppText>
       {affectedMembers.length > 0 && (
         <Notice

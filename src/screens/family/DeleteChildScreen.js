@@ -48,7 +48,7 @@ const DeleteChildScreen = ({ navigation, route }) => {
               <ListRow
                 icon="tray-arrow-down"
                 title="Export a copy first"
-                subtitle="Keep every photo, video and story."
+                subtitle="Keep it all in one file"
                 onPress={() => navigation.navigate('ExportChild', { childId: child.id })}
               />
             </ListCard>

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import ChildSwitcherButton from '../../components/ChildSwitcherButton';
 import MemberSections from '../../components/family/MemberSections';
 import QueryBoundary from '../../components/QueryBoundary';
+import QueryErrorNotice from '../../components/QueryErrorNotice';
 import Screen from '../../components/Screen';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useSelectedChild } from '../../hooks/useChildren';
@@ -35,6 +36,9 @@ const FamilyScreen = ({ navigation }) => {
           style={styles.inviteButton}
         />
       </Card>
+      {membershipsQuery.isSuccess && invitesQuery.isError && (
+        <QueryErrorNotice error={invitesQuery.error} onRetry={invitesQuery.refetch} />
+      )}
       <QueryBoundary query={membershipsQuery}>
         {(memberships) => (
           <MemberSections child={child} memberships={memberships} openInvites={invitesQuery.data} />

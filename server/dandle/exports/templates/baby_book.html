@@ -9,6 +9,22 @@
   {% endif %}
 {% endmacro %}
 
+{% macro table_section(title, column_names, rows) %}
+  {% if rows %}
+    <section id="{{ title | lower }}">
+      <h2>{{ title }}</h2>
+      <div class="card table">
+        <table>
+          <tr>{% for column_name in column_names %}<th>{{ column_name }}</th>{% endfor %}</tr>
+          {% for row in rows %}
+            <tr>{{ caller(row) }}</tr>
+          {% endfor %}
+        </table>
+      </div>
+    </section>
+  {% endif %}
+{% endmacro %}
+
 {% if record_answers %}
   <section id="record-book">
     <h2>Record book</h2>
@@ -30,48 +46,24 @@
   </section>
 {% endif %}
 
-{% if growth_entries %}
-  <section id="growth">
-    <h2>Growth</h2>
-    <div class="card table">
-      <table>
-        <tr><th>Date</th><th>Age</th><th>Weight</th><th>Height</th></tr>
-        {% for entry in growth_entries %}
-          <tr>
-            <td><b>{{ entry.measured_on | format_date }}</b></td>
-            <td>{{ entry.measured_on | format_age(child.birth_date) }}</td>
-            <td>{{ measurement(entry.weight_kg, "kg", entry.weight_percentile) }}</td>
-            <td>{{ measurement(entry.height_cm, "cm", entry.height_percentile) }}</td>
-          </tr>
-        {% endfor %}
-      </table>
-    </div>
-  </section>
-{% endif %}
+{% call(entry) table_section("Growth", ["Date", "Age", "Weight", "Height"], growth_entries) %}
+  <td><b>{{ entry.measured_on | format_date }}</b></td>
+  <td>{{ entry.measured_on | format_age(child.birth_date) }}</td>
+  <td>{{ measurement(entry.weight_kg, "kg", entry.weight_percentile) }}</td>
+  <td>{{ measurement(entry.height_cm, "cm", entry.height_percentile) }}</td>
+{% endcall %}
 
-{% if vaccine_doses %}
-  <section id="vaccinations">
-    <h2>Vaccinations</h2>
-    <div class="card table">
-      <table>
-        <tr><th>Dose</th><th>Due</th><th>Given</th></tr>
-        {% for dose in vaccine_doses %}
-          <tr>
-            <td>
-              <b>{{ dose.name }}</b>
-              {% if dose.note %}<span class="detail">{{ dose.note }}</span>{% endif %}
-            </td>
-            <td>{{ dose.due_on | format_date }}</td>
-            <td>
-              {% if dose.given_on %}
-                <span class="badge given">✓ {{ dose.given_on | format_date }}</span>
-              {% else %}
-                <span class="detail">Not yet</span>
-              {% endif %}
-            </td>
-          </tr>
-        {% endfor %}
-      </table>
-    </div>
-  </section>
-{% endif %}
+{% call(dose) table_section("Vaccinations", ["Dose", "Due", "Given"], vaccine_doses) %}
+  <td>
+    <b>{{ dose.name }}</b>
+    {% if dose.note %}<span class="detail">{{ dose.note }}</span>{% endif %}
+  </td>
+  <td>{{ dose.due_on | format_date }}</td>
+  <td>
+    {% if dose.given_on %}
+      <span class="badge given">✓ {{ dose.given_on | format_date }}</span>
+    {% else %}
+      <span class="detail">Not yet</span>
+    {% endif %}
+  </td>
+{% endcall %}
