@@ -68,5 +68,6 @@ def insert_capture_date(jpeg: bytes, taken_on: date) -> bytes:
     timestamp = datetime.combine(taken_on, CAPTURE_TIME).strftime("%Y:%m:%d %H:%M:%S")
     tags = {piexif.ExifIFD.DateTimeOriginal: timestamp, piexif.ExifIFD.DateTimeDigitized: timestamp}
     output = io.BytesIO()
-    piexif.insert(piexif.dump({"Exif": tags}), jpeg, output)
+    exif = piexif.dump({"Exif": tags})  # type: ignore[attr-defined, no-untyped-call]
+    piexif.insert(exif, jpeg, output)  # type: ignore[attr-defined, no-untyped-call]
     return output.getvalue()
