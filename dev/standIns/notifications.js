@@ -1,8 +1,8 @@
 import { createFakeNotifications } from '../fakeNotifications';
+import { getPermissionStatus } from './permissions';
 
-/** Set `localStorage.notificationPermission` to 'denied' or 'undetermined' to preview that state. */
 export const notifications = createFakeNotifications({
-  permissionStatus: localStorage.getItem('notificationPermission') ?? 'granted',
+  permissionStatus: getPermissionStatus('notifications'),
 });
 
 window.dandleNotifications = notifications;

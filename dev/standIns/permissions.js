@@ -1,3 +1,5 @@
 /** To deny one, run `localStorage.setItem('dandle.dev.permission.camera', 'denied')`. */
-export const isPermissionGranted = (name) =>
-  localStorage.getItem(`dandle.dev.permission.${name}`) !== 'denied';
+export const getPermissionStatus = (name) =>
+  localStorage.getItem(`dandle.dev.permission.${name}`) ?? 'granted';
+
+export const isPermissionGranted = (name) => getPermissionStatus(name) === 'granted';

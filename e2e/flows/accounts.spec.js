@@ -2,11 +2,9 @@ import {
   createConfirmedAccount,
   createPhoneNumber,
   enterCode,
-  fillField,
-  openSettings,
-  pressButton,
   requestPhoneCode,
   signIn,
+  signUp,
 } from '../support/accountSteps';
 import {
   callApi,
@@ -16,18 +14,15 @@ import {
   createMember,
   TEST_PASSWORD,
 } from '../support/api';
+import { fillField, getHeading, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
-const getAddChildHeading = (page) => page.getByRole('heading', { name: 'Who is this album for?' });
+const getAddChildHeading = (page) => getHeading(page, 'Who is this album for?');
 
 test('signing up opens Add Child', async ({ openApp }) => {
   const page = await openApp();
 
-  await pressButton(page, 'Create an account');
-  await fillField(page, 'Your name', 'Mum');
-  await fillField(page, 'Email', createEmail());
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
+  await signUp(page, 'Mum');
 
   await expect(getAddChildHeading(page)).toBeVisible();
 });
@@ -103,7 +98,7 @@ test('a second account on the same phone sees nothing of the first', async ({ op
   const secondAccount = await createAccount('Neighbour');
   const page = await openApp(firstAccount);
 
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out of Dandle');
   await signIn(page, secondAccount.user.email);
@@ -117,7 +112,7 @@ test('the last parent is offered a co-parent invite in place of deletion', async
   await createChild(account);
   const page = await openApp(account);
 
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Delete account');
 
   await expect(page.getByRole('button', { name: 'Invite a co-parent for Mia' })).toBeVisible();
@@ -129,7 +124,7 @@ test('a parent with a co-parent deletes their account', async ({ openApp }) => {
   await createMember(account, await createChild(account), { role: 'parent', displayName: 'Dad' });
   const page = await openApp(account);
 
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');

@@ -1,16 +1,17 @@
-import { fillField, pressButton } from '../support/accountSteps';
 import {
   callApi,
   createAccount,
+  createAlbum,
   createChild,
   createMemory,
   getSamplePhoto,
   getSampleVideo,
 } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
-import { chooseFiles, denyMediaPermission } from '../support/chooseFiles';
+import { chooseFiles } from '../support/chooseFiles';
+import { chooseRadio, fillField, getButton, getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/memories';
+import { presetPermission } from '../support/states';
 import {
   expectStoredMemories,
   fillNewMemory,
@@ -55,15 +56,15 @@ test('a clip over 3 minutes is refused when it is picked', async ({ openApp }) =
 });
 
 test('a note is stored with the chosen date, album and audience', async ({ openApp }) => {
-  const album = await callApi(parent, 'POST', `/children/${child.id}/albums`, { title: 'Words' });
+  const album = await createAlbum(parent, child, 'Words');
   const page = await openApp(parent);
 
   await fillNewMemory(page, { story: 'She said “duck”' });
   await chooseDate(page, 'Date', '2025-03-02');
   await pressButton(page, 'Album, No album');
-  await page.getByRole('radio', { name: 'Words' }).click();
+  await chooseRadio(page, 'Words');
   await pressButton(page, 'Who can see it');
-  await page.getByRole('radio', { name: 'Parents only' }).click();
+  await chooseRadio(page, 'Parents only');
   await pressButton(page, 'Save for parents only');
 
   await expectStoredMemories(parent, child, [
@@ -72,8 +73,7 @@ test('a note is stored with the chosen date, album and audience', async ({ openA
 });
 
 test('a denied library permission is explained', async ({ openApp }) => {
-  const page = await openApp(parent);
-  await denyMediaPermission(page, 'library');
+  const page = await openApp(parent, { beforeLoad: presetPermission('library', 'denied') });
 
   await pressButton(page, 'Add a memory');
   await pressButton(page, 'Choose from library');
@@ -111,7 +111,7 @@ test('an edit changes the story and date and replaces the only item', async ({ o
   await pressButton(page, 'Save changes');
   await pressButton(page, 'Remove and save');
 
-  await expect(page.getByRole('heading', { name: '1 June 2024' })).toBeVisible();
+  await expect(getHeading(page, '1 June 2024')).toBeVisible();
   await expectStoredMemories(parent, child, [
     { story: 'Better on video', media: [{ kind: 'video' }] },
   ]);

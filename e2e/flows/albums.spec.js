@@ -1,12 +1,20 @@
-import { callApi, createAccount, createChild, createMemory, getSamplePhoto } from '../support/api';
-import { expect, test } from '../support/fixtures';
+import {
+  createAccount,
+  createAlbum,
+  createChild,
+  createMemory,
+  getSamplePhoto,
+} from '../support/api';
 import {
   chooseMenuOption,
   getButton,
+  getHeading,
   getSheetButton,
-  getTiles,
-  openAlbumsTab,
-} from '../support/memories';
+  openScreen,
+  openTab,
+} from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { getTiles } from '../support/memories';
 
 let parent;
 let child;
@@ -16,19 +24,13 @@ test.beforeEach(async () => {
   child = await createChild(parent);
 });
 
-const createAlbum = () =>
-  callApi(parent, 'POST', `/children/${child.id}/albums`, { title: 'Days out' });
-
-const openAlbum = async (page) => {
-  await openAlbumsTab(page);
-  await getButton(page, /^Days out/).click();
-};
+const openAlbum = (page) => openScreen(page, 'Albums', /^Days out/);
 
 test('a parent creates an album and fills it from the timeline', async ({ openApp }) => {
   await createMemory(parent, child, { story: 'At the beach' });
   await createMemory(parent, child, { story: 'At home' });
   const page = await openApp(parent);
-  await openAlbumsTab(page);
+  await openTab(page, 'Albums');
 
   await getButton(page, 'New album').click();
   await page.getByRole('textbox', { name: 'Album name' }).fill('Days out');
@@ -43,7 +45,7 @@ test('a parent creates an album and fills it from the timeline', async ({ openAp
 });
 
 test('a parent renames an album', async ({ openApp }) => {
-  await createAlbum();
+  await createAlbum(parent, child);
   const page = await openApp(parent);
   await openAlbum(page);
 
@@ -51,11 +53,14 @@ test('a parent renames an album', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Album name' }).fill('Adventures');
   await getSheetButton(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: 'Adventures' })).toBeVisible();
+  await expect(getHeading(page, 'Adventures')).toBeVisible();
 });
 
 test('the chosen cover shows in the list of albums', async ({ openApp }) => {
-  const fields = { album_id: (await createAlbum()).id, files: [await getSamplePhoto()] };
+  const fields = {
+    album_id: (await createAlbum(parent, child)).id,
+    files: [await getSamplePhoto()],
+  };
   const olderMemory = await createMemory(parent, child, { ...fields, taken_on: '2024-05-01' });
   await createMemory(parent, child, fields);
   const page = await openApp(parent);
@@ -71,7 +76,7 @@ test('the chosen cover shows in the list of albums', async ({ openApp }) => {
 });
 
 test('deleting an album keeps its memories', async ({ openApp }) => {
-  await createMemory(parent, child, { album_id: (await createAlbum()).id });
+  await createMemory(parent, child, { album_id: (await createAlbum(parent, child)).id });
   const page = await openApp(parent);
   await openAlbum(page);
 

@@ -1,7 +1,8 @@
-import { fillField, openSettings, pressButton, signIn } from '../support/accountSteps';
+import { signIn } from '../support/accountSteps';
 import { callApi, createAccount, createChild, createMember, getSamplePhoto } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
+import { chooseRadio, fillField, getHeading, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const fillStepsUntilPhoto = async (page) => {
@@ -9,7 +10,7 @@ const fillStepsUntilPhoto = async (page) => {
   await pressButton(page, 'Continue');
   await chooseDate(page, 'Date of birth', '2024-07-22');
   await pressButton(page, 'Continue');
-  await page.getByRole('radio', { name: 'Girl' }).click();
+  await chooseRadio(page, 'Girl');
   await pressButton(page, 'Continue');
 };
 
@@ -20,7 +21,7 @@ test('a new account adds a child and reaches an empty timeline', async ({ openAp
   const page = await openApp();
 
   await signIn(page, account.user.email);
-  await expect(page.getByRole('heading', { name: 'Who is this album for?' })).toBeVisible();
+  await expect(getHeading(page, 'Who is this album for?')).toBeVisible();
   await fillStepsUntilPhoto(page);
   await pressButton(page, 'Start the album');
 
@@ -49,10 +50,10 @@ test('a parent records the birth of an expected baby', async ({ openApp }) => {
   await createChild(account, { name: 'Bean', birth_date: null, due_date: '2024-08-01' });
   const page = await openApp(account);
 
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Bean’s details');
   await fillField(page, 'Name or nickname', 'Noah');
-  await page.getByRole('radio', { name: 'Born' }).click();
+  await chooseRadio(page, 'Born');
   await chooseDate(page, 'Date of birth', '2024-07-22');
   await pressButton(page, 'Save');
 
@@ -70,10 +71,10 @@ test('the tabs follow the user’s role for the selected child', async ({ openAp
   const page = await openApp(aunt);
 
   await pressButton(page, 'switch child');
-  await page.getByRole('radio', { name: 'Noah' }).click();
+  await chooseRadio(page, 'Noah');
   await expect(page.getByRole('tab', { name: 'Baby book' })).toBeVisible();
   await pressButton(page, 'Noah, switch child');
-  await page.getByRole('radio', { name: 'Mia' }).click();
+  await chooseRadio(page, 'Mia');
 
   await expect(page.getByRole('tab', { name: 'Following' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Baby book' })).toBeHidden();

@@ -1,8 +1,9 @@
-import { pressButton } from '../support/accountSteps';
 import { createMemory, getSamplePhoto } from '../support/api';
+import { getHeading, openTab, pressButton } from '../support/controls';
 import { downloadExport } from '../support/downloadExport';
+import { createFamily } from '../support/families';
 import { expect, test } from '../support/fixtures';
-import { createFamily, getHeading, openTab } from '../support/sharingSteps';
+import { goOffline } from '../support/states';
 
 const HTML_STORY = '<b>First</b> steps & <script>more</script>';
 
@@ -14,7 +15,7 @@ test('a downloaded export shows the album with no network', async ({ openApp }) 
   await pressButton(page, 'Export');
 
   const pageUrl = await downloadExport(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.goto(pageUrl);
 
   await expect(getHeading(page, /^May 2024$/)).toBeVisible();

@@ -1,21 +1,16 @@
-import { fillField, pressButton } from '../support/accountSteps';
+import { signUp } from '../support/accountSteps';
 import {
   callApi,
   createAccount,
   createChild,
-  createEmail,
+  createInvite,
   createMember,
   createMemory,
-  TEST_PASSWORD,
 } from '../support/api';
+import { chooseRadio, fillField, getHeading, openTab, pressButton } from '../support/controls';
+import { createFamily, createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
-import {
-  createFamily,
-  createInvite,
-  getHeading,
-  openConnectedApp,
-  openTab,
-} from '../support/sharingSteps';
+import { openConnectedApp } from '../support/sharingSteps';
 
 const getChildSwitcher = (page) => page.getByRole('button', { name: 'Mia, switch child' });
 
@@ -24,8 +19,7 @@ const getInviteCodeButton = (page) => page.getByRole('button', { name: 'I have a
 test('an invited family member sees family and all memories, and no record book', async ({
   openApp,
 }) => {
-  const parent = await createAccount();
-  const child = await createChild(parent);
+  const { parent, child } = await createParentWithChild();
   await createMemory(parent, child, { visibility: 'parents', story: 'For parents' });
   await createMemory(parent, child, { visibility: 'friends', story: 'For friends' });
   await createMemory(parent, child, { visibility: 'family', story: 'For family' });
@@ -59,11 +53,7 @@ test('an invite link opens after its recipient has signed up', async ({ openApp 
   const invite = await createInvite(parent, child, 'friend');
   const page = await openApp(null, { path: `/invite/${invite.code}` });
 
-  await pressButton(page, 'Create an account');
-  await fillField(page, 'Your name', 'Alex');
-  await fillField(page, 'Email', createEmail());
-  await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
+  await signUp(page, 'Alex');
   await expect(getHeading(page, 'Mum invited you to follow Mia')).toBeVisible();
   await pressButton(page, 'Accept');
 
@@ -108,7 +98,7 @@ test('a member can post as themselves once a parent allows it', async ({ openApp
   await parentPage.getByRole('switch', { name: 'Grandma can add memories' }).click();
 
   await pressButton(memberPage, 'Add a memory');
-  await memberPage.getByRole('radio', { name: 'Note' }).click();
+  await chooseRadio(memberPage, 'Note');
   await fillField(memberPage, 'Story', 'We fed the ducks');
   await pressButton(memberPage, 'Save and share');
 
@@ -123,7 +113,7 @@ test('a removed member loses the child and is denied an old memory link', async 
   const memory = await createMemory(parent, child);
   const memberPage = await openConnectedApp(openApp, member);
   await pressButton(memberPage, 'Zoe, switch child');
-  await memberPage.getByRole('radio', { name: 'Mia' }).click();
+  await chooseRadio(memberPage, 'Mia');
   await expect(memberPage.getByTestId('memory-tile')).toBeVisible();
 
   const parentPage = await openApp(parent);

@@ -1,10 +1,10 @@
 import { callApi, createMember } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
-  clickButton,
-  createFamily,
   createGrowthEntry,
+  createParentWithToddler,
   createVaccineDose,
   getDateFromToday,
   openHealthScreen,
@@ -16,16 +16,16 @@ const getReminderHours = (page) =>
 test('150 kg is blocked with the range message, and 8.2 kg appears on the chart', async ({
   openApp,
 }) => {
-  const { parent } = await createFamily();
+  const { parent } = await createParentWithToddler();
   const page = await openHealthScreen(await openApp(parent), 'Growth');
-  await clickButton(page, 'Add a measurement');
+  await getButton(page, 'Add a measurement').click();
 
   await page.getByRole('textbox', { name: 'Weight' }).fill('150');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Weight must be between 0.5 and 120 kg.')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Weight' }).fill('8.2');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: /8\.2 kg/ })).toBeVisible();
   await expect(page.getByTestId('growth-chart').locator('circle')).toHaveCount(1);
 });
@@ -33,15 +33,15 @@ test('150 kg is blocked with the range message, and 8.2 kg appears on the chart'
 test('pounds, ounces and inches read back as typed and are stored as metric', async ({
   openApp,
 }) => {
-  const { parent, child } = await createFamily({ unitSystem: 'imperial' });
+  const { parent, child } = await createParentWithToddler({ unitSystem: 'imperial' });
   const page = await openHealthScreen(await openApp(parent), 'Growth');
-  await clickButton(page, 'Add a measurement');
+  await getButton(page, 'Add a measurement').click();
 
   await page.getByRole('textbox', { name: 'Pounds' }).fill('7');
   await page.getByRole('textbox', { name: 'Ounces' }).fill('8');
   await page.getByRole('textbox', { name: 'Height' }).fill('20,5');
   await chooseDate(page, 'Measured on', child.birth_date);
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('7 lb 8 oz · 20.5 in').last()).toBeVisible();
   expect(await callApi(parent, 'GET', `/children/${child.id}/growth-entries`)).toMatchObject({
@@ -52,15 +52,15 @@ test('pounds, ounces and inches read back as typed and are stored as metric', as
 test('a birth date after a measurement is refused with the date of that measurement', async ({
   openApp,
 }) => {
-  const family = await createFamily({
+  const family = await createParentWithToddler({
     childFields: { birth_date: '2024-02-29', sex: 'unspecified' },
   });
   await createGrowthEntry(family, { measured_on: '2024-03-01', weight_kg: 3.4 });
   const page = await openHealthScreen(await openApp(family.parent), 'Growth');
-  await clickButton(page, 'Edit details');
+  await getButton(page, 'Edit details').click();
 
   await chooseDate(page, 'Date of birth', '2024-03-02');
-  await clickButton(page, /^Save/);
+  await getButton(page, /^Save/).click();
 
   await expect(page.getByText(/growth measurement from 1 March 2024/)).toBeVisible();
 });
@@ -68,21 +68,21 @@ test('a birth date after a measurement is refused with the date of that measurem
 test('a dose due tomorrow is due and has a reminder until it is marked as given', async ({
   openApp,
 }) => {
-  const { parent } = await createFamily();
+  const { parent } = await createParentWithToddler();
   const page = await openHealthScreen(await openApp(parent), 'Vaccinations');
-  await clickButton(page, 'Add a dose');
+  await getButton(page, 'Add a dose').click();
 
   await page.getByRole('textbox', { name: 'Vaccine' }).fill('Flu');
   await chooseDate(page, 'Due on', getDateFromToday({ days: 1 }));
-  await clickButton(page, 'Remind me a day later');
-  await clickButton(page, 'Remind me a day later');
+  await getButton(page, 'Remind me a day later').click();
+  await getButton(page, 'Remind me a day later').click();
   await expect(page.getByText('1 day before')).toBeVisible();
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: 'Flu. Due. Tomorrow' })).toBeVisible();
   await expect.poll(() => getReminderHours(page)).toEqual([9]);
 
-  await clickButton(page, 'Mark as given');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Mark as given').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^Flu. Given/ })).toBeVisible();
   await expect.poll(() => getReminderHours(page)).toEqual([]);
 });
@@ -90,7 +90,7 @@ test('a dose due tomorrow is due and has a reminder until it is marked as given'
 test('a dose that a co-parent marks as given loses its reminder on this phone', async ({
   openApp,
 }) => {
-  const family = await createFamily();
+  const family = await createParentWithToddler();
   const coParent = await createMember(family.parent, family.child, { role: 'parent' });
   const dose = await createVaccineDose(family, {
     name: 'Flu',
@@ -107,17 +107,17 @@ test('a dose that a co-parent marks as given loses its reminder on this phone', 
 });
 
 test('a schedule adds its doses once, with the ticked ones given', async ({ openApp }) => {
-  const { parent } = await createFamily();
+  const { parent } = await createParentWithToddler();
   const page = await openHealthScreen(await openApp(parent), 'Vaccinations');
-  await clickButton(page, 'Start from a schedule');
+  await getButton(page, 'Start from a schedule').click();
 
-  await clickButton(page, 'Tick all past doses');
+  await getButton(page, 'Tick all past doses').click();
   await page.getByRole('checkbox', { name: 'PCV, dose 2 was given' }).click();
-  await clickButton(page, 'Add 14 doses');
+  await getButton(page, 'Add 14 doses').click();
   await expect(page.getByRole('button', { name: /\. Given\./ })).toHaveCount(10);
   await expect(page.getByRole('button', { name: /^PCV, dose 2. Overdue/ })).toBeVisible();
   await expect.poll(() => getReminderHours(page)).toEqual([9, 9, 9]);
 
-  await clickButton(page, 'Add doses from a schedule');
+  await getButton(page, 'Add doses from a schedule').click();
   await expect(page.getByRole('button', { name: 'All doses added' })).toBeDisabled();
 });

@@ -6,14 +6,16 @@ import {
   getSamplePhoto,
   getSampleVideo,
 } from '../support/api';
-import { expect, test } from '../support/fixtures';
 import {
   chooseMenuOption,
   getButton,
+  getHeading,
   getSheetButton,
-  getTiles,
-  openRecentlyDeleted,
-} from '../support/memories';
+  openScreen,
+  openTab,
+} from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { getTiles } from '../support/memories';
 
 let parent;
 let child;
@@ -27,7 +29,7 @@ const deleteOnlyMemory = async (page) => {
   await getTiles(page).click();
   await chooseMenuOption(page, 'More options', 'Delete memory');
   await getSheetButton(page, 'Delete').click();
-  await expect(page.getByRole('heading', { name: 'No memories yet' })).toBeVisible();
+  await expect(getHeading(page, 'No memories yet')).toBeVisible();
 };
 
 const pinchOpen = async (page) => {
@@ -89,11 +91,11 @@ test('a parent restores a memory from Recently deleted with its comments', async
   const page = await openApp(parent);
   await deleteOnlyMemory(page);
 
-  await openRecentlyDeleted(page);
+  await openScreen(page, 'Settings', 'Recently deleted');
   await expect(page.getByText('30 days left')).toBeVisible();
   await getButton(page, /^Restore Note/).click();
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await getTiles(page).click();
 
   await expect(page.getByText('Best day yet.')).toBeVisible();
@@ -103,7 +105,7 @@ test('an erased memory cannot be restored', async ({ openApp }) => {
   const memory = await createMemory(parent, child);
   await callApi(parent, 'DELETE', `/memories/${memory.id}`);
   const page = await openApp(parent);
-  await openRecentlyDeleted(page);
+  await openScreen(page, 'Settings', 'Recently deleted');
 
   await getButton(page, /^Erase Note/).click();
   await getSheetButton(page, 'Erase for good').click();

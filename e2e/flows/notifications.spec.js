@@ -1,14 +1,9 @@
-import { fillField, pressButton } from '../support/accountSteps';
 import { callApi, createMemory, getSamplePhoto } from '../support/api';
 import { chooseFiles } from '../support/chooseFiles';
+import { fillField, getHeading, openTab, pressButton } from '../support/controls';
+import { createFamily } from '../support/families';
 import { expect, test } from '../support/fixtures';
-import {
-  createFamily,
-  getAlertBodies,
-  getHeading,
-  openConnectedApp,
-  openTab,
-} from '../support/sharingSteps';
+import { getAlertBodies, openConnectedApp } from '../support/sharingSteps';
 
 test('a family photo gives the member one notification, which opens the memory', async ({
   openApp,

@@ -1,15 +1,12 @@
-import { pressButton, signIn } from '../support/accountSteps';
+import { signIn } from '../support/accountSteps';
 import { callApi, createMember, getSamplePhoto } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
+import { getHeading, pressButton } from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
-import {
-  createParentWithChild,
-  listAnswers,
-  openQuestion,
-  openSection,
-  saveAnswer,
-} from '../support/recordBook';
+import { listAnswers, openQuestion, openSection, saveAnswer } from '../support/recordBook';
+import { goOffline, goOnline } from '../support/states';
 
 const openNameQuestion = (page) => openQuestion(page, 'Arrival', 'How did you get your name?');
 
@@ -50,13 +47,13 @@ test('a draft written offline survives a restart, with its photo', async ({ open
   const { parent, child } = await createParentWithChild();
   const page = await openApp(parent);
   await openNameQuestion(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await getAnswerField(page).fill('We had a list of twelve');
   await addPhoto(page);
   await pressSave(page);
   await expect(page.getByText('Not saved yet, but your draft is safe')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await page.reload();
   await openNameQuestion(page);
   await saveAndWait(page);
@@ -88,8 +85,8 @@ test('a conflict shows both texts, and both can be kept', async ({ openApp }) =>
   await saveAnswer(coParent, child, 'arrival-name', { text: 'From a film.' });
 
   await pressSave(page);
-  await expect(page.getByRole('heading', { name: 'Dad’s version' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Your version' })).toBeVisible();
+  await expect(getHeading(page, 'Dad’s version')).toBeVisible();
+  await expect(getHeading(page, 'Your version')).toBeVisible();
   await pressButton(page, 'Keep both');
   await saveAndWait(page);
 

@@ -1,12 +1,14 @@
 import { callApi, getSamplePhoto } from '../support/api';
+import { pressButton } from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import {
-  createParentWithChild,
   exportScrapbookHtml,
   LONGEST_ANSWER,
   openScrapbook,
   saveAnswer,
 } from '../support/recordBook';
+import { goOffline } from '../support/states';
 
 const TEXT_SAMPLES = [
   'Duck.',
@@ -51,7 +53,7 @@ test('the pages follow the cover in the order of the questions', async ({ openAp
   await openScrapbook(page);
   await expect(page.getByText('Born 14 March 2024')).toBeInViewport();
 
-  await page.getByRole('button', { name: 'Next page' }).click();
+  await pressButton(page, 'Next page');
 
   await expect(page.getByText('From a song.')).toBeInViewport();
   await expect(page.getByText('2 of 3')).toBeVisible();
@@ -63,7 +65,7 @@ test('the PDF needs no network, and shows markup as text', async ({ openApp, pag
   await saveAnswer(parent, child, 'arrival-name', { text, photo: await getSamplePhoto() });
   const page = await openApp(parent);
   await openScrapbook(page);
-  await printPage.context().setOffline(true);
+  await goOffline(printPage);
 
   await printPage.setContent(await exportScrapbookHtml(page));
 

@@ -2,8 +2,9 @@ import { addCalendarDays, addCalendarYears, getToday } from '../../src/utils/dat
 import { createAccount, createChild, createMemory, getSamplePhoto } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
+import { chooseRadio, getButton, getHeading, getSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, getSheetButton, getTiles, openMonthPicker } from '../support/memories';
+import { getTiles, openMonthPicker } from '../support/memories';
 
 let parent;
 let child;
@@ -17,7 +18,7 @@ const createNote = (noteChild, takenOn, story = takenOn) =>
   createMemory(parent, noteChild, { taken_on: takenOn, story });
 
 const chooseRange = async (page, startDate, endDate) => {
-  await page.getByRole('radio', { name: 'Date range' }).click();
+  await chooseRadio(page, 'Date range');
   await chooseDate(page, 'Start date', startDate);
   await chooseDate(page, 'End date', endDate);
 };
@@ -31,13 +32,13 @@ test('a photo taken on 10 May 2024 is under May 2024 and in that day’s date vi
   await getButton(page, 'Date, 10 May 2024').waitFor();
   await getButton(page, 'Save and share with Family').click();
 
-  await expect(page.getByRole('heading', { name: 'May 2024' })).toBeVisible();
+  await expect(getHeading(page, 'May 2024')).toBeVisible();
   await expect(getTiles(page)).toHaveAccessibleName('Photo, 10 May 2024');
 
   await getButton(page, 'Calendar').click();
   await getSheetButton(page, '10 May 2024, 1 memory').click();
 
-  await expect(page.getByRole('heading', { name: '10 May 2024' })).toBeVisible();
+  await expect(getHeading(page, '10 May 2024')).toBeVisible();
   await expect(getTiles(page)).toHaveAccessibleName('Photo, 10 May 2024');
 });
 
@@ -92,7 +93,7 @@ test('the timeline restarts at a chosen month, and goes back to the latest', asy
   const page = await openApp(parent);
 
   await openMonthPicker(page);
-  await page.getByRole('radio', { name: '2021' }).click();
+  await chooseRadio(page, '2021');
   await getSheetButton(page, 'February 2021, 1 memory').click();
   await expect(getTiles(page)).toHaveText([/2021-02-28/]);
 

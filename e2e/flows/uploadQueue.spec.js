@@ -1,20 +1,19 @@
-import { fillField, openSettings, pressButton, signIn } from '../support/accountSteps';
-import { API_URL } from '../support/addresses';
+import { signIn } from '../support/accountSteps';
 import { callApi, createAccount, createChild, createMember, getSamplePhoto } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
+import { fillField, getButton, openScreen, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/memories';
+import { abortRequests, goOffline, goOnline, holdRequests } from '../support/states';
 import {
   DAMAGED_VIDEO,
   expectStoredMemories,
   fillNewMemory,
-  openImportByDay,
   pressSave,
   saveNewMemory,
 } from '../support/uploadSteps';
 
-const MEDIA_ROUTE = `${API_URL}/memories/*/media`;
+const MEDIA_PATH = '/memories/*/media';
 const TILE_NAME = 'Photo, 10 May 2024';
 
 let parent;
@@ -27,16 +26,16 @@ test.beforeEach(async () => {
   photo = await getSamplePhoto({ captured_at: '2024-05-10T12:00:00' });
 });
 
-// context.setOffline would also cut off the bundle, which a phone holds locally.
+// goOffline would also cut off the bundle, which a phone holds locally.
 const restartOffline = async (page) => {
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await abortRequests(page, '/**');
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
-  await page.context().setOffline(false);
+  await goOnline(page);
   await page.reload();
 };
 
 const switchAccount = async (page, account) => {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out of Dandle');
   await page.getByRole('button', { name: 'Sign in' }).waitFor();
@@ -49,11 +48,11 @@ test('a memory saved offline shows as pending, and becomes ready on reconnect', 
 }) => {
   const page = await openApp(parent);
   await page.getByText('No memories yet').waitFor();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await saveNewMemory(page, { files: [photo] });
   await expect(getButton(page, `${TILE_NAME}, waiting to upload`)).toBeVisible();
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect(getButton(page, TILE_NAME)).toBeVisible();
   await expectStoredMemories(parent, child, [{ upload_state: 'ready' }]);
@@ -65,7 +64,7 @@ test('an offline start shows the cached timeline, the pending memory and the ban
   const page = await openApp(parent);
   await saveNewMemory(page, { story: 'Sent earlier' });
   await page.waitForFunction(() => localStorage['dandle.queryCache']?.includes('Sent earlier'));
-  await page.context().setOffline(true);
+  await goOffline(page);
   await saveNewMemory(page, { files: [photo] });
   await page.getByText('1 memory waiting to upload').waitFor();
 
@@ -78,7 +77,7 @@ test('an offline start shows the cached timeline, the pending memory and the ban
 
 test('three failed attempts show a retry icon, which sends the memory', async ({ openApp }) => {
   const page = await openApp(parent);
-  await page.route(MEDIA_ROUTE, (route) => route.abort(), { times: 3 });
+  await abortRequests(page, MEDIA_PATH, { times: 3 });
 
   await saveNewMemory(page, { files: [photo] });
   await pressButton(page, 'Retry upload');
@@ -118,8 +117,8 @@ test('a draft and its photo survive an expired session and a restart', async ({ 
 test('an import is grouped by day and finishes after a restart', async ({ openApp }) => {
   const junePhoto = await getSamplePhoto({ captured_at: '2024-06-01T09:00:00' });
   const page = await openApp(parent);
-  await page.route(MEDIA_ROUTE, (route) => route.abort());
-  await openImportByDay(page);
+  await abortRequests(page, MEDIA_PATH);
+  await openScreen(page, 'Settings', 'Import from camera roll');
   await chooseFiles(page, [photo, junePhoto, photo, await getSamplePhoto()]);
   await chooseDate(page, 'Missing date', '2024-04-02');
   await pressSave(page);
@@ -141,7 +140,7 @@ test('a second account on the phone neither sees nor sends the first one’s mem
 }) => {
   const coParent = await createMember(parent, child, { role: 'parent', displayName: 'Dad' });
   const page = await openApp(parent);
-  await page.route(MEDIA_ROUTE, () => {});
+  await holdRequests(page, MEDIA_PATH);
   await saveNewMemory(page, { files: [photo] });
   await fillNewMemory(page, { story: 'A private draft' });
   await pressButton(page, 'Close');
@@ -149,7 +148,7 @@ test('a second account on the phone neither sees nor sends the first one’s mem
 
   await switchAccount(page, coParent);
   await expect(page.getByText('No memories yet')).toBeVisible();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('Nothing waiting')).toBeVisible();
   await expectStoredMemories(coParent, child, []);
   await switchAccount(page, parent);

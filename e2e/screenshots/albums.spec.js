@@ -1,17 +1,13 @@
-import { createAccount, createChild, getDemoAccount } from '../support/api';
+import { getDemoAccount } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
+import { chooseMenuOption, getButton, getSheetButton, openTab } from '../support/controls';
+import { createParentWithChild, LONG_CHILD_NAME } from '../support/families';
 import { test } from '../support/fixtures';
-import {
-  chooseMenuOption,
-  getButton,
-  getSheetButton,
-  getTiles,
-  openAlbumsTab,
-} from '../support/memories';
+import { getTiles } from '../support/memories';
 
 test('Albums for a parent', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
-  await openAlbumsTab(page);
+  await openTab(page, 'Albums');
   await getButton(page, /^Days out/).waitFor();
   await captureScreenshot(page, 'albums');
 
@@ -34,19 +30,18 @@ test('Albums for a parent', async ({ openApp }) => {
 
 test('Albums for a follower', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Alex'));
-  await openAlbumsTab(page);
+  await openTab(page, 'Albums');
   await getButton(page, /^Days out/).waitFor();
   await captureScreenshot(page, 'albums-follower');
 });
 
 test('The first album', async ({ openApp }) => {
-  const parent = await createAccount();
-  await createChild(parent, { name: 'Maximiliana Wilhelmina Featherstonehaugh' });
+  const { parent } = await createParentWithChild({ name: LONG_CHILD_NAME });
   const page = await openApp(parent);
   await page.getByText('Add the first one').waitFor();
   await captureScreenshot(page, 'home-long-name');
 
-  await openAlbumsTab(page);
+  await openTab(page, 'Albums');
   await page.getByText('No albums yet').waitFor();
   await captureScreenshot(page, 'albums-empty');
 

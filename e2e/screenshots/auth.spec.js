@@ -1,12 +1,7 @@
-import {
-  createPhoneNumber,
-  enterCode,
-  fillField,
-  pressButton,
-  signIn,
-} from '../support/accountSteps';
+import { createPhoneNumber, enterCode, signIn } from '../support/accountSteps';
 import { callApi, createAccount, createEmail } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
+import { fillField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('sign in and sign up', async ({ openApp }) => {

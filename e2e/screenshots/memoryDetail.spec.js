@@ -1,14 +1,10 @@
-import {
-  callApi,
-  createAccount,
-  createChild,
-  createMemory,
-  getDemoAccount,
-  getSamplePhoto,
-} from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { callApi, createMemory, getDemoAccount, getSamplePhoto } from '../support/api';
+import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
+import { chooseMenuOption, getButton, getSheetButton, openScreen } from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { test } from '../support/fixtures';
-import { getButton, getSheetButton, getTiles, openRecentlyDeleted } from '../support/memories';
+import { getTiles } from '../support/memories';
+import { goOffline, presetPermission } from '../support/states';
 
 const openFirstMemory = async (page, tileName) => {
   await getButton(page, tileName).first().click();
@@ -55,7 +51,7 @@ test('A video, a note, and a memory opened offline', async ({ openApp }) => {
   await captureScreenshot(page, 'memory-note');
   await getButton(page, 'Back').click();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await getButton(page, /^Photo, /)
     .first()
     .click();
@@ -64,14 +60,18 @@ test('A video, a note, and a memory opened offline', async ({ openApp }) => {
 });
 
 test('A memory for a follower', async ({ openApp }) => {
-  const page = await openApp(await getDemoAccount('Alex'));
+  const page = await openApp(await getDemoAccount('Alex'), {
+    beforeLoad: presetPermission('save', 'denied'),
+  });
   await openFirstMemory(page, /^Photo, .*2 items/);
   await captureScreenshot(page, 'memory-follower');
+
+  await chooseMenuOption(page, 'More options', /^Save/);
+  await captureWithText(page, 'Settings', 'memory-save-permission-denied');
 });
 
 test('A deleted memory', async ({ openApp }) => {
-  const parent = await createAccount();
-  const child = await createChild(parent);
+  const { parent, child } = await createParentWithChild();
   const note = await createMemory(parent, child, { story: 'Slept through the whole wedding.' });
   const photo = await createMemory(parent, child, { files: [await getSamplePhoto()] });
   await callApi(parent, 'DELETE', `/memories/${note.id}`);
@@ -82,7 +82,7 @@ test('A deleted memory', async ({ openApp }) => {
   await captureScreenshot(page, 'memory-unavailable');
 
   await getButton(page, 'Back').click();
-  await openRecentlyDeleted(page);
+  await openScreen(page, 'Settings', 'Recently deleted');
   await getButton(page, /^Restore Photo/).waitFor();
   await captureScreenshot(page, 'recently-deleted');
 

@@ -1,9 +1,9 @@
-import { openSettings, pressButton } from '../support/accountSteps';
 import { createAccount, createChild, getDemoAccount } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
+import { openTab, pressButton } from '../support/controls';
+import { LONG_CHILD_NAME, LONG_DISPLAY_NAME } from '../support/families';
 import { expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Wilhelmina Anastasia Featherstonehaugh-B';
+import { presetPermission } from '../support/states';
 
 const captureLinkedScreen = async (page, buttonName, screenshotName) => {
   await pressButton(page, buttonName);
@@ -13,10 +13,11 @@ const captureLinkedScreen = async (page, buttonName, screenshotName) => {
 
 test('settings of a parent', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await captureScreenshot(page, 'settings');
 
   await captureLinkedScreen(page, 'edit your profile', 'settings-profile');
+  await captureLinkedScreen(page, 'Following', 'following-empty');
   await captureLinkedScreen(page, 'Change email', 'settings-email');
   await captureLinkedScreen(page, 'Change password', 'settings-password');
   await captureLinkedScreen(page, 'About and privacy', 'settings-about');
@@ -29,10 +30,9 @@ test('settings of a parent', async ({ openApp }) => {
 
 test('settings of a follower', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Grandma'), {
-    beforeLoad: (newPage) =>
-      newPage.addInitScript(() => localStorage.setItem('notificationPermission', 'denied')),
+    beforeLoad: presetPermission('notifications', 'denied'),
   });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await captureScreenshot(page, 'settings-follower-notifications-denied');
 
   await pressButton(page, 'Delete account');
@@ -44,10 +44,10 @@ test('settings of a follower', async ({ openApp }) => {
 });
 
 test('settings of a new sole parent with long names', async ({ openApp }) => {
-  const account = await createAccount(LONG_NAME);
-  await createChild(account, { name: LONG_NAME });
+  const account = await createAccount(LONG_DISPLAY_NAME);
+  await createChild(account, { name: LONG_CHILD_NAME });
   const page = await openApp(account);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await captureScreenshot(page, 'settings-unconfirmed');
 
   await captureLinkedScreen(page, 'Confirm email', 'settings-confirm-email');

@@ -1,7 +1,4 @@
-import { fillField, openSettings, pressButton } from '../support/accountSteps';
-import { API_URL } from '../support/addresses';
 import {
-  callApi,
   createAccount,
   createChild,
   createMember,
@@ -9,19 +6,15 @@ import {
   getSamplePhoto,
   getSampleVideo,
 } from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
-import { chooseFiles, denyMediaPermission } from '../support/chooseFiles';
+import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
+import { chooseFiles } from '../support/chooseFiles';
+import { chooseRadio, fillField, openScreen, openTab, pressButton } from '../support/controls';
+import { LONG_CHILD_NAME, setCanAdd } from '../support/families';
 import { test } from '../support/fixtures';
-import {
-  DAMAGED_VIDEO,
-  fillNewMemory,
-  openImportByDay,
-  pressSave,
-  saveNewMemory,
-} from '../support/uploadSteps';
+import { goOffline, goOnline, holdRequests, presetPermission } from '../support/states';
+import { DAMAGED_VIDEO, fillNewMemory, pressSave, saveNewMemory } from '../support/uploadSteps';
 
 const STORY = 'Found one leaf and carried it all the way home.';
-const LONG_NAME = 'Maximiliana Wilhelmina Featherstonehaugh';
 
 let parent;
 let child;
@@ -39,30 +32,27 @@ const getPhotos = (days) =>
     ),
   );
 
-const captureWhenShown = async (page, text, name) => {
-  await page.getByText(text).last().waitFor();
-  await captureScreenshot(page, name);
-};
-
 test('Add Memory as a parent', async ({ openApp }) => {
-  await createChild(parent, { name: LONG_NAME, birth_date: '2021-01-05' });
+  await createChild(parent, { name: LONG_CHILD_NAME, birth_date: '2021-01-05' });
   await createMember(parent, child, { role: 'parent', displayName: 'Dad' });
   await createMember(parent, child);
   await createMember(parent, child, { role: 'friend', displayName: 'Alex' });
-  const page = await openApp(parent);
-  await denyMediaPermission(page, 'camera');
+  const page = await openApp(parent, { beforeLoad: presetPermission('camera', 'denied') });
 
   await pressButton(page, 'Add a memory');
-  await captureWhenShown(page, 'Take a photo', 'add-memory-1-empty');
+  await captureWithText(page, 'Take a photo', 'add-memory-1-empty');
   await pressButton(page, 'Take a photo');
-  await captureWhenShown(page, 'Open Settings', 'add-memory-2-permission');
+  await captureWithText(page, 'Open Settings', 'add-memory-2-permission');
   await pressButton(page, 'Dismiss');
   await chooseFiles(page, await getPhotos([22, 22]));
   await fillField(page, 'Story', STORY);
   await page.getByLabel('Story').blur();
-  await captureWhenShown(page, '2 of 20', 'add-memory-3-filled');
+  await captureWithText(page, '2 of 20', 'add-memory-3-filled');
+  await pressButton(page, 'Album, No album');
+  await captureWithText(page, 'New album', 'add-memory-4-album');
+  await pressButton(page, 'Dismiss');
   await pressButton(page, 'Who can see it');
-  await captureWhenShown(page, 'Parents only', 'add-memory-4-audience');
+  await captureWithText(page, 'Parents only', 'add-memory-4-audience');
   await pressButton(page, 'Dismiss');
   await pressButton(page, /^Save to /);
   await page.getByRole('checkbox', { checked: false }).click();
@@ -72,28 +62,27 @@ test('Add Memory as a parent', async ({ openApp }) => {
   const videos = [await getSampleVideo(), await getSampleVideo({ duration_s: 185 })];
   await chooseFiles(page, [...(await getPhotos([14, 14, 10, 10])), ...videos]);
   await page.getByRole('radio', { name: 'Photo' }).scrollIntoViewIfNeeded();
-  await captureWhenShown(page, 'left out', 'add-memory-6-several-days');
+  await captureWithText(page, 'left out', 'add-memory-6-several-days');
   await page.getByRole('switch').click();
   await captureScreenshot(page, 'add-memory-7-split');
   await pressButton(page, 'Close');
-  await captureWhenShown(page, 'Keep as a draft', 'add-memory-8-leaving');
+  await captureWithText(page, 'Keep as a draft', 'add-memory-8-leaving');
 });
 
 test('Add Memory as a follower', async ({ openApp }) => {
   const follower = await createMember(parent, child);
-  const { membership_id } = await callApi(follower, 'GET', `/children/${child.id}`);
-  await callApi(parent, 'PATCH', `/memberships/${membership_id}`, { can_add: true });
+  await setCanAdd({ parent, child, member: follower }, true);
   const page = await openApp(follower);
 
   await fillNewMemory(page, { type: 'Video' });
   await pressSave(page);
-  await captureWhenShown(page, 'at least one', 'add-memory-follower-invalid');
-  await page.getByRole('radio', { name: 'Note' }).click();
+  await captureWithText(page, 'at least one', 'add-memory-follower-invalid');
+  await chooseRadio(page, 'Note');
   await fillField(page, 'Story', 'She said “duck” in the bath, clear as day.');
   await page.reload();
   await pressButton(page, 'Add a memory');
-  await page.context().setOffline(true);
-  await captureWhenShown(page, 'We kept your draft', 'add-memory-follower-draft-offline');
+  await goOffline(page);
+  await captureWithText(page, 'We kept your draft', 'add-memory-follower-draft-offline');
 });
 
 test('Edit Memory', async ({ openApp }) => {
@@ -104,49 +93,49 @@ test('Edit Memory', async ({ openApp }) => {
   await pressButton(page, 'More options');
   await pressButton(page, 'Edit memory');
 
-  await captureWhenShown(page, '3 of 20', 'edit-memory');
+  await captureWithText(page, '3 of 20', 'edit-memory');
   await pressButton(page, 'Remove photo 1');
   await pressButton(page, 'Save changes');
-  await captureWhenShown(page, 'Remove and save', 'edit-memory-removal');
-  await page.context().setOffline(true);
+  await captureWithText(page, 'Remove and save', 'edit-memory-removal');
+  await goOffline(page);
   await pressButton(page, 'Remove and save');
-  await captureWhenShown(page, 'can’t reach Dandle', 'edit-memory-offline');
+  await captureWithText(page, 'can’t reach Dandle', 'edit-memory-offline');
 });
 
 test('Import by day', async ({ openApp }) => {
   const page = await openApp(parent);
 
-  await openImportByDay(page);
-  await captureWhenShown(page, 'Bring in the camera roll', 'import-empty');
+  await openScreen(page, 'Settings', 'Import from camera roll');
+  await captureWithText(page, 'Bring in the camera roll', 'import-empty');
   await chooseFiles(page, [
     ...(await getPhotos([22, 22, 22, 22, 22, 14, 10])),
     await getSamplePhoto(),
   ]);
-  await captureWhenShown(page, '8 photos', 'import-review');
+  await captureWithText(page, '8 photos', 'import-review');
 });
 
 test('Uploads', async ({ openApp }) => {
   const photos = await getPhotos([22, 14, 14]);
   const page = await openApp(parent);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Uploads');
-  await captureWhenShown(page, 'All safely uploaded', 'uploads-empty');
+  await captureWithText(page, 'All safely uploaded', 'uploads-empty');
   await pressButton(page, 'Done');
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
 
   await saveNewMemory(page, { files: [photos[0], DAMAGED_VIDEO] });
-  await captureWhenShown(page, '1 memory didn’t upload', 'uploads-banner-failed');
-  await page.route(`${API_URL}/memories/*/media`, () => {});
-  await page.context().setOffline(true);
+  await captureWithText(page, '1 memory didn’t upload', 'uploads-banner-failed');
+  await holdRequests(page, '/memories/*/media');
+  await goOffline(page);
   await saveNewMemory(page, { files: photos.slice(1) });
   await fillNewMemory(page, { story: STORY });
   await pressButton(page, 'Close');
   await pressButton(page, 'Keep as a draft');
-  await page.context().setOffline(false);
-  await captureWhenShown(page, 'Uploading 1 memory', 'uploads-banner-progress');
+  await goOnline(page);
+  await captureWithText(page, 'Uploading 1 memory', 'uploads-banner-progress');
   await pressButton(page, 'Uploading 1 memory');
-  await captureWhenShown(page, 'Leave this video out', 'uploads-queue');
-  await page.context().setOffline(true);
+  await captureWithText(page, 'Leave this video out', 'uploads-queue');
+  await goOffline(page);
   await pressButton(page, 'Options for 22 March 2025');
-  await captureWhenShown(page, 'Discard…', 'uploads-offline-menu');
+  await captureWithText(page, 'Discard…', 'uploads-offline-menu');
 });

@@ -1,16 +1,11 @@
 import { randomInt } from 'node:crypto';
 
-import { callApi, createAccount, getLastCode, TEST_PASSWORD } from './api';
+import { callApi, createAccount, createEmail, getLastCode, TEST_PASSWORD } from './api';
+import { fillField, pressButton } from './controls';
 import { expect } from './fixtures';
 
 /** Returns a random British mobile number in E.164 form. The fake SMS sender never sends to it. */
 export const createPhoneNumber = () => `+447400${randomInt(100_000, 1_000_000)}`;
-
-export const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-// A password input has no role, and the stack keeps the previous screen's inputs in the document.
-export const fillField = (page, label, text) =>
-  page.getByLabel(label, { exact: true }).last().fill(text);
 
 export const signIn = async (page, email, password = TEST_PASSWORD) => {
   await fillField(page, 'Email', email);
@@ -18,7 +13,13 @@ export const signIn = async (page, email, password = TEST_PASSWORD) => {
   await pressButton(page, 'Sign in');
 };
 
-export const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click();
+export const signUp = async (page, displayName) => {
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'Your name', displayName);
+  await fillField(page, 'Email', createEmail());
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await pressButton(page, 'Create account');
+};
 
 export const requestPhoneCode = async (page, phone) => {
   await pressButton(page, 'Use a phone code');

@@ -52,6 +52,12 @@ export const createChild = (account, fields) =>
     ...fields,
   });
 
+export const createInvite = (parent, child, role = 'family') =>
+  callApi(parent, 'POST', '/invites', { child_id: child.id, role });
+
+export const createAlbum = (parent, child, title = 'Days out') =>
+  callApi(parent, 'POST', `/children/${child.id}/albums`, { title });
+
 /** Creates an account and makes it a member of `child`. */
 export const createMember = async (
   parent,
@@ -59,7 +65,7 @@ export const createMember = async (
   { role = 'family', displayName = 'Grandma' } = {},
 ) => {
   const member = await createAccount(displayName);
-  const { code } = await callApi(parent, 'POST', '/invites', { child_id: child.id, role });
+  const { code } = await createInvite(parent, child, role);
   await callApi(member, 'POST', `/invites/${code}/accept`);
   return member;
 };

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { pathToFileURL } from 'node:url';
 
-import { pressButton } from './accountSteps';
+import { pressButton } from './controls';
 import { test } from './fixtures';
 
 /** Presses Download on the Export screen, unpacks the archive and returns the URL of its page. */

@@ -1,15 +1,16 @@
 import { addCalendarDays, addCalendarMonths, getToday } from '../../src/utils/dates';
-import { callApi, createAccount, createChild } from './api';
+import { callApi } from './api';
+import { openScreen } from './controls';
+import { createParentWithChild } from './families';
 
 export const getDateFromToday = ({ months = 0, days = 0 }) =>
   addCalendarDays(addCalendarMonths(getToday(), months), days);
 
 export const BIRTH_DATE = getDateFromToday({ months: -12, days: -14 });
 
-export const createFamily = async ({ childFields, unitSystem = 'metric' } = {}) => {
-  const parent = await createAccount();
+export const createParentWithToddler = async ({ childFields, unitSystem = 'metric' } = {}) => {
+  const { parent, child } = await createParentWithChild({ birth_date: BIRTH_DATE, ...childFields });
   parent.user = await callApi(parent, 'PATCH', '/me', { unit_system: unitSystem });
-  const child = await createChild(parent, { birth_date: BIRTH_DATE, ...childFields });
   return { parent, child };
 };
 
@@ -19,11 +20,8 @@ export const createGrowthEntry = ({ parent, child }, fields) =>
 export const createVaccineDose = ({ parent, child }, fields) =>
   callApi(parent, 'POST', `/children/${child.id}/vaccine-doses`, fields);
 
-export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 /** @param {'Growth' | 'Vaccinations'} title */
 export const openHealthScreen = async (page, title) => {
-  await page.getByRole('tab', { name: 'Baby book' }).click();
-  await clickButton(page, new RegExp(`^${title}`));
+  await openScreen(page, 'Baby book', new RegExp(`^${title}`));
   return page;
 };

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { pressButton } from './accountSteps';
-import { callApi, createAccount, createChild } from './api';
+import { callApi } from './api';
+import { openScreen, pressButton } from './controls';
 
 const STORY_PARAGRAPH =
   'It rained all morning, and we took the long way because the bridge was shut. Nobody said much. ' +
@@ -10,11 +10,6 @@ const STORY_PARAGRAPH =
 
 /** A text of the maximum length, in paragraphs. */
 export const LONGEST_ANSWER = `${`${STORY_PARAGRAPH.repeat(2)}\n\n`.repeat(4).slice(0, 1999)}.`;
-
-export const createParentWithChild = async (childFields) => {
-  const parent = await createAccount();
-  return { parent, child: await createChild(parent, childFields) };
-};
 
 /** @param {{ text?: string, answered_on?: string, photo?: object }} answer */
 export const saveAnswer = async (account, child, questionId, { photo, ...fields }) => {
@@ -32,21 +27,13 @@ export const listAnswers = async (account, child) => {
   return items;
 };
 
-export const openBabyBook = (page) => page.getByRole('tab', { name: 'Baby book' }).click();
+export const openScrapbook = (page) => openScreen(page, 'Baby book', 'Open scrapbook');
 
-export const openSection = async (page, section) => {
-  await openBabyBook(page);
-  await pressButton(page, `${section}, `);
-};
+export const openSection = (page, section) => openScreen(page, 'Baby book', `${section}, `);
 
 export const openQuestion = async (page, section, prompt) => {
   await openSection(page, section);
   await pressButton(page, prompt);
-};
-
-export const openScrapbook = async (page) => {
-  await openBabyBook(page);
-  await pressButton(page, 'Open scrapbook');
 };
 
 /** Shares the open scrapbook and returns the HTML that a phone would hand to its print engine. */

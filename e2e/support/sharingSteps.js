@@ -1,19 +1,3 @@
-import { callApi, createAccount, createChild, createMember } from './api';
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-export const getHeading = (page, name) => page.getByRole('heading', { name });
-
-/** Returns Mum, her child Mia, and Grandma, who follows Mia as family. */
-export const createFamily = async () => {
-  const parent = await createAccount();
-  const child = await createChild(parent);
-  return { parent, child, member: await createMember(parent, child) };
-};
-
-export const createInvite = (parent, child, role = 'family') =>
-  callApi(parent, 'POST', '/invites', { child_id: child.id, role });
-
 /** Opens the app and waits for its socket to connect, after which it fetches the inbox once. */
 export const openConnectedApp = async (openApp, account) => {
   let inboxResponse;

@@ -1,6 +1,6 @@
-import { fillField, openSettings, pressButton } from './accountSteps';
 import { callApi } from './api';
 import { chooseFiles } from './chooseFiles';
+import { fillField, pressButton } from './controls';
 import { expect } from './fixtures';
 
 /** A file that the picker accepts and the server refuses with 415. */
@@ -23,11 +23,6 @@ export const pressSave = (page) => pressButton(page, 'Save and share with Family
 export const saveNewMemory = async (page, values) => {
   await fillNewMemory(page, values);
   await pressSave(page);
-};
-
-export const openImportByDay = async (page) => {
-  await openSettings(page);
-  await pressButton(page, 'Import from camera roll');
 };
 
 /** Waits until the child's ready memories, newest first, match `expectedMemories`. */

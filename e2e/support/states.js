@@ -1,0 +1,39 @@
+import { API_URL } from './addresses';
+
+// A `path` is a glob below API_URL. A later rule for the same path replaces an earlier one.
+
+const respondWithServerError = (route) => route.fulfill({ status: 500 });
+
+/** Fails each request to `path` as a network error. */
+export const abortRequests = (page, path, routeOptions) =>
+  page.route(`${API_URL}${path}`, (route) => route.abort(), routeOptions);
+
+/**
+ * Leaves each request to `path` pending.
+ * Returns `failRequests`, which answers those and all later ones with status 500.
+ */
+export const holdRequests = async (page, path) => {
+  const heldRoutes = [];
+  await page.route(`${API_URL}${path}`, (route) => heldRoutes.push(route));
+
+  const failRequests = async () => {
+    await page.route(`${API_URL}${path}`, respondWithServerError);
+    await Promise.all(heldRoutes.map(respondWithServerError));
+  };
+  return { failRequests };
+};
+
+export const goOffline = (page) => page.context().setOffline(true);
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+/**
+ * Returns a `beforeLoad` function for `openApp` that sets a stand-in's permission.
+ * @param {'camera' | 'library' | 'notifications' | 'save'} name
+ * @param {'denied' | 'undetermined'} status
+ */
+export const presetPermission = (name, status) => (page) =>
+  page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`dandle.dev.permission.${name}`, status],
+  );
