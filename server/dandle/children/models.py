@@ -23,5 +23,7 @@ class Child(Base):
     due_date: Mapped[date | None]
     sex: Mapped[Sex] = mapped_column(default=Sex.UNSPECIFIED)
     photo_key: Mapped[str | None] = mapped_column(unique=True)
-    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    created_by: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[CreatedAt]

@@ -38,24 +38,24 @@ async def is_valid_code(db: AsyncSession, *, code: str) -> bool:
     return bool(await db.scalar(select(exists().where(Invite.code == code, Invite.is_valid))))
 
 
+def is_from_earlier_membership(invite: Invite, membership: Membership | None) -> bool:
+    """A former member can know the codes that were open, so they return only with a newer one."""
+    last_ended_at = membership.last_ended_at if membership else None
+    return last_ended_at is not None and invite.created_at <= last_ended_at
+
+
 async def lock_acceptable_invite(db: AsyncSession, *, code: str, user_id: UUID) -> Invite:
     """The row lock makes the second of two simultaneous users see the invite as used."""
     invite = await db.scalar(select(Invite).where(Invite.code == code).with_for_update())
     if invite is None:
         raise InviteInvalidError(INVALID_INVITE_DETAIL)
-    # Membership is checked before validity, because people tap the link they joined with again.
-    joined_child = await db.scalar(
-        select(Child)
-        .join(Membership)
-        .where(
-            Child.id == invite.child_id,
-            Membership.user_id == user_id,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
+    membership = await db.scalar(
+        select(Membership).filter_by(child_id=invite.child_id, user_id=user_id)
     )
-    if joined_child is not None:
-        raise AlreadyMemberError(joined_child)
-    if not invite.is_valid:
+    # Membership is checked before validity, because people tap the link they joined with again.
+    if membership and membership.status == MembershipStatus.ACTIVE:
+        raise AlreadyMemberError(await db.get_one(Child, invite.child_id))
+    if not invite.is_valid or is_from_earlier_membership(invite, membership):
         raise InviteInvalidError(INVALID_INVITE_DETAIL)
     return invite
 
@@ -92,6 +92,7 @@ async def accept_invite(db: AsyncSession, *, code: str, user_id: UUID) -> tuple[
             where=Membership.status != MembershipStatus.ACTIVE,
         )
         .returning(Membership)
+        .execution_options(populate_existing=True)
     )
     # No row means that the user accepted another invite to this child at the same time.
     if membership is None:

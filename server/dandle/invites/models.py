@@ -7,7 +7,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dandle.clock import get_current_time
-from dandle.database import Base, UuidPrimaryKey
+from dandle.database import Base, CreatedAt, UuidPrimaryKey
 from dandle.memberships.models import Role
 
 
@@ -28,7 +28,8 @@ class Invite(Base):
     )
     code: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
-    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[CreatedAt]
     expires_at: Mapped[datetime]
     state: Mapped[InviteState] = mapped_column(default=InviteState.OPEN)
 

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel
 
-from dandle.fields import ReadModel
 from dandle.invites.codes import normalize_invite_code
 from dandle.invites.models import InviteState
 from dandle.memberships.models import Role
@@ -27,7 +26,7 @@ class InviteRead(BaseModel):
     expires_at: datetime
 
 
-class InvitePreview(ReadModel):
+class InvitePreview(BaseModel):
     child_name: str
     inviter_display_name: str
     role: Role

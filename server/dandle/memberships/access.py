@@ -9,11 +9,11 @@ from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.errors import ForbiddenError
-from dandle.memberships.models import Membership, MembershipStatus, Role
+from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership, Role
 
 IS_OWN_ACTIVE_MEMBERSHIP = and_(
     Membership.user_id == func.get_current_user_id(),
-    Membership.status == MembershipStatus.ACTIVE,
+    IS_ACTIVE_MEMBERSHIP,
 )
 SELECT_OWN_MEMBERSHIP = select(Membership).where(
     Membership.child_id == bindparam("child_id"), IS_OWN_ACTIVE_MEMBERSHIP

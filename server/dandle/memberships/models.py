@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -32,3 +33,8 @@ class Membership(Base):
     can_add: Mapped[bool] = mapped_column(default=False)
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
     joined_at: Mapped[CreatedAt]
+    # Kept when the user returns, because it invalidates every earlier invite for them.
+    last_ended_at: Mapped[datetime | None]
+
+
+IS_ACTIVE_MEMBERSHIP = Membership.status == MembershipStatus.ACTIVE

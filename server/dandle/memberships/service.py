@@ -6,9 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.children.models import Child
 from dandle.children.service import lock_child
+from dandle.clock import get_current_time
 from dandle.errors import ConflictError, ForbiddenError
 from dandle.invites.service import revoke_invites_by_creator
-from dandle.memberships.models import Membership, MembershipStatus, Role
+from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership, MembershipStatus, Role
 from dandle.memberships.schemas import MembershipRead, MembershipUpdate
 from dandle.notifications.live_updates import publish_child_change
 from dandle.users.models import User
@@ -24,7 +25,7 @@ SELECT_ACTIVE_MEMBERSHIPS = (
     )
     .join(User, User.id == Membership.user_id)
     .join(Child, Child.id == Membership.child_id)
-    .where(Membership.status == MembershipStatus.ACTIVE)
+    .where(IS_ACTIVE_MEMBERSHIP)
 )
 
 
@@ -74,7 +75,7 @@ async def require_other_parents(
         Membership.child_id == Child.id,
         Membership.user_id != user_id,
         Membership.role == Role.PARENT,
-        Membership.status == MembershipStatus.ACTIVE,
+        IS_ACTIVE_MEMBERSHIP,
     )
     rows = await db.execute(
         select(Child.id, Child.name)
@@ -101,7 +102,7 @@ async def leave_child(db: AsyncSession, *, membership: MembershipRead) -> None:
         await lock_child(db, child_id=child_id)
         await require_other_parents(db, child_ids=[child_id], user_id=membership.user_id)
         await revoke_invites_by_creator(db, child_id=child_id, creator_id=membership.user_id)
-    await db.execute(select(func.leave_child(child_id)))
+    await db.execute(select(func.leave_child(child_id, get_current_time())))
 
 
 async def remove_member(db: AsyncSession, *, membership: MembershipRead) -> None:
@@ -113,5 +114,5 @@ async def remove_member(db: AsyncSession, *, membership: MembershipRead) -> None
     await db.execute(
         update(Membership)
         .where(Membership.id == membership.id)
-        .values(status=MembershipStatus.REMOVED)
+        .values(status=MembershipStatus.REMOVED, last_ended_at=get_current_time())
     )

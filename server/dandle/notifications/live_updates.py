@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dandle.memberships.models import Membership, MembershipStatus, Role
+from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership, Role
 from dandle.notifications.events import ChildResource, ParentResource, PushEvent
 from dandle.notifications.push import send_event
 
@@ -33,7 +33,7 @@ async def publish_child_change(
     db: AsyncSession, *, child_id: UUID, resource: ChildResource
 ) -> None:
     statement = select(Membership.user_id).where(
-        Membership.child_id == child_id, Membership.status == MembershipStatus.ACTIVE
+        Membership.child_id == child_id, IS_ACTIVE_MEMBERSHIP
     )
     if resource in get_args(ParentResource):
         statement = statement.where(Membership.role == Role.PARENT)

@@ -20,7 +20,7 @@ from dandle.children.models import Child
 from dandle.database import Database
 from dandle.errors import ForbiddenError, UnauthenticatedError
 from dandle.fields import apply_changes
-from dandle.memberships.models import Membership, MembershipStatus
+from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership
 from dandle.memberships.service import require_other_parents
 from dandle.notifications.live_updates import publish_child_change, publish_session_revocation
 from dandle.rate_limits.service import RateLimiter
@@ -61,9 +61,7 @@ async def require_password(
 
 async def list_child_ids(db: AsyncSession, *, user_id: UUID) -> list[UUID]:
     child_ids = await db.scalars(
-        select(Membership.child_id).where(
-            Membership.user_id == user_id, Membership.status == MembershipStatus.ACTIVE
-        )
+        select(Membership.child_id).where(Membership.user_id == user_id, IS_ACTIVE_MEMBERSHIP)
     )
     return list(child_ids)
 

@@ -98,6 +98,30 @@ async def test_removed_member_returns_with_the_new_role_and_can_add_off(
     assert (joined_child["role"], joined_child["can_add"]) == ("friend", False)
 
 
+async def test_removed_parent_cannot_return_with_a_code_that_they_saw(parent, co_parent, code):
+    await parent.delete(f"/memberships/{co_parent.membership_id}")
+
+    response = await accept_invite(co_parent, code)
+
+    assert get_error(response) == (410, "invite_invalid")
+
+
+async def test_departed_parent_cannot_return_with_a_code_that_they_saw(co_parent, code):
+    await co_parent.delete(f"/memberships/{co_parent.membership_id}")
+
+    response = await accept_invite(co_parent, code)
+
+    assert get_error(response) == (410, "invite_invalid")
+
+
+async def test_removed_member_returns_with_an_invite_created_afterwards(parent, family, child):
+    await parent.delete(f"/memberships/{family.membership_id}")
+
+    response = await accept_invite(family, await create_invite_code(parent, child))
+
+    assert response.status_code == 200
+
+
 async def test_two_people_accepting_at_once_yield_one_member(
     stranger, create_actor, database, code
 ):

@@ -8,8 +8,8 @@ INSERT_PARENT_MEMBERSHIP = """
     VALUES (gen_random_uuid(), :child_id, :user_id, 'parent', true, 'active', now())
 """
 INSERT_INVITE = """
-    INSERT INTO invites (id, child_id, code, role, created_by, expires_at, state)
-    VALUES (gen_random_uuid(), :child_id, 'AAAAAAAA', 'parent', :user_id, 'infinity', 'open')
+    INSERT INTO invites (id, child_id, code, role, created_by, created_at, expires_at, state)
+    VALUES (gen_random_uuid(), :child_id, 'AAAAAAAA', 'parent', :user_id, now(), 'infinity', 'open')
 """
 INSERT_CHILD = """
     INSERT INTO children (id, name, birth_date, sex, created_by, created_at)

@@ -105,6 +105,7 @@ def create_family_tables() -> None:
             created_at timestamptz NOT NULL,
             CHECK (birth_date IS NOT NULL OR due_date IS NOT NULL)
         );
+        CREATE INDEX ix_children_created_by ON children (created_by);
 
         CREATE TABLE memberships (
             id uuid PRIMARY KEY,
@@ -114,6 +115,7 @@ def create_family_tables() -> None:
             can_add boolean NOT NULL,
             status varchar NOT NULL CHECK (status IN ('active', 'removed', 'left')),
             joined_at timestamptz NOT NULL,
+            last_ended_at timestamptz,
             UNIQUE (child_id, user_id)
         );
         CREATE INDEX ix_memberships_user_id ON memberships (user_id);
@@ -124,11 +126,13 @@ def create_family_tables() -> None:
             code text NOT NULL UNIQUE CHECK (char_length(code) = 8),
             role varchar NOT NULL CHECK (role IN ('parent', 'family', 'friend')),
             created_by uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+            created_at timestamptz NOT NULL,
             expires_at timestamptz NOT NULL,
             state varchar NOT NULL
                 CHECK (state IN ('open', 'accepted', 'declined', 'expired', 'revoked'))
         );
         CREATE INDEX ix_invites_child_id ON invites (child_id);
+        CREATE INDEX ix_invites_created_by ON invites (created_by);
     """)
 
 
@@ -161,10 +165,10 @@ def create_functions() -> None:
         $$;
 
         -- No policy lets users update their own membership, so leaving is the only change possible.
-        CREATE FUNCTION leave_child(target_child_id uuid) RETURNS void
+        CREATE FUNCTION leave_child(target_child_id uuid, end_time timestamptz) RETURNS void
         LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp
         AS $$
-            UPDATE memberships SET status = 'left'
+            UPDATE memberships SET status = 'left', last_ended_at = end_time
             WHERE child_id = target_child_id AND user_id = get_current_user_id()
                 AND status = 'active'
         $$;
@@ -181,7 +185,9 @@ def create_policies() -> None:
     grant_to_restricted_role(
         "SELECT, INSERT, DELETE, UPDATE (name, birth_date, due_date, sex, photo_key) ON children"
     )
-    grant_to_restricted_role("SELECT, INSERT, UPDATE (role, can_add, status) ON memberships")
+    grant_to_restricted_role(
+        "SELECT, INSERT, UPDATE (role, can_add, status, last_ended_at) ON memberships"
+    )
     grant_to_restricted_role("SELECT, INSERT, UPDATE (state) ON invites")
 
     op.execute(f"""
