@@ -1,5 +1,4 @@
 from datetime import datetime
-from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -11,7 +10,7 @@ from dandle.memberships.models import MembershipStatus, Role
 class MembershipUpdate(BaseModel):
     """Applies to followers. A user becomes a parent only through an invite."""
 
-    role: Literal[Role.FAMILY, Role.FRIEND] = OMITTED
+    role: Role = OMITTED
     can_add: bool = OMITTED
 
 

@@ -59,7 +59,7 @@ async def test_parent_changes_a_follower(parent, friend, field_name, value):
     assert get_item_values(await friend.get("/children"), field_name) == [value]
 
 
-@pytest.mark.parametrize("changes", [{"can_add": True}, {"role": "family"}])
+@pytest.mark.parametrize("changes", [{"can_add": True}, {"role": "family"}, {"role": "parent"}])
 async def test_follower_cannot_raise_their_own_access(friend, changes):
     response = await update_membership(friend, friend, **changes)
 
@@ -170,10 +170,10 @@ async def test_removing_a_parent_revokes_only_their_invites(parent, co_parent, c
     assert get_item_values(response, "code") == [kept_code]
 
 
-async def test_departed_parent_cannot_return_with_their_own_invite(co_parent, child):
+async def test_leaving_revokes_the_invites_of_that_parent(co_parent, stranger, child):
     code = await create_invite_code(co_parent, child, role="parent")
     await end_membership(co_parent, co_parent)
 
-    response = await co_parent.post(f"/invites/{code}/accept")
+    response = await stranger.post(f"/invites/{code}/accept")
 
     assert get_error(response) == (410, "invite_invalid")
