@@ -95,9 +95,9 @@ async def list_record_answers(
 
 @answer_router.put("")
 async def update_record_answer(
-    payload: RecordAnswerUpdate, db: UserDbSession, edit: Edit, signer: UrlSigner
+    changes: RecordAnswerUpdate, db: UserDbSession, edit: Edit, signer: UrlSigner
 ) -> RecordAnswerRead:
-    return build_answer_read(await service.update_answer(db, edit=edit, payload=payload), signer)
+    return build_answer_read(await service.update_answer(db, edit=edit, changes=changes), signer)
 
 
 @answer_router.delete("", status_code=204, dependencies=[DeletesFiles])

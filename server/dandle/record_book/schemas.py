@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from dandle.error_handlers import ErrorRead
-from dandle.fields import CalendarDate, TrimmedText
+from dandle.fields import OMITTED, CalendarDate, TrimmedText
 from dandle.media.schemas import PhotoRead
 
 MAX_ANSWER_LENGTH = 2000
@@ -14,8 +14,10 @@ ExpectedRevision = UUID | Literal["none"] | None
 
 
 class RecordAnswerUpdate(BaseModel):
-    text: Annotated[TrimmedText, Field(max_length=MAX_ANSWER_LENGTH)]
-    answered_on: CalendarDate | None = None
+    """An omitted field keeps its stored value."""
+
+    text: Annotated[TrimmedText, Field(max_length=MAX_ANSWER_LENGTH)] = OMITTED
+    answered_on: CalendarDate | None = OMITTED
 
 
 class RecordAnswerRead(BaseModel):

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dandle.children.service import lock_child
 from dandle.clock import get_current_time
 from dandle.errors import FieldError, ForbiddenError
+from dandle.fields import apply_changes
 from dandle.memberships.access import require_parent
 from dandle.notifications.live_updates import publish_child_change
 from dandle.record_book.models import RecordAnswer
@@ -61,7 +62,7 @@ async def lock_or_build_answer(db: AsyncSession, *, edit: AnswerEdit) -> RecordA
     return answer or RecordAnswer(child_id=edit.child_id, question_id=edit.question_id)
 
 
-async def store_answer(db: AsyncSession, *, answer: RecordAnswer, editor_id: UUID) -> None:
+async def save_answer(db: AsyncSession, *, answer: RecordAnswer, editor_id: UUID) -> None:
     if not (answer.text or answer.answered_on or answer.photo_key):
         raise FieldError("text", "text is required when the answer has no answered_on or photo")
     answer.revision = uuid4()
@@ -74,19 +75,18 @@ async def store_answer(db: AsyncSession, *, answer: RecordAnswer, editor_id: UUI
 
 
 async def update_answer(
-    db: AsyncSession, *, edit: AnswerEdit, payload: RecordAnswerUpdate
+    db: AsyncSession, *, edit: AnswerEdit, changes: RecordAnswerUpdate
 ) -> RecordAnswer:
     answer = await lock_or_build_answer(db, edit=edit)
-    answer.text = payload.text
-    answer.answered_on = payload.answered_on
-    await store_answer(db, answer=answer, editor_id=edit.editor_id)
+    apply_changes(answer, changes)
+    await save_answer(db, answer=answer, editor_id=edit.editor_id)
     return answer
 
 
 async def set_photo(db: AsyncSession, *, edit: AnswerEdit, photo_key: str | None) -> RecordAnswer:
     answer = await lock_or_build_answer(db, edit=edit)
     answer.photo_key = photo_key
-    await store_answer(db, answer=answer, editor_id=edit.editor_id)
+    await save_answer(db, answer=answer, editor_id=edit.editor_id)
     return answer
 
 

@@ -22,11 +22,23 @@ async def test_answers_are_listed_in_question_order(parent, child):
 
 
 async def test_date_alone_is_an_answer(parent, child):
-    payload = {"text": "", "answered_on": "2024-08-02"}
+    payload = {"answered_on": "2024-08-02"}
 
     response = await parent.put(build_answer_path(child), json=payload)
 
     assert response.status_code == 200
+
+
+@pytest.mark.parametrize(
+    "changes", [{"text": "Edited"}, {"answered_on": "2024-08-02"}, {"answered_on": None}]
+)
+async def test_update_keeps_omitted_fields(parent, child, changes):
+    original_fields = {"text": "From a song.", "answered_on": "2024-01-16"}
+    await parent.put(build_answer_path(child), json=original_fields)
+
+    response = await parent.put(build_answer_path(child), json=changes)
+
+    assert response.json().items() >= (original_fields | changes).items()
 
 
 async def test_length_is_counted_in_code_points(parent, child):
