@@ -3,8 +3,11 @@
 import re
 from datetime import date
 from typing import Annotated, Any
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+
+from dandle.errors import FieldError
 
 MIN_CALENDAR_DATE = date(1900, 1, 1)
 MAX_CALENDAR_DATE = date(2100, 12, 31)
@@ -26,6 +29,14 @@ CalendarDate = Annotated[
     date, Field(ge=MIN_CALENDAR_DATE, le=MAX_CALENDAR_DATE), BeforeValidator(require_iso_date)
 ]
 
+ClientGeneratedId = Annotated[
+    UUID,
+    Field(
+        default_factory=uuid4,
+        description="If the client generates it, a repeated request returns the existing row.",
+    ),
+]
+
 # The default of a PATCH field. Defaults are not validated, so `title: Title = OMITTED` can be
 # left out, while an explicit null is refused unless the field's type allows it.
 OMITTED: Any = None
@@ -41,3 +52,9 @@ def apply_changes(row: object, changes: BaseModel) -> None:
     """Copy the fields that the request included onto row."""
     for field_name in changes.model_fields_set:
         setattr(row, field_name, getattr(changes, field_name))
+
+
+def reject_future_date(field: str, value: date | None, *, today: date) -> None:
+    """A schema cannot check this, because today depends on the user's time_zone."""
+    if value is not None and value > today:
+        raise FieldError(field, f"{field} must not be after today", error_type="date_in_future")

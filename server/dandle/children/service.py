@@ -3,13 +3,14 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.children.models import Child
 from dandle.children.schemas import ChildCreate, ChildUpdate
 from dandle.errors import FieldError, ForbiddenError
-from dandle.fields import apply_changes
+from dandle.fields import apply_changes, reject_future_date
 from dandle.growth.birth_date import require_no_entry_before_birth
 from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
 from dandle.memberships.models import Membership, Role
@@ -46,32 +47,27 @@ async def lock_child(db: AsyncSession, *, child_id: UUID) -> Child:
     return child
 
 
-def require_birth_or_due_date(child: Child) -> None:
+def require_birth_or_due_date(child: Child | ChildCreate) -> None:
     if child.birth_date is None and child.due_date is None:
         raise FieldError(
             "birth_date", "birth_date or due_date is required", error_type="date_required"
         )
 
 
-def reject_future_birth_date(birth_date: date | None, *, today: date) -> None:
-    if birth_date is not None and birth_date > today:
-        raise FieldError(
-            "birth_date", "birth_date must not be after today", error_type="date_in_future"
-        )
-
-
 async def create_child(
     db: AsyncSession, *, payload: ChildCreate, creator_id: UUID, today: date
 ) -> tuple[Child, Membership]:
-    child = Child(**payload.model_dump(), photo_key=None, created_by=creator_id)
-    require_birth_or_due_date(child)
-    reject_future_birth_date(payload.birth_date, today=today)
-    db.add(child)
-    await db.flush()
-    membership = Membership(child_id=child.id, user_id=creator_id, role=Role.PARENT, can_add=True)
-    db.add(membership)
-    await db.flush()
-    return child, membership
+    require_birth_or_due_date(payload)
+    reject_future_date("birth_date", payload.birth_date, today=today)
+    await db.execute(
+        insert(Child).values(**payload.model_dump(), created_by=creator_id).on_conflict_do_nothing()
+    )
+    # RETURNING cannot report the insert, because the select policy needs the membership.
+    if await db.scalar(select(func.is_unclaimed_child(payload.id))):
+        db.add(Membership(child_id=payload.id, user_id=creator_id, role=Role.PARENT, can_add=True))
+        await db.flush()
+    membership = await require_parent(db, child_id=payload.id)
+    return await get_child(db, child_id=payload.id), membership
 
 
 async def update_child(
@@ -80,7 +76,7 @@ async def update_child(
     child = await lock_child(db, child_id=child_id)
     apply_changes(child, changes)
     require_birth_or_due_date(child)
-    reject_future_birth_date(changes.birth_date, today=today)
+    reject_future_date("birth_date", changes.birth_date, today=today)
     await require_no_entry_before_birth(db, child_id=child_id, birth_date=child.birth_date)
     await publish_child_change(db, child_id=child_id, resource="child")
     return child

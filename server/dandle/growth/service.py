@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dandle.children.models import Child
 from dandle.children.service import get_child, lock_child
 from dandle.errors import FieldError, ForbiddenError
-from dandle.fields import apply_changes
+from dandle.fields import apply_changes, reject_future_date
 from dandle.growth.models import GrowthEntry
 from dandle.growth.percentiles import find_reference
 from dandle.growth.schemas import (
@@ -69,10 +69,7 @@ def validate_measured_on(measured_on: date, *, child: Child, today: date) -> Non
             f"measured_on must not be before birth_date={child.birth_date}",
             error_type="date_before_birth",
         )
-    if measured_on > today:
-        raise FieldError(
-            "measured_on", "measured_on must not be after today", error_type="date_in_future"
-        )
+    reject_future_date("measured_on", measured_on, today=today)
 
 
 async def save_entry(db: AsyncSession, *, entry: GrowthEntry, child: Child) -> GrowthEntryRead:
@@ -106,7 +103,7 @@ async def lock_entry(db: AsyncSession, *, entry_id: UUID) -> tuple[Child, Growth
     )
     row = result.one_or_none()
     if row is None:
-        raise ForbiddenError(f"the caller has no access to growth entry id={entry_id}")
+        raise ForbiddenError(f"entry_id={entry_id} is not editable by the caller")
     return row
 
 

@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.children.models import Child
 from dandle.children.service import lock_child
-from dandle.errors import FieldError, ForbiddenError
-from dandle.fields import apply_changes
+from dandle.errors import ForbiddenError
+from dandle.fields import apply_changes, reject_future_date
 from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
 from dandle.memberships.models import Membership
 from dandle.notifications.live_updates import publish_child_change
@@ -69,18 +69,11 @@ async def save_dose(db: AsyncSession, *, dose: VaccineDose, today: date) -> Vacc
     return build_dose_read(dose, today=today)
 
 
-def validate_given_on(given_on: date | None, *, today: date) -> None:
-    if given_on is not None and given_on > today:
-        raise FieldError(
-            "given_on", "given_on must not be after today", error_type="date_in_future"
-        )
-
-
 async def create_dose(
     db: AsyncSession, *, child_id: UUID, payload: VaccineDoseCreate, today: date
 ) -> VaccineDoseRead:
     await lock_child(db, child_id=child_id)
-    validate_given_on(payload.given_on, today=today)
+    reject_future_date("given_on", payload.given_on, today=today)
     dose = VaccineDose(child_id=child_id, **payload.model_dump())
     return await save_dose(db, dose=dose, today=today)
 
@@ -88,7 +81,7 @@ async def create_dose(
 async def lock_dose(db: AsyncSession, *, dose_id: UUID) -> VaccineDose:
     dose = await db.get(VaccineDose, dose_id, with_for_update=True)
     if dose is None:
-        raise ForbiddenError(f"the caller has no access to vaccine dose id={dose_id}")
+        raise ForbiddenError(f"dose_id={dose_id} is not editable by the caller")
     return dose
 
 
@@ -96,7 +89,7 @@ async def update_dose(
     db: AsyncSession, *, dose_id: UUID, changes: VaccineDoseUpdate, today: date
 ) -> VaccineDoseRead:
     dose = await lock_dose(db, dose_id=dose_id)
-    validate_given_on(changes.given_on, today=today)
+    reject_future_date("given_on", changes.given_on, today=today)
     apply_changes(dose, changes)
     return await save_dose(db, dose=dose, today=today)
 

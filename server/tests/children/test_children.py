@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.actors import create_child
+from tests.support.locks import race_requests
 from tests.support.responses import get_error, get_field_error_types, get_item_values
 
 
@@ -21,6 +22,31 @@ async def test_created_child_reads_back(parent, child):
     response = await parent.get(f"/children/{child['id']}")
 
     assert response.json() == child
+
+
+async def test_repeated_request_returns_the_existing_child(parent, child):
+    assert await create_child(parent, id=child["id"]) == child
+
+
+async def test_concurrent_repeats_create_one_child(parent, database):
+    child_id = str(uuid4())
+
+    await race_requests(
+        database,
+        create_child(parent, id=child_id),
+        create_child(parent, id=child_id),
+        written_table="memberships",
+    )
+
+    assert get_item_values(await parent.get("/children"), "id") == [child_id]
+
+
+async def test_id_of_the_child_of_another_parent_is_refused(stranger, child):
+    payload = {"id": child["id"], "name": "Theo", "birth_date": "2024-01-15"}
+
+    response = await stranger.post("/children", json=payload)
+
+    assert response.status_code == 403
 
 
 async def test_expected_child_needs_only_a_due_date(parent):
