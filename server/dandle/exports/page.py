@@ -11,6 +11,9 @@ from dateutil.relativedelta import relativedelta
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from dandle.exports.records import MemoryRecord, Overview
+from dandle.growth.percentiles import FULL_TERM_DAYS
+
+MAX_PREGNANCY_WEEK = 42
 
 
 class AlbumTile(NamedTuple):
@@ -27,9 +30,12 @@ def format_count(count: int, unit: str) -> str:
     return f"{count} {unit}" if count == 1 else f"{count} {unit}s"
 
 
-def format_age(day: date, birth_date: date | None) -> str:
-    if birth_date is None or day < birth_date:
-        return "On the way"
+def format_pregnancy_week(day: date, due_date: date) -> str:
+    week = (FULL_TERM_DAYS - (due_date - day).days) // 7
+    return f"Week {min(week, MAX_PREGNANCY_WEEK)}" if week >= 1 else "Before the bump"
+
+
+def format_age(day: date, birth_date: date) -> str:
     if day == birth_date:
         return "The first day"
     age = relativedelta(day, birth_date)
@@ -45,7 +51,9 @@ environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-environment.filters.update(format_date=format_date, format_age=format_age)
+environment.filters.update(
+    format_date=format_date, format_age=format_age, format_pregnancy_week=format_pregnancy_week
+)
 
 
 def render_page(

@@ -9,6 +9,7 @@ from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
+from dandle.albums.service import SELECT_ALBUMS
 from dandle.children.service import get_child
 from dandle.clock import get_current_time
 from dandle.comments.models import Comment
@@ -36,6 +37,7 @@ from dandle.record_book.models import RecordAnswer
 from dandle.record_book.questions import QUESTIONS_BY_ID
 from dandle.record_book.service import list_answers
 from dandle.vaccinations.models import VaccineDose
+from dandle.vaccinations.service import DOSE_ORDER
 
 OLDEST_FIRST = (Memory.taken_on, Memory.created_at, Memory.id)
 
@@ -98,14 +100,10 @@ async def get_overview(db: AsyncSession, *, child_id: UUID) -> Overview:
     await require_parent(db, child_id=child_id)
     child = await get_child(db, child_id=child_id)
     members = await list_memberships(db, child_id=child_id)
-    albums = await db.scalars(
-        select(Album).where(Album.child_id == child_id).order_by(Album.created_at)
-    )
+    albums = (await db.execute(SELECT_ALBUMS.where(Album.child_id == child_id))).all()
     answers = await list_answers(db, child_id=child_id)
     doses = await db.scalars(
-        select(VaccineDose)
-        .where(VaccineDose.child_id == child_id)
-        .order_by(VaccineDose.due_on, VaccineDose.name)
+        select(VaccineDose).where(VaccineDose.child_id == child_id).order_by(*DOSE_ORDER)
     )
     return Overview(
         exported_at=get_current_time(),
@@ -118,7 +116,7 @@ async def get_overview(db: AsyncSession, *, child_id: UUID) -> Overview:
             photo=build_photo_record(child.photo_key),
         ),
         members=[MemberRecord.model_validate(member) for member in members],
-        albums=[AlbumRecord.model_validate(album) for album in albums],
+        albums=[AlbumRecord.model_validate(album) for album in reversed(albums)],
         record_answers=[build_answer_record(answer) for answer in answers],
         growth_entries=(await list_entries(db, child_id=child_id))[::-1],
         vaccine_doses=[DoseRecord.model_validate(dose) for dose in doses],

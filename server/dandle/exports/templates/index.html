@@ -46,7 +46,7 @@
       <h3 class="group-title" id="month-{{ month }}">{{ month.strftime("%B %Y") }}</h3>
       <div class="cards">
         {% for memory in memories %}
-          {{ memory_card(memory, child.birth_date, album_titles.get(memory.album_id)) }}
+          {{ memory_card(memory, child, album_titles.get(memory.album_id)) }}
         {% endfor %}
       </div>
     {% endfor %}

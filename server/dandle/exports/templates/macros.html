@@ -16,7 +16,13 @@
   {% endif %}
 {% endmacro %}
 
-{% macro memory_card(memory, birth_date, album_title) %}
+{% macro age_label(day, child) -%}
+  {%- if child.birth_date and day >= child.birth_date %}{{ day | format_age(child.birth_date) }}
+  {%- else %}{{ day | format_pregnancy_week(child.due_date or child.birth_date) }}
+  {%- endif %}
+{%- endmacro %}
+
+{% macro memory_card(memory, child, album_title) %}
   {% set day = memory.taken_on | format_date %}
   <article class="card memory {{ memory.type }}" id="memory-{{ memory.id }}">
     {% if memory.media %}
@@ -28,7 +34,7 @@
       </div>
     {% endif %}
     <div class="text">
-      <h4>{{ day }} <span class="badge">{{ memory.taken_on | format_age(birth_date) }}</span></h4>
+      <h4>{{ day }} <span class="badge">{{ age_label(memory.taken_on, child) }}</span></h4>
       {% if memory.story %}
         <p class="story" dir="auto">{{ memory.story }}</p>
       {% endif %}
