@@ -1,11 +1,10 @@
 """One record of every kind for a child."""
 
-from tests.support.record_book import create_answer, put_answer_photo
-
 from tests.support.health import create_growth_entry, create_vaccine_dose
 from tests.support.image_files import build_jpeg
 from tests.support.invites import create_invite_code
 from tests.support.memories import create_album, create_memory, create_photo_memory
+from tests.support.record_book import create_answer, put_answer_photo
 
 PARENTS_ONLY_TEXT = "Just between us"
 
