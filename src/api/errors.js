@@ -1,6 +1,6 @@
 // Used when the body has no `code`: FastAPI's 422 body, or a reverse proxy's own error page.
 const DEFAULT_CODES_BY_STATUS = {
-  401: 'unauthorized',
+  401: 'unauthenticated',
   403: 'forbidden',
   413: 'too_large',
   422: 'validation_failed',

@@ -2,16 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsReconnecting } from '../hooks/useIsReconnecting';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** Shows `message` while the phone is offline. `Screen` renders it below the header. */
+const RECONNECTING_MESSAGE = 'Reconnecting to Dandle. Showing what’s saved on this phone.';
+
+/** Shows `message` while the phone is offline, and its own text while only the server is. */
 const OfflineBanner = ({ message = 'You’re offline. Changes need a connection.' }) => {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
+  const isReconnecting = useIsReconnecting();
 
-  if (isOnline) {
+  if (isOnline && !isReconnecting) {
     return null;
   }
 
@@ -24,7 +28,7 @@ const OfflineBanner = ({ message = 'You’re offline. Changes need a connection.
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.message}
       >
-        {message}
+        {isOnline ? RECONNECTING_MESSAGE : message}
       </AppText>
     </View>
   );

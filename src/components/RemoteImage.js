@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { resolveMediaUrl } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsReconnecting } from '../hooks/useIsReconnecting';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import Icon from './Icon';
 
@@ -41,10 +42,11 @@ const RemoteImage = ({
 }) => {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
+  const isReconnecting = useIsReconnecting();
   const [failedAttemptKey, setFailedAttemptKey] = useState(null);
 
   // A new path or a new connection makes a new attempt.
-  const attemptKey = `${isOnline}:${path}`;
+  const attemptKey = `${isOnline && !isReconnecting}:${path}`;
   const hasFailed = failedAttemptKey === attemptKey;
   const placeholder = placeholderUri && { uri: placeholderUri, cacheKey: placeholderCacheKey };
 

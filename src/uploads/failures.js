@@ -1,5 +1,6 @@
 const PERMANENT_STATUSES = [403, 409, 413, 415, 422];
 const ITEM_REFUSAL_STATUSES = [409, 413, 415];
+const OUTAGE_CODES = ['network_error', 'timeout', 'server_error', 'unavailable'];
 
 /** A failure that one item causes, so that removing the item lets the rest of its memory upload. */
 export class ItemError extends Error {
@@ -18,6 +19,8 @@ export const attributeToItem = (error, itemId) =>
     : error;
 
 export const isPermanentFailure = (error) => PERMANENT_STATUSES.includes(error.status);
+
+export const hasFailedInOutage = (entry) => OUTAGE_CODES.includes(entry.failure?.code);
 
 /** @returns {{ code: string, itemId: string | null }} the `failure` field of a queue entry */
 export const describeFailure = (error) => ({

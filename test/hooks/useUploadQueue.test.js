@@ -68,3 +68,34 @@ test('the queue is sent on reconnect', async () => {
   await waitFor(() => expect(result.current).toBeNull());
   expect(server.memories.size).toBe(2);
 });
+
+describe('when the server answers again', () => {
+  const failEntries = (code) =>
+    Promise.all(
+      entries.map(({ id }) => queue.updateEntry(id, () => ({ failure: { code, itemId: null } }))),
+    );
+
+  const connectToServer = () => {
+    device.pushService.register({ userId: 'user-1' });
+    return act(() => device.pushService.send('user-1', { type: 'resync' }));
+  };
+
+  test('the entries that failed while it was unreachable are sent', async () => {
+    const server = startFakeMemoryServer(device);
+    await failEntries('network_error');
+    await renderAppHook(useUploadProcessor, { device });
+
+    await connectToServer();
+
+    await waitFor(() => expect(server.memories.size).toBe(2));
+  });
+
+  test('the entries that it refused stay failed', async () => {
+    await failEntries('cannot_add');
+    const { result } = await renderAppHook(useProcessedSummary, { device });
+
+    await connectToServer();
+
+    expect(result.current.title).toBe('2 memories didn’t upload');
+  });
+});

@@ -7,12 +7,15 @@ import { UPLOAD_ERROR_MESSAGES } from './uploads';
 
 export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
+const SERVER_ERROR_MESSAGE = 'Dandle’s server is having trouble. Please try again in a moment.';
+
 /** The users' words for each error code: a string, or a function of the error. */
 export const ERROR_MESSAGES = {
   network_error: 'We can’t reach Dandle. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
-  server_error: 'Dandle’s server is having trouble. Please try again in a moment.',
-  unauthorized: 'Please sign in again.',
+  server_error: SERVER_ERROR_MESSAGE,
+  unavailable: SERVER_ERROR_MESSAGE,
+  unauthenticated: 'Please sign in again.',
   forbidden: 'This is no longer available to you.',
   rate_limited: 'That’s a lot of tries. Please wait a few minutes and try again.',
   too_large: 'This is too large to send.',
