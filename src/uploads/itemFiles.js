@@ -33,6 +33,34 @@ export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, user
   const deletePaths = (paths) =>
     Promise.allSettled(paths.map((path) => files.deleteFile(files.getDocumentUri(path))));
 
+  const deleteItems = (items) => deletePaths(listPaths(items));
+
+  const copyItem = async (item) => ({
+    ...item,
+    id: crypto.createUuid(),
+    originalPath: await copyFile(item.originalPath, item.kind),
+    posterPath: item.posterPath && (await copyFile(item.posterPath, 'image')),
+  });
+
+  /** Returns `itemLists` with a copy in place of each item that an earlier list also has. */
+  const copyRepeatedItems = async (itemLists) => {
+    const usedItemIds = new Set();
+    const uniqueLists = itemLists.map(() => []);
+    try {
+      for (const [index, items] of itemLists.entries()) {
+        for (const item of items) {
+          uniqueLists[index].push(usedItemIds.has(item.id) ? await copyItem(item) : item);
+          usedItemIds.add(item.id);
+        }
+      }
+    } catch (error) {
+      // The copies would otherwise keep the disk full until the next start.
+      await deleteItems(uniqueLists.flat().filter(({ id }) => !usedItemIds.has(id)));
+      throw error;
+    }
+    return uniqueLists;
+  };
+
   // The date and the poster are optional: the server decides whether a video is usable.
   const readVideoDetails = async (uri) => {
     const timestamp = await mediaCompressor.readVideoTimestamp(uri).catch(() => null);
@@ -45,6 +73,8 @@ export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, user
 
   return {
     storeFile,
+    copyRepeatedItems,
+    deleteItems,
 
     /** Moves a picked asset out of the cache directory, which the system may purge. */
     storeAsset: async (asset) => {
@@ -65,15 +95,6 @@ export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, user
         ...details,
       };
     },
-
-    copyItem: async (item) => ({
-      ...item,
-      id: crypto.createUuid(),
-      originalPath: await copyFile(item.originalPath, item.kind),
-      posterPath: item.posterPath && (await copyFile(item.posterPath, 'image')),
-    }),
-
-    deleteItems: (items) => deletePaths(listPaths(items)),
 
     listStoredPaths: () => files.listDocuments(directoryPath),
 

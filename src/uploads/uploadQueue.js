@@ -85,29 +85,21 @@ export const createUploadQueue = (device, userId) => {
 
   /** Gives each entry ids of its own, and a copy of each item that an earlier entry has. */
   const createEntries = async (draft, templates) => {
-    const usedItemIds = new Set();
-    const startTime = Date.now();
-    const entries = [];
-    for (const [index, template] of templates.entries()) {
-      const items = [];
-      for (const item of template.items) {
-        items.push(usedItemIds.has(item.id) ? await itemFiles.copyItem(item) : item);
-        usedItemIds.add(item.id);
-      }
-      entries.push({
-        ...template,
-        // The first entry overwrites the draft's record, so a crash cannot leave both.
-        id: index === 0 ? draft.id : createUuid(),
-        queuedAt: new Date(startTime + index).toISOString(),
-        memory: { id: createUuid(), ...template.memory },
-        items,
-        failure: null,
-      });
-    }
+    const usedItemIds = new Set(templates.flatMap(({ items }) => items.map(({ id }) => id)));
     if (usedItemIds.size !== draft.items.length) {
       throw new Error(`The templates use ${usedItemIds.size} of ${draft.items.length} draft items`);
     }
-    return entries;
+    const itemLists = await itemFiles.copyRepeatedItems(templates.map(({ items }) => items));
+    const startTime = Date.now();
+    return templates.map((template, index) => ({
+      ...template,
+      // The first entry overwrites the draft's record, so a crash cannot leave both.
+      id: index === 0 ? draft.id : createUuid(),
+      queuedAt: new Date(startTime + index).toISOString(),
+      memory: { id: createUuid(), ...template.memory },
+      items: itemLists[index],
+      failure: null,
+    }));
   };
 
   /**

@@ -62,6 +62,19 @@ test('a failed copy for the second child saves for neither child', async () => {
   expect(listEntries(await openQueue(device))).toEqual([]);
 });
 
+test('a save that fills the disk deletes the copies that it made', async () => {
+  await createDraft(queue, PHOTO_DRAFT);
+  const expectedPaths = listStoredPaths();
+  const { copyToDocuments } = device.files;
+  copyToDocuments
+    .mockImplementationOnce(copyToDocuments.getMockImplementation())
+    .mockRejectedValueOnce(new Error('disk full'));
+
+  await expect(submitDraft(queue, [...TWINS, buildChild()])).rejects.toThrow('disk full');
+
+  expect(listStoredPaths()).toEqual(expectedPaths);
+});
+
 test('refuses templates that leave out an item of the draft', async () => {
   await createDraft(queue, PHOTO_DRAFT);
 

@@ -1,6 +1,7 @@
 export const UPLOAD_ERROR_MESSAGES = {
   cannot_add: 'You can no longer add memories to this album. A parent can allow it again.',
-  compression_failed: 'This phone couldn’t read the file. It may be damaged.',
+  compression_failed:
+    'This file couldn’t be prepared. Your phone may be full, or the file damaged.',
   damaged_media: 'This file is damaged or incomplete.',
   file_too_large: 'This file is too large. The limit is 200 MB.',
   image_too_large: 'This photo is too large. The limit is 80 megapixels.',
