@@ -21,7 +21,9 @@ import { selectChild } from '../../stores/selectedChildStore';
 
 /** With `isFirstChild` it is the app's first screen, so it also leads to invites and Settings. */
 const AddChildScreen = ({ navigation, isFirstChild = false }) => {
-  const { haptics } = useDevice();
+  const { crypto, haptics } = useDevice();
+  // A retry after a lost response repeats this id, so that it creates no second child.
+  const [childId] = useState(crypto.createUuid);
   const { control, formState, handleSubmit, trigger } = useForm({
     mode: 'onChange',
     resolver: zodResolver(childSchema),
@@ -55,7 +57,7 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
   };
 
   const handleCreate = handleSubmit((fields) =>
-    createMutation.mutate(fields, { onSuccess: handleCreated }),
+    createMutation.mutate({ id: childId, ...fields }, { onSuccess: handleCreated }),
   );
 
   return (
