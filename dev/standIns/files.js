@@ -44,6 +44,9 @@ export const files = {
     await (await openDocuments()).delete(`/${relativePath}`);
   },
 
+  // A cached file is a blob URL, which ends with the page.
+  deleteCachedFiles: async () => {},
+
   getFileSize: async (uri) => (await readBlob(uri)).size,
 
   readBase64: async (uri) => {

@@ -28,6 +28,13 @@ export const files = {
     if (file.exists) file.delete();
   },
 
+  /** @param {string} extension includes the dot */
+  deleteCachedFiles: async (extension) =>
+    Paths.cache
+      .list()
+      .filter(({ name }) => name.endsWith(extension))
+      .forEach((file) => file.delete()),
+
   getFileSize: async (uri) => new File(uri).size,
 
   readBase64: async (uri) => new File(uri).base64(),

@@ -12,7 +12,7 @@ import { useDisclosure } from './useDisclosure';
  * copy in the cache directory. `onRemove` adds a Remove option. Render `photoPickerSheets`.
  */
 export const useSinglePhotoPicker = ({ title = 'Add a photo', onPick, onRemove }) => {
-  const { mediaCompressor } = useDevice();
+  const { files, mediaCompressor } = useDevice();
   const { pickAssets, permissionSheet } = useAssetPicker();
   const sourceSheet = useDisclosure();
 
@@ -22,6 +22,8 @@ export const useSinglePhotoPicker = ({ title = 'Add a photo', onPick, onRemove }
     await compressImage(mediaCompressor, asset.uri).then(onPick, () =>
       showToast(UPLOAD_ERROR_MESSAGES.compression_failed),
     );
+    // The picker's copy still holds the photo's location.
+    await files.deleteFile(asset.uri);
   };
 
   const options = [PHOTO_CAMERA, PHOTO_LIBRARY].map((mediaSource) => ({

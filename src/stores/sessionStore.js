@@ -69,6 +69,8 @@ export const endSession = async (device, { isExpired = false } = {}) => {
     device.secureStorage.removeItem(SESSION_STORAGE_KEY),
     clearQueryCache(),
     device.imageCache.clear(),
+    // A scrapbook stays in the cache after sharing, because the receiving app reads it later.
+    device.files.deleteCachedFiles('.pdf'),
     device.notifications.clearNotifications(),
   ]);
 };

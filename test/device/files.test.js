@@ -70,3 +70,11 @@ test('downloads over an earlier file of the same name', async () => {
 
   expect(await files.downloadToCache('https://dandle.test/a', 'downloaded.jpg')).toBe(uri);
 });
+
+test('deletes only the cached files that have the extension', async () => {
+  const cachedFiles = [createCachedFile('Scrapbook.pdf'), createCachedFile('font.ttf')];
+
+  await files.deleteCachedFiles('.pdf');
+
+  expect(cachedFiles.map(({ exists }) => exists)).toEqual([false, true]);
+});

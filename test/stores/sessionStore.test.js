@@ -64,6 +64,14 @@ describe('endSession', () => {
     expect(device.imageCache.clear).toHaveBeenCalled();
   });
 
+  test('deletes exported scrapbooks', async () => {
+    const device = await createSignedInDevice();
+
+    await endSession(device);
+
+    expect(device.files.deleteCachedFiles).toHaveBeenCalledWith('.pdf');
+  });
+
   test('is not undone by a late response with the user', async () => {
     const device = await createSignedInDevice();
     await endSession(device);

@@ -42,6 +42,7 @@ const createFakeFiles = () => {
     deleteFile: jest.fn(async (uri) => {
       documents.delete(getRelativePath(uri));
     }),
+    deleteCachedFiles: jest.fn(async () => {}),
     getFileSize: jest.fn(async () => 1000),
     readBase64: jest.fn(async () => 'AAAA'),
     copyToImageCache: jest.fn(async () => {}),
