@@ -27,19 +27,14 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
   const [isRestored, setIsRestored] = useState(hasDraftContent(storedDraft ?? defaults));
   const [pickProgress, setPickProgress] = useState(null);
   const [refusalMessage, setRefusalMessage] = useState('');
-  const guard = useUnsavedChangesGuard(hasDraftContent(storedDraft ?? defaults));
+  const [itemToDelete, setItemToDelete] = useState(null);
 
-  const saveMutation = useMutation({
-    mutationFn: (draft) => submit(draft),
-    onSuccess: () => {
-      haptics.playSuccess();
-      guard.allowLeaving();
-      onSaved();
-    },
-  });
+  const saveMutation = useMutation({ mutationFn: (draft) => submit(draft) });
   // The submitted values stay on screen, unchangeable, until the screen has closed.
   const isLocked = saveMutation.isPending || saveMutation.isSuccess;
   const draft = isLocked ? saveMutation.variables : (storedDraft ?? defaults);
+  // A save in progress cannot be discarded. If it fails, the draft stays.
+  const guard = useUnsavedChangesGuard(!isLocked && hasDraftContent(draft));
 
   useEffect(
     () => () => {
@@ -63,9 +58,10 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
     if (isLocked || pickProgress !== null) return;
     setPickProgress(0);
     try {
-      await writeDraft({ pendingPick: { maxItemCount } });
+      const pendingPick = { maxItemCount, isFromCamera: mediaSource.source === 'camera' };
+      await writeDraft({ pendingPick });
       const assets = await pickAssets(mediaSource, maxItemCount - draft.items.length);
-      const options = { assets, maxItemCount, onProgress: setPickProgress };
+      const options = { assets, ...pendingPick, onProgress: setPickProgress };
       setRefusalMessage(formatRefusals(await addAssetsToDraft(queue, formKey, options)));
       if (queue.findDraft(formKey)) await writeDraft({ pendingPick: null });
     } catch {
@@ -76,6 +72,15 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
 
   const removeItems = (items) => {
     if (!isLocked) queue.removeDraftItems(formKey, items).catch(showStorageErrorToast);
+  };
+
+  /** Asks first for a camera item, because the photo library has no copy of it. */
+  const removeItem = (item) => (item.isFromCamera ? setItemToDelete(item) : removeItems([item]));
+
+  const handleSaved = () => {
+    haptics.playSuccess();
+    guard.allowLeaving();
+    onSaved();
   };
 
   const discardDraft = () => {
@@ -89,12 +94,15 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
     updateDraft,
     discardDraft,
     pickItems,
+    removeItem,
     removeItems,
+    itemToDelete,
+    closeItemPrompt: () => setItemToDelete(null),
     pickProgress,
     refusalMessage,
     permissionSheet,
     guard,
-    submitDraft: () => saveMutation.mutate(draft),
+    submitDraft: () => saveMutation.mutate(draft, { onSuccess: handleSaved }),
     isSaving: isLocked,
     saveError: saveMutation.error,
   };

@@ -5,9 +5,11 @@ import { buildAppendTemplate } from '../uploads/entryTemplates';
 import {
   exposesReplacedItem,
   getReplacedMediaId,
+  hasStoryConflict,
   listKeptMedia,
   sendMemoryChanges,
 } from '../uploads/memoryEdit';
+import { mergeTexts } from '../utils/text';
 import { applyMemoryChange } from './memoryCache';
 import { useDraftForm } from './useDraftForm';
 import { useQueuedItemCount, useUploadQueue } from './useUploadQueue';
@@ -53,18 +55,28 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
     errors.visibility =
       'Save the new photos first, then share this with more people once they’ve uploaded.';
   }
+  if (hasStoryConflict(memory, draft)) {
+    errors.conflict = 'The story has changed. Keep both, then take out what you don’t want.';
+  }
 
   const changeField = (name, value) => {
     const changes = { ...draft.changes, [name]: value };
     if (value === memory[name]) delete changes[name];
-    form.updateDraft({ changes });
+    const baseStory = 'story' in draft.changes ? draft.baseStory : memory.story;
+    form.updateDraft({ changes, baseStory });
   };
+
+  const mergeStories = () =>
+    form.updateDraft({
+      changes: { ...draft.changes, story: mergeTexts(memory.story, draft.changes.story) },
+      baseStory: memory.story,
+    });
 
   const removeItem = (item) => {
     if (keptMedia.includes(item)) {
       form.updateDraft({ removedMediaIds: [...draft.removedMediaIds, item.id] });
     } else {
-      form.removeItems([item]);
+      form.removeItem(item);
     }
   };
 
@@ -75,6 +87,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
     itemCount: values.items.length + queuedItemCount,
     removedMedia: memory.media.filter((item) => draft.removedMediaIds.includes(item.id)),
     changeField,
+    mergeStories,
     removeItem,
     pickItems: (mediaSource) =>
       form.pickItems(mediaSource, MAX_ITEMS_PER_MEMORY - keptMedia.length - queuedItemCount),

@@ -7,7 +7,7 @@ import { showToast } from '../stores/toastStore';
 import { isSplitDraft } from '../uploads/drafts';
 import { buildDailyTemplates, buildMemoryTemplates } from '../uploads/entryTemplates';
 import { formatMemoryCount } from '../utils/counts';
-import { useChildrenQuery, useSelectedChild } from './useChildren';
+import { useCachedChildren, useSelectedChild } from './useChildren';
 import { useDraftForm } from './useDraftForm';
 import { useToday } from './useToday';
 import { useUploadQueue } from './useUploadQueue';
@@ -22,7 +22,7 @@ const EMPTY_DRAFT = {
 
 /** Returns the children to whose album the user may add memories. */
 export const useWritableChildren = () =>
-  (useChildrenQuery().data ?? []).filter((child) => child.can_add);
+  (useCachedChildren() ?? []).filter((child) => child.can_add);
 
 /** The draft form of Add Memory and Import by day. The user must have a writable child. */
 export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) => {

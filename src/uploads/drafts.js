@@ -23,7 +23,11 @@ const getRefusalReason = (asset, freeItemCount) => {
  * Stores each acceptable asset and appends it to the existing draft of `formKey`.
  * @returns {Promise<('unsupported' | 'tooLong' | 'overLimit')[]>} a reason for each refused asset
  */
-export const addAssetsToDraft = async (queue, formKey, { assets, maxItemCount, onProgress }) => {
+export const addAssetsToDraft = async (
+  queue,
+  formKey,
+  { assets, maxItemCount, isFromCamera = false, onProgress },
+) => {
   const refusalReasons = [];
   for (const [index, asset] of assets.entries()) {
     onProgress?.(index / assets.length);
@@ -34,7 +38,7 @@ export const addAssetsToDraft = async (queue, formKey, { assets, maxItemCount, o
       refusalReasons.push(reason);
       continue;
     }
-    const item = await queue.itemFiles.storeAsset(asset);
+    const item = { ...(await queue.itemFiles.storeAsset(asset)), isFromCamera };
     const draft = queue.findDraft(formKey);
     if (draft) await queue.saveDraft(formKey, { items: [...draft.items, item] });
   }
@@ -49,7 +53,7 @@ export const recoverDrafts = async (queue, mediaPicker) => {
   for (const { formKey, pendingPick } of queue.store.getState().drafts) {
     if (pendingPick) {
       const assets = await mediaPicker.getPendingAssets();
-      await addAssetsToDraft(queue, formKey, { assets, maxItemCount: pendingPick.maxItemCount });
+      await addAssetsToDraft(queue, formKey, { assets, ...pendingPick });
     }
     const draft = queue.findDraft(formKey);
     if (draft && !hasDraftContent(draft)) {

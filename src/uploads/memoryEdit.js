@@ -19,6 +19,10 @@ export const exposesReplacedItem = (memory, draft) => {
   return isWidened && getReplacedMediaId(memory, draft) !== null;
 };
 
+/** Whether saving would overwrite a story that someone else wrote after this edit began. */
+export const hasStoryConflict = (memory, { changes, baseStory }) =>
+  'story' in changes && !['', baseStory, changes.story.trim()].includes(memory.story);
+
 /**
  * Sends the draft's removals and changed fields. Removals go first, so that a wider audience never
  * sees a removed item. Adding items alone needs no request, and so works offline.

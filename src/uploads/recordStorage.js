@@ -14,6 +14,7 @@ const itemSchema = z.object({
   posterPath: z.string().nullable(),
   compressedPath: z.string().nullable(),
   isAcknowledged: z.boolean(),
+  isFromCamera: z.boolean().optional(),
 });
 
 // The other fields of a draft belong to the form that `formKey` names.

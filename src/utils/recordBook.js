@@ -1,4 +1,5 @@
 import { formatDate } from './dates';
+import { mergeTexts } from './text';
 
 const MAX_CENTERED_TEXT_LENGTH = 280;
 const MAX_SHORT_NAME_LENGTH = 10;
@@ -46,13 +47,6 @@ export const buildCover = (child, entries) => ({
     : `Due ${formatDate(child.due_date)}`,
   photo: child.photo ?? findFirstPhoto(entries),
 });
-
-const mergeTexts = (savedText, draftText) => {
-  if (draftText.startsWith(savedText)) {
-    return draftText;
-  }
-  return savedText.startsWith(draftText) ? savedText : `${savedText}\n\n${draftText}`;
-};
 
 /** Returns the changes that base `draft` on `answer` and keep the words of both. */
 export const mergeDraftWithAnswer = (draft, answer) => ({

@@ -6,6 +6,7 @@ import ConfirmSheet from '../ConfirmSheet';
 import Notice from '../Notice';
 import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
+import DeleteCameraItemSheet from './DeleteCameraItemSheet';
 
 const getSaveErrorMessage = (error) =>
   error instanceof ApiError ? getErrorMessage(error) : PHONE_STORAGE_ERROR_MESSAGE;
@@ -63,6 +64,7 @@ const DraftScreen = ({
     >
       {children}
       {form.permissionSheet}
+      <DeleteCameraItemSheet form={form} />
       <ConfirmSheet
         {...leaveSheetProps}
         title="Finish this later?"

@@ -5,6 +5,7 @@ import { formatItemCounts, formatSaveLabel } from '../../utils/uploadMessages';
 import ConfirmSheet from '../ConfirmSheet';
 import DateField from '../DateField';
 import ListCard from '../ListCard';
+import Notice from '../Notice';
 import AlbumRow from './AlbumRow';
 import DraftNotices from './DraftNotices';
 import DraftScreen from './DraftScreen';
@@ -39,7 +40,7 @@ const EditMemoryForm = ({ title, memory, child, onSaved }) => {
       saveLabel={
         form.draft.changes.visibility ? formatSaveLabel(values.visibility) : 'Save changes'
       }
-      validationMessage={errors.items ?? errors.visibility}
+      validationMessage={errors.items ?? errors.visibility ?? errors.conflict}
       onSave={handleSave}
     >
       <DraftNotices form={form} />
@@ -51,6 +52,16 @@ const EditMemoryForm = ({ title, memory, child, onSaved }) => {
           canAdd={child.can_add}
           onPick={form.pickItems}
           onRemove={form.removeItem}
+        />
+      )}
+      {errors.conflict && (
+        <Notice
+          tone="warning"
+          icon="account-edit-outline"
+          title="Saved while you were writing"
+          message={`“${memory.story}”`}
+          actionLabel="Keep both"
+          onAction={form.mergeStories}
         />
       )}
       <StoryField

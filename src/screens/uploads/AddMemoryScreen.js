@@ -1,3 +1,4 @@
+import Button from '../../components/Button';
 import DateField from '../../components/DateField';
 import ListCard from '../../components/ListCard';
 import SwitchRow from '../../components/SwitchRow';
@@ -14,7 +15,7 @@ import { useNewMemoryForm } from '../../hooks/useNewMemoryForm';
 import { useToday } from '../../hooks/useToday';
 import { resolveTakenOn } from '../../uploads/captureDate';
 import { listCaptureDates, listReviewGroups } from '../../uploads/dayGroups';
-import { FORM_KEYS, isSplitDraft } from '../../uploads/drafts';
+import { FORM_KEYS, hasDraftContent, isSplitDraft } from '../../uploads/drafts';
 import { formatDate } from '../../utils/dates';
 
 const TITLE = 'New memory';
@@ -39,6 +40,7 @@ const AddMemoryForm = ({ navigation, route }) => {
   const dayCount = listCaptureDates(draft.items).length;
   const isSplit = isSplitDraft(draft);
   const storyDate = isSplit && draft.items[0].capturedOn;
+  const isImportOffered = draft.type !== 'note' && !draft.takenOn && !hasDraftContent(draft);
 
   return (
     <NewMemoryScreenFrame form={form} title={TITLE}>
@@ -67,7 +69,15 @@ const AddMemoryForm = ({ navigation, route }) => {
           type={draft.type}
           items={draft.items}
           onPick={(mediaSource) => form.pickItems(mediaSource, MAX_ITEMS_PER_MEMORY)}
-          onRemove={(item) => form.removeItems([item])}
+          onRemove={form.removeItem}
+        />
+      )}
+      {isImportOffered && (
+        <Button
+          compact
+          variant="text"
+          label="Lots to add? Import them by day"
+          onPress={() => navigation.replace('ImportByDay', route.params)}
         />
       )}
       <StoryField

@@ -182,6 +182,36 @@ test('asks before a switch to Note removes the items', async () => {
   expect(device.files.documents.size).toBe(1);
 });
 
+test.each([
+  ['Keep it', 1],
+  ['Delete it', 0],
+])('removing a camera photo and choosing “%s” leaves %d stored', async (label, expectedCount) => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pressButton('Take a photo');
+
+  await pressButton('Remove photo 1');
+  await pressButton(label);
+
+  expect(device.files.documents.size).toBe(expectedCount);
+});
+
+test('removes a library photo without a question', async () => {
+  const { device } = await renderScreen(AddMemoryScreen);
+  await pickFromLibrary(device, [MAY_PHOTO]);
+
+  await pressButton('Remove photo 1');
+
+  expect(device.files.documents.size).toBe(0);
+});
+
+test('an empty form leads to the import for the same child', async () => {
+  const { onNavigate } = await renderScreen(AddMemoryScreen, { params: { childId: 'child-1' } });
+
+  await pressButton('Lots to add? Import them by day');
+
+  expect(onNavigate).toHaveBeenCalledWith('ImportByDay', { childId: 'child-1' });
+});
+
 test('stays open and says so when the phone cannot store the memory', async () => {
   const { device } = await renderScreen(AddMemoryScreen);
   await pickFromLibrary(device, [MAY_PHOTO]);

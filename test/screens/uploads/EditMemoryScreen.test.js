@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { storeMemory } from '../../../src/hooks/memoryCache';
 import EditMemoryScreen from '../../../src/screens/uploads/EditMemoryScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
@@ -127,6 +128,48 @@ test('keeps the text when the save fails', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Dandle/);
   expect(screen.getByLabelText('Story')).toHaveDisplayValue('Two leaves');
+});
+
+describe('when another parent changes the story during the edit', () => {
+  const editConcurrently = async () => {
+    await renderEditScreen({ story: 'A leaf' });
+    await fillField('Story', 'Two leaves');
+    const memory = buildMemory({ id: 'memory-1', can_edit: true, story: 'Her first autumn' });
+    await act(async () => storeMemory(memory));
+    await screen.findByText('“Her first autumn”');
+  };
+
+  test('saving does not overwrite their words', async () => {
+    await editConcurrently();
+
+    await pressButton('Save changes');
+
+    expect(apiMock.history.patch).toEqual([]);
+  });
+
+  test('Keep both saves both texts', async () => {
+    await editConcurrently();
+
+    await pressButton('Keep both');
+    await pressButton('Save changes');
+
+    await waitUntilClosed();
+    expect(getRequestBodies('patch', MEMORY_PATH)).toEqual([
+      { story: 'Her first autumn\n\nTwo leaves' },
+    ]);
+  });
+});
+
+test('closing during a save does not offer to discard what is being sent', async () => {
+  await renderEditScreen();
+  apiMock.onPatch(MEMORY_PATH).reply(() => new Promise(() => {}));
+  await fillField('Story', 'Two leaves');
+  await pressButton('Save changes');
+  await screen.findByRole('button', { name: 'Save changes', busy: true });
+
+  await pressButton('Close');
+
+  expect(getCurrentRouteName()).toBe('Previous');
 });
 
 test('a follower without can_add cannot add items', async () => {
