@@ -52,7 +52,7 @@ module.exports = defineConfig([
   },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', 'e2e/**', 'scripts/**'],
+    files: ['**/*.config.js', 'e2e/**', 'plugins/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -13,7 +13,7 @@ const EXPECTED_IOS_PERMISSIONS = [
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
-const UNNEEDED_ANDROID_PERMISSION_PATTERN = /READ_MEDIA_(IMAGES|VIDEO|AUDIO)|LOCATION|ALERT_WINDOW/;
+const UNNEEDED_ANDROID_PERMISSION_PATTERN = /READ_MEDIA|RECORD_AUDIO|LOCATION|ALERT_WINDOW/;
 
 const runExpo = (commandArguments) =>
   execFileSync('npx', ['expo', ...commandArguments], {
@@ -34,7 +34,10 @@ const checkBundles = (outputDirectory) => {
     const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
     const { sources } = readJson(`${bundlePath}.map`);
     assert(sources.includes('/App.js'), `The ${platform} source map does not list /App.js`);
-    assert.deepEqual(sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)), []);
+    assert.deepEqual(
+      sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+      [],
+    );
     const sizeMb = fs.statSync(bundlePath).size / 1e6;
     console.log(`${platform} bundle: ${sizeMb.toFixed(2)} MB, ${sources.length} modules`);
   }
@@ -45,7 +48,11 @@ const checkPermissions = () => {
   for (const key of EXPECTED_IOS_PERMISSIONS) {
     assert.match(ios.infoPlist[key], /^Dandle /, `${key} has a library's default text`);
   }
-  assert.deepEqual(android.permissions.filter((name) => UNNEEDED_ANDROID_PERMISSION_PATTERN.test(name)), []);
+  assert.deepEqual(ios.entitlements, {});
+  assert.deepEqual(
+    android.permissions.filter((name) => UNNEEDED_ANDROID_PERMISSION_PATTERN.test(name)),
+    [],
+  );
 };
 
 const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'dandle-export-'));
