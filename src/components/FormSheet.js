@@ -16,6 +16,7 @@ const FormSheet = ({ isDirty, onDismiss, ...sheetProps }) => {
     <>
       <Sheet
         swipeToDismiss={!isDirty}
+        isContentDraggable={false}
         onDismiss={isDirty ? discardPrompt.open : onDismiss}
         {...sheetProps}
       />

@@ -1,6 +1,11 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetHandle,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useRef } from 'react';
+import { useCallback, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,12 +13,32 @@ import { RADIUS, SPACING } from '../constants/theme';
 import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { dismissToast } from '../stores/toastStore';
+import AccessibilityLayer from './AccessibilityLayer';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
-const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, children }) => {
+// Screen readers announce the library's background and handle as adjustable controls.
+const SheetBackground = ({ style }) => <View style={style} />;
+const SheetHandle = (handleProps) => (
+  <BottomSheetHandle
+    {...handleProps}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    accessibilityHint={null}
+  />
+);
+
+const PresentedSheet = ({
+  onDismiss,
+  title,
+  subtitle,
+  swipeToDismiss = true,
+  isContentDraggable = swipeToDismiss,
+  children,
+}) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -41,6 +66,12 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
     });
     return () => backSubscription.remove();
   }, [handleDismiss]);
+
+  // Without this call, a modal that unmounts before its opening animation starts stays on screen.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    return () => modal.dismiss();
+  }, []);
 
   // A sheet is drawn above the navigator, so it would cover a screen opened by a notification.
   useEffect(() => navigation?.addListener('blur', handleDismiss), [navigation, handleDismiss]);
@@ -71,10 +102,13 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={swipeToDismiss}
-      enableContentPanningGesture={swipeToDismiss}
+      enableContentPanningGesture={isContentDraggable}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
+      containerComponent={AccessibilityLayer}
       backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
@@ -109,7 +143,7 @@ const PresentedSheet = ({ onDismiss, title, subtitle, swipeToDismiss = true, chi
 /**
  * A controlled bottom sheet that fits and scrolls its content, and stays above the keyboard.
  * A swipe, the backdrop, the close button and Android's back button all call `onDismiss`.
- * The children mount each time it opens.
+ * The children mount each time it opens, and again if `isContentDraggable` changes.
  */
 const Sheet = ({ visible, ...sheetProps }) => (visible ? <PresentedSheet {...sheetProps} /> : null);
 
@@ -119,6 +153,7 @@ const createStyles = ({ colors, shadows }) =>
     background: {
       borderRadius: RADIUS.card,
       backgroundColor: colors.background,
+      pointerEvents: 'none',
       ...shadows.raised,
     },
     handle: { width: 36, backgroundColor: colors.outlineStrong, opacity: 0.5 },

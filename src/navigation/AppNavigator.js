@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import AccessibilityLayer from '../components/AccessibilityLayer';
 import { useDeepLinks } from '../hooks/useDeepLinks';
 import { useSessionStore } from '../stores/sessionStore';
 import AuthNavigator from './AuthNavigator';
@@ -35,7 +36,9 @@ const AppNavigator = () => {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <BottomSheetModalProvider key={accountStage}>
-        <Navigator />
+        <AccessibilityLayer>
+          <Navigator />
+        </AccessibilityLayer>
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
