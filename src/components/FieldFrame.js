@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -37,9 +38,9 @@ const FieldFrame = ({
       {Boolean(error) && (
         <View style={[styles.error, styles.caption]}>
           <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
-          <AppText role="alert" variant="labelMedium" color="error" style={styles.errorText}>
+          <AlertText variant="labelMedium" color="error" style={styles.errorText}>
             {error}
-          </AppText>
+          </AlertText>
         </View>
       )}
       {!error && Boolean(hint) && (

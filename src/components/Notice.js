@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -10,6 +11,7 @@ import Icon from './Icon';
 const Notice = ({ tone = 'primary', icon, title, message, actionLabel, onAction, style }) => {
   const { foreground, background } = useTheme().tones[tone];
   const isError = tone === 'error';
+  const MessageText = isError ? AlertText : AppText;
 
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
@@ -24,13 +26,9 @@ const Notice = ({ tone = 'primary', icon, title, message, actionLabel, onAction,
             {title}
           </AppText>
         )}
-        <AppText
-          role={isError ? 'alert' : undefined}
-          variant="bodySmall"
-          style={{ color: foreground }}
-        >
+        <MessageText variant="bodySmall" style={{ color: foreground }}>
           {message}
-        </AppText>
+        </MessageText>
         {Boolean(actionLabel) && (
           <Button
             compact

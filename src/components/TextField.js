@@ -3,7 +3,7 @@ import { useContext, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { FONTS, RADIUS, SPACING } from '../constants/theme';
+import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
@@ -64,6 +64,7 @@ const TextField = ({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         multiline={multiline}
         secureTextEntry={secureTextEntry && !isRevealed}
         onFocus={handleFocus}

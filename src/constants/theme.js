@@ -9,6 +9,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** The bottom padding that keeps the end of a list clear of a floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
+/** The largest text scale. iOS goes up to 3.6, at which one word of a title exceeds the window. */
+export const MAX_FONT_SCALE = 2;
+
 /** The largest text scale for text inside a control of fixed size, such as a tab or a header. */
 export const COMPACT_FONT_SCALE = 1.3;
 

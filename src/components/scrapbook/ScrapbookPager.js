@@ -83,7 +83,7 @@ const ScrapbookPager = ({ child, entries }) => {
           onPress={() => scrollToPage(pageIndex - 1)}
         />
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="bodyStrong"
           align="center"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

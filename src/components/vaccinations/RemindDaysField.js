@@ -15,7 +15,7 @@ const RemindDaysField = ({ control }) => {
 
   return (
     <FieldFrame label="Reminder at 09:00">
-      <AppText aria-live="polite" style={styles.value}>
+      <AppText accessibilityLiveRegion="polite" style={styles.value}>
         {formatRemindDays(value)}
       </AppText>
       <RoundIconButton
