@@ -62,7 +62,8 @@ const Screen = ({
     <View style={styles.screen}>
       {background !== 'plain' && <ScreenBackground isFullScreen={background === 'gradient'} />}
       <KeyboardAvoidingView
-        enabled={!scroll}
+        // A tab's list has no field, and would be laid out again for every other screen's keyboard.
+        enabled={!scroll && !isTab}
         behavior="padding"
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
