@@ -19,6 +19,8 @@ const loadPendingDoses = () =>
       queryKey: PENDING_DOSES_KEY,
       queryFn: listPendingDoses,
       staleTime: 0,
+      // A retry waits for the foreground, which would block the background task and every later run.
+      retry: false,
       meta: { persist: true },
     })
     .catch(() => queryClient.getQueryData(PENDING_DOSES_KEY));

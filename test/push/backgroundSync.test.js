@@ -1,3 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
+
+import { queryClient } from '../../src/api/queryClient';
 import { defineBackgroundSync } from '../../src/push/backgroundSync';
 import { SESSION_STORAGE_KEY } from '../../src/stores/sessionStore';
 import { apiMock } from '../support/apiMock';
@@ -97,6 +100,18 @@ test('schedules the reminder of a dose that a co-parent added', async () => {
   await runTask();
 
   expect(device.notifications.scheduled).toMatchObject([{ date: new Date(2099, 0, 9, 9) }]);
+});
+
+test('alerts in the background after the request for doses has failed', async () => {
+  queryClient.setQueryDefaults(['pendingVaccineDoses'], { retry: 1, retryDelay: 0 });
+  focusManager.setFocused(false);
+  apiMock.onGet('/me/pending-vaccine-doses').networkError();
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless();
+
+  await runTask();
+
+  expect(device.notifications.shown).toHaveLength(1);
 });
 
 test('makes no request without a session', async () => {
