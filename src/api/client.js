@@ -44,13 +44,17 @@ export const reportApiError = (error, authorizationHeader) => {
   }
 };
 
+// On Android, a timeout arrives as a network error whose response text is OkHttp's message.
+const isTimeout = ({ code, request }) =>
+  [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT].includes(code) ||
+  request?.responseText === 'timeout';
+
 apiClient.interceptors.response.use(undefined, (error) => {
   if (isCancel(error) || !isAxiosError(error)) {
     throw error;
   }
   if (!error.response) {
-    const isTimeout = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT].includes(error.code);
-    throw isTimeout ? createTimeoutError(error.message) : createNetworkError(error.message);
+    throw isTimeout(error) ? createTimeoutError(error.message) : createNetworkError(error.message);
   }
   const apiError = createResponseError(error.response.status, error.response.data);
   reportApiError(apiError, error.config.headers.Authorization);

@@ -5,6 +5,8 @@ import { getVideoMetaData, Video } from 'react-native-compressor';
 const PROGRESS_STEP_PERCENT = 5;
 const POSTER_QUALITY = 0.7;
 
+const getFileName = (uri) => uri.split('/').at(-1);
+
 export const mediaCompressor = {
   /**
    * Writes an upright copy without EXIF to the cache directory. A smaller image is not enlarged.
@@ -31,8 +33,15 @@ export const mediaCompressor = {
   },
 
   /** @returns {Promise<string>} the uri of an H.264 MP4 in a temporary directory */
-  compressVideo: (uri, { maxEdgePx, onProgress }) =>
-    Video.compress(uri, { maxSize: maxEdgePx, progressDivider: PROGRESS_STEP_PERCENT }, onProgress),
+  compressVideo: async (uri, { maxEdgePx, onProgress }) => {
+    const options = { maxSize: maxEdgePx, progressDivider: PROGRESS_STEP_PERCENT };
+    const compressedUri = await Video.compress(uri, options, onProgress);
+    // A failed export resolves with the source file, which the caller would then move or delete.
+    if (getFileName(compressedUri) === getFileName(uri)) {
+      throw new Error(`Compressing uri=${uri} produced no output file`);
+    }
+    return compressedUri;
+  },
 
   /** @returns {Promise<string>} the uri of a JPEG of the first frame, in the cache directory */
   createVideoPoster: async (uri) =>

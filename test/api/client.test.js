@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { apiClient, setAccessToken, subscribeToApiErrors } from '../../src/api/client';
 import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import { apiMock } from '../support/apiMock';
@@ -25,6 +27,14 @@ describe('error mapping', () => {
 
   test('distinguishes a timeout from a lost connection', async () => {
     apiMock.onGet('/me').timeout();
+
+    expect((await getRequestError()).code).toBe('timeout');
+  });
+
+  test('recognizes a timeout that Android reports as a network error', async () => {
+    const request = { responseText: 'timeout' };
+    const error = new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request);
+    apiMock.onGet('/me').reply(() => Promise.reject(error));
 
     expect((await getRequestError()).code).toBe('timeout');
   });

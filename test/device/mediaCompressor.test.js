@@ -58,6 +58,7 @@ test('releases the decoded image when saving fails', async () => {
 
 test('passes a video’s long edge as maxSize', async () => {
   const onProgress = jest.fn();
+  Video.compress.mockResolvedValue('file:///tmp/c.mp4');
 
   await mediaCompressor.compressVideo('file:///b.mov', { maxEdgePx: 1280, onProgress });
 
@@ -66,6 +67,14 @@ test('passes a video’s long edge as maxSize', async () => {
     expect.objectContaining({ maxSize: 1280 }),
     onProgress,
   );
+});
+
+test('rejects when the library resolves with the source video', async () => {
+  Video.compress.mockResolvedValue('file:///b.mov');
+
+  const compression = mediaCompressor.compressVideo('file:///b.mov', { maxEdgePx: 1280 });
+
+  await expect(compression).rejects.toThrow('produced no output file');
 });
 
 test('returns the uri of a poster', async () => {
