@@ -8,7 +8,9 @@ import { buildScrapbookHtml } from './scrapbookHtml';
 // With the fonts and text, the document stays under 20 MB, which a phone's WebView can load.
 const MAX_TOTAL_PHOTO_BYTES = 17_000_000;
 const EMBEDDED_FONT_FAMILIES = [FONTS.title, FONTS.keepsake, FONTS.regular, FONTS.bold];
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
+
+// File systems reserve most of these characters, and Android's URI parser throws on the others.
+const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]^\s]+/g;
 
 const loadFonts = ({ files, printer }) =>
   Promise.all(

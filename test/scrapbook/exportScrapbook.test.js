@@ -28,10 +28,10 @@ test('shares a PDF that is named after the child', async () => {
   });
 });
 
-test('a slash in the name does not reach the file name', async () => {
+test.each(['Bean / Mia', 'Bean [^] Mia'])('the file name omits the symbols of %j', async (name) => {
   const device = createFakeDevice();
 
-  await runExport(device, { child: buildChild({ name: 'Bean / Mia' }) });
+  await runExport(device, { child: buildChild({ name }) });
 
   expect(device.files.renameCachedFile.mock.calls[0][1]).toBe('Bean Mia’s scrapbook.pdf');
 });

@@ -63,7 +63,7 @@ const DayGroupCard = ({ form, group }) => {
       <DatePicker
         visible={pressedItem !== null}
         title="Date of this one"
-        value={group.date}
+        value={group.date ?? today}
         maximumDate={today}
         onConfirm={(date) => setCaptureDate([pressedItem], date)}
         onDismiss={() => setPressedItem(null)}

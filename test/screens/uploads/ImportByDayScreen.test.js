@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import ImportByDayScreen from '../../../src/screens/uploads/ImportByDayScreen';
+import { getToday } from '../../../src/utils/dates';
 import { buildPickedPhoto } from '../../support/fakes/media';
 import { chooseDate, pressButton } from '../../support/interactions';
 import { pickFromLibrary } from '../../support/pickFromLibrary';
@@ -76,4 +77,13 @@ test('moves one item to another day', async () => {
     ['2024-05-10', 1],
     ['2024-04-02', 1],
   ]);
+});
+
+test('opens the date picker at today for an item that has no date', async () => {
+  const { device } = await renderScreen(ImportByDayScreen);
+  await pickFromLibrary(device, [buildPickedPhoto()]);
+
+  await pressButton('Change the date of photo 1');
+
+  expect(screen.getByTestId('date-picker')).toHaveProp('value', getToday());
 });
