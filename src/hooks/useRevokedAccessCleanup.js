@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { subscribeToApiErrors } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
-import { childKeys, refreshChildren, useChildrenQuery } from './useChildren';
+import { childKeys, useChildrenQuery } from './useChildren';
 
 const hasSameAccess = (child, children) =>
   children.some(({ id, role }) => id === child.id && role === child.role);
@@ -28,7 +28,8 @@ export const useRevokedAccessCleanup = () => {
     () =>
       subscribeToApiErrors((error) => {
         if (error.status === 403) {
-          refreshChildren();
+          // Restarting a request in flight would loop if a proxy refuses this request itself.
+          queryClient.invalidateQueries({ queryKey: childKeys.list }, { cancelRefetch: false });
         }
       }),
     [],

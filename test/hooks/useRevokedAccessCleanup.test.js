@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { apiClient } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
-import { childKeys } from '../../src/hooks/useChildren';
+import { childKeys, refreshChildren } from '../../src/hooks/useChildren';
 import { useRevokedAccessCleanup } from '../../src/hooks/useRevokedAccessCleanup';
 import { apiMock } from '../support/apiMock';
 import { buildChild } from '../support/builders/accounts';
@@ -49,4 +49,14 @@ test('a role change drops the queries of that child', async () => {
   await changeAccess([ownChild, { ...followedChild, role: 'friend' }]);
 
   expect(queryClient.getQueryData(FOLLOWED_KEY)).toBeUndefined();
+});
+
+test('a proxy’s 403 for the list of children does not request that list again', async () => {
+  await renderAppHook(useRevokedAccessCleanup);
+  apiMock.reset();
+  apiMock.onGet('/children').replyOnce(403, '<h1>Forbidden</h1>');
+
+  await act(refreshChildren);
+
+  expect(apiMock.history.get).toHaveLength(1);
 });
