@@ -7,6 +7,7 @@ import { childKeys, refreshChildren } from '../hooks/useChildren';
 import { growthKeys } from '../hooks/useGrowth';
 import { inviteKeys } from '../hooks/useInvites';
 import { membershipKeys } from '../hooks/useMemberships';
+import { memoryKeys } from '../hooks/useMemories';
 import { refreshNotifications } from '../hooks/useNotifications';
 import { recordBookKeys } from '../hooks/useRecordBook';
 import { refreshCurrentUser } from '../hooks/useUser';
@@ -35,8 +36,13 @@ const EVENT_HANDLERS = {
     refreshChildren(),
     invalidateKey(membershipKeys.list(childId)),
     invalidateKey(inviteKeys.list(childId)),
+    // A memory's detail has its album's title, and each author's name and is_former_member.
+    invalidateKey(memoryKeys.details),
   ],
-  album: ({ childId }) => [invalidateKey(albumKeys.list(childId))],
+  album: ({ childId }) => [
+    invalidateKey(albumKeys.list(childId)),
+    invalidateKey(memoryKeys.details),
+  ],
   record_answer: ({ childId }) => [invalidateKey(recordBookKeys.answers(childId))],
   growth_entry: ({ childId }) => [invalidateKey(growthKeys.all(childId))],
   vaccine_dose: ({ device, childId }) => [

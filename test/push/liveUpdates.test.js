@@ -8,6 +8,7 @@ import { growthKeys } from '../../src/hooks/useGrowth';
 import { inviteKeys } from '../../src/hooks/useInvites';
 import { useLiveUpdates } from '../../src/hooks/useLiveUpdates';
 import { membershipKeys } from '../../src/hooks/useMemberships';
+import { memoryKeys } from '../../src/hooks/useMemories';
 import { recordBookKeys } from '../../src/hooks/useRecordBook';
 import { vaccinationKeys } from '../../src/hooks/useVaccinations';
 import { apiMock, getRequestBodies } from '../support/apiMock';
@@ -23,7 +24,9 @@ beforeEach(() => {
 test.each([
   ['membership', membershipKeys.list('child-1')],
   ['membership', inviteKeys.list('child-1')],
+  ['membership', memoryKeys.comments('memory-1')],
   ['album', albumKeys.list('child-1')],
+  ['album', memoryKeys.detail('memory-1')],
   ['record_answer', recordBookKeys.answers('child-1')],
   ['growth_entry', growthKeys.entries('child-1')],
   ['vaccine_dose', vaccinationKeys.doses('child-1')],
