@@ -36,15 +36,17 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
   // A save in progress cannot be discarded. If it fails, the draft stays.
   const guard = useUnsavedChangesGuard(!isLocked && hasDraftContent(draft));
 
-  useEffect(
-    () => () => {
+  // A pick that ends after its screen has closed leaves an empty draft, with that screen's defaults.
+  useEffect(() => {
+    const discardEmptyDraft = () => {
       const abandonedDraft = queue.findDraft(formKey);
       if (abandonedDraft && !abandonedDraft.pendingPick && !hasDraftContent(abandonedDraft)) {
         queue.discardDraft(formKey).catch(showStorageErrorToast);
       }
-    },
-    [formKey, queue],
-  );
+    };
+    discardEmptyDraft();
+    return discardEmptyDraft;
+  }, [formKey, queue]);
 
   const writeDraft = (values) =>
     queue.saveDraft(formKey, { ...defaults, ...queue.findDraft(formKey), ...values });
@@ -63,10 +65,10 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
       const assets = await pickAssets(mediaSource, maxItemCount - draft.items.length);
       const options = { assets, ...pendingPick, onProgress: setPickProgress };
       setRefusalMessage(formatRefusals(await addAssetsToDraft(queue, formKey, options)));
-      if (queue.findDraft(formKey)) await writeDraft({ pendingPick: null });
     } catch {
       showStorageErrorToast();
     }
+    if (queue.findDraft(formKey)) updateDraft({ pendingPick: null });
     setPickProgress(null);
   };
 

@@ -246,3 +246,13 @@ test('a draft for a child who is no longer accessible is not saved to another ch
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose whose album this goes in.');
 });
+
+test('an empty draft from an interrupted pick does not choose the child', async () => {
+  const device = createFakeDevice();
+  const children = [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })];
+  await createDraft(await openQueue(device), { childIds: ['child-1'] });
+
+  await renderScreen(AddMemoryScreen, { device, children, params: { childId: 'child-2' } });
+
+  expect(await screen.findByRole('button', { name: 'Save to Leo' })).toBeOnTheScreen();
+});
