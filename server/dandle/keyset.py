@@ -11,6 +11,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from dandle.pagination import PageParameters, decode_cursor, encode_cursor
 
+AnySelect = Select[*tuple[Any, ...]]
+
 
 class Keyset:
     """A total order over columns that the paged statement selects. The last one is the id."""
@@ -23,17 +25,21 @@ class Keyset:
         key_type: Any = GenericAlias(tuple, value_types)
         self.adapter: TypeAdapter[Any] = TypeAdapter(key_type)
 
-    async def fetch_page(
-        self, db: AsyncSession, statement: Select[*tuple[Any, ...]], page: PageParameters
-    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-        """Return the page's rows and the cursor of the next page, if there is one."""
+    def limit_to_page(self, statement: AnySelect, page: PageParameters) -> AnySelect:
+        """Select the page's rows and one more, which shows whether another page follows."""
         if page.cursor is not None:
             row_key = tuple_(*self.columns)
             cursor_key = decode_cursor(page.cursor, self.adapter)
             statement = statement.where(
                 row_key < cursor_key if self.descending else row_key > cursor_key
             )
-        rows = (await db.execute(statement.order_by(*self.order).limit(page.limit + 1))).all()
+        return statement.order_by(*self.order).limit(page.limit + 1)
+
+    async def fetch_page(
+        self, db: AsyncSession, statement: AnySelect, page: PageParameters
+    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+        """Return the page's rows and the cursor of the next page, if there is one."""
+        rows = (await db.execute(self.limit_to_page(statement, page))).all()
         if len(rows) <= page.limit:
             return rows, None
         last_row = rows[page.limit - 1]

@@ -1,5 +1,6 @@
 """Converts an uploaded image to an upright sRGB JPEG without metadata."""
 
+import errno
 import io
 import struct
 from functools import lru_cache
@@ -7,7 +8,7 @@ from itertools import chain, product
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageChops, ImageCms, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageFile, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from dandle.errors import UnsupportedMediaError
@@ -19,6 +20,7 @@ MAX_LONG_EDGE_PX = 2048
 JPEG_QUALITY = 80
 THUMBNAIL_SHORT_EDGE_PX = 480
 THUMBNAIL_JPEG_QUALITY = 70
+JPEG_END_MARKER = b"\xff\xd9"
 
 # Pillow's JPEG plugin also opens MPO files.
 SOURCE_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF", "GIF", "TIFF", "BMP")
@@ -33,6 +35,8 @@ TRANSPOSE_BY_ORIENTATION = {
 }
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
+# Larger than any output, so that a file is one write and a short write loses JPEG_END_MARKER.
+ImageFile.MAXBLOCK = 8 * 1024 * 1024
 
 
 @translate_decoder_errors()
@@ -55,11 +59,11 @@ def decode_image(source: BinaryIO) -> Image.Image:
 
 
 def save_image(image: Image.Image, path: Path, *, quality: int = JPEG_QUALITY) -> None:
-    # Pillow ignores a short write to a file descriptor, which a full disk causes.
-    buffer = io.BytesIO()
-    # Pillow copies the source's comment unless the parameter overrides it.
-    image.save(buffer, "JPEG", quality=quality, comment=b"")
-    path.write_bytes(buffer.getbuffer())
+    # Pillow releases the GIL only when it encodes to a file. It would copy the source's comment.
+    image.save(path, "JPEG", quality=quality, comment=b"")
+    # Pillow ignores a short write, which a full disk causes.
+    if not path.read_bytes().endswith(JPEG_END_MARKER):
+        raise OSError(errno.EIO, "JPEG file was written incompletely", str(path))
 
 
 def save_thumbnail(image: Image.Image, path: Path) -> None:

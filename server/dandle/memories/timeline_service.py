@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.errors import ForbiddenError
@@ -40,7 +40,7 @@ async def resolve_child_ids(db: AsyncSession, *, child_ids: Sequence[UUID]) -> S
     own_child_ids: list[UUID] = (await db.execute(select(func.get_child_ids()))).scalar_one()
     if not set(child_ids) <= set(own_child_ids):
         raise ForbiddenError("the caller is not an active member of every child_id")
-    return child_ids or own_child_ids
+    return sorted(set(child_ids)) or own_child_ids
 
 
 async def list_tiles(
@@ -52,6 +52,13 @@ async def list_tiles(
     signer: MediaUrlSigner,
 ) -> Page[MemoryTile]:
     statement = select_published_tiles(child_ids).where(*filters)
+    if len(child_ids) > 1:
+        # The index is ordered within one child, so merging a page of each avoids a full sort.
+        select_ids = NEWEST_FIRST.limit_to_page(
+            select(Memory.id).where(IS_PUBLISHED, *filters), page
+        )
+        child_pages = [select_ids.where(Memory.child_id == child_id) for child_id in child_ids]
+        statement = SELECT_TILES.where(Memory.id.in_(union_all(*child_pages)))
     rows, next_cursor = await NEWEST_FIRST.fetch_page(db, statement, page)
     tiles = [MemoryTile(**build_tile_fields(row, signer)) for row in rows]
     return Page[MemoryTile](items=tiles, next_cursor=next_cursor)

@@ -33,6 +33,18 @@ async def test_several_children_are_merged_by_date(parent, child, sibling):
     assert memory_ids == [newer_memory["id"], older_memory["id"]]
 
 
+async def test_second_page_continues_across_children(parent, child, sibling):
+    oldest_memory = await create_memory(parent, child, taken_on="2024-02-01")
+    older_memory = await create_memory(parent, sibling, taken_on="2024-03-01")
+    await create_memory(parent, child, taken_on="2024-04-01")
+    await create_memory(parent, child, taken_on="2024-05-01")
+    cursor = (await parent.get("/memories", params={"limit": 2})).json()["next_cursor"]
+
+    memory_ids = await search_ids(parent, limit=2, cursor=cursor)
+
+    assert memory_ids == [older_memory["id"], oldest_memory["id"]]
+
+
 async def test_no_child_id_searches_what_the_caller_can_see(parent, family, child, sibling):
     memory = await create_memory(parent, child)
     await create_memory(parent, child, visibility="friends")
