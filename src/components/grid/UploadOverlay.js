@@ -22,12 +22,7 @@ const UploadProgress = ({ memoryId }) => {
 
   return (
     <View style={styles.progress}>
-      <AppText
-        variant="captionStrong"
-        color="onOverlay"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {`${Math.round(progress * 100)}%`}
       </AppText>
       <ProgressBar progress={progress} label="Upload progress" />
@@ -69,7 +64,7 @@ const createStyles = ({ colors }) =>
       gap: SPACING.xs,
       padding: SPACING.sm,
       borderRadius: RADIUS.control,
-      backgroundColor: colors.overlay,
+      backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
     retry: {

@@ -9,6 +9,8 @@ import { createFakeDevice, createFakeNetwork } from '../../support/fakes';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderApp } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 const CACHE_STORAGE_KEY = 'dandle.queryCache';
 
 /** Runs the app until its timeline is on disk, then discards everything that was in memory. */
