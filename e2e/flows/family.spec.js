@@ -162,7 +162,7 @@ test('the last parent deletes the child, for followers too, by typing its name',
   await pressButton(parentPage, 'Leave this album');
   await pressButton(parentPage, 'Delete Mia’s album');
   await fillField(parentPage, 'Type “Mia” to confirm', 'Mia');
-  await pressButton(parentPage, 'Delete for ever');
+  await pressButton(parentPage, 'Delete for good');
 
   await expect(getInviteCodeButton(parentPage)).toBeVisible();
   await expect(getInviteCodeButton(memberPage)).toBeVisible();

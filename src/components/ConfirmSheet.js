@@ -14,6 +14,7 @@ const ConfirmSheet = ({
   onConfirm,
   onDismiss,
   destructive = true,
+  confirmVariant = destructive ? 'danger' : 'primary',
   loading = false,
   error,
   children,
@@ -24,7 +25,7 @@ const ConfirmSheet = ({
     {children}
     {Boolean(error) && <Notice tone="error" message={error} />}
     <Button
-      variant={destructive ? 'danger' : 'primary'}
+      variant={confirmVariant}
       label={confirmLabel}
       loading={loading}
       onPress={() => onConfirm()}

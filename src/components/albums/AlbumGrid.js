@@ -1,13 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { formatMemoryCount } from '../../utils/counts';
 import AppText from '../AppText';
 import Card from '../Card';
 import MemoryThumbnail from '../grid/MemoryThumbnail';
 import Skeleton from '../Skeleton';
 
-const CAPTION_HEIGHT = 52;
 const SKELETON_CARD_COUNT = 4;
 
 const useCardWidth = () =>
@@ -19,7 +18,13 @@ export const AlbumGridSkeleton = () => {
   return (
     <View accessible role="progressbar" aria-label="Loading albums" style={styles.grid}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <Skeleton key={index} width={width} height={width + CAPTION_HEIGHT} radius={RADIUS.card} />
+        <Card key={index} style={[styles.card, { width }]}>
+          <Skeleton height={width - 2 * SPACING.sm} />
+          <View style={[styles.caption, styles.skeletonCaption]}>
+            <Skeleton width="70%" height={16} />
+            <Skeleton width="45%" height={12} />
+          </View>
+        </Card>
       ))}
     </View>
   );
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   card: { padding: SPACING.sm },
   caption: { padding: SPACING.xs, paddingTop: SPACING.sm },
+  skeletonCaption: { gap: SPACING.sm },
 });
 
 export default AlbumGrid;

@@ -6,21 +6,21 @@ import AppText from '../AppText';
 import LogoDisc from '../LogoDisc';
 
 /**
- * The logo, the name and the tagline. A short window puts the logo beside the name, and gives the
- * tagline's space to the notice below when `hasNotice` is true.
+ * The logo, the name and the tagline. The logo goes beside the name in a short window, and when
+ * `hasNotice` is true, which also gives the tagline's space to the notice below.
  */
 const BrandHeading = ({ hasNotice = false }) => {
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsShortWindow() || hasNotice;
 
   return (
-    <View style={[styles.heading, !isShortWindow && styles.spacious]}>
-      <View style={[styles.lockup, isShortWindow && styles.inline]}>
-        <LogoDisc size={isShortWindow ? 72 : 148} />
+    <View style={[styles.heading, !isCompact && styles.spacious]}>
+      <View style={[styles.lockup, isCompact && styles.inline]}>
+        <LogoDisc size={isCompact ? 72 : 148} />
         <AppText role="heading" variant="display" allowFontScaling={false}>
           Dandle
         </AppText>
       </View>
-      {!(isShortWindow && hasNotice) && (
+      {!hasNotice && (
         <AppText variant="bodyMedium" align="center" style={styles.tagline}>
           Every little moment, kept for the people who love them most.
         </AppText>

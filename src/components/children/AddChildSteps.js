@@ -6,6 +6,7 @@ import ChildDateFields from './ChildDateFields';
 import ChildNameField from './ChildNameField';
 import ChildPhotoButton from './ChildPhotoButton';
 import ChildSexField from './ChildSexField';
+import TwinDatesButton from './TwinDatesButton';
 
 const NameStep = ({ control, onSubmit }) => (
   <>
@@ -18,10 +19,11 @@ const NameStep = ({ control, onSubmit }) => (
   </>
 );
 
-const DatesStep = ({ control, name }) => (
+const DatesStep = ({ control, name, setValue }) => (
   <>
     <StepHeading illustration="calendar" title={`Has ${name} arrived?`} />
     <ChildDateFields control={control} />
+    <TwinDatesButton setValue={setValue} />
   </>
 );
 

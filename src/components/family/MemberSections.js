@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ROLES } from '../../constants/roles';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import SectionTitle from '../SectionTitle';
@@ -8,6 +11,7 @@ import ParentRow from './ParentRow';
 
 /** The parents, followers and open invites of `child`. */
 const MemberSections = ({ child, memberships, openInvites = [] }) => {
+  const navigation = useNavigation();
   const parents = memberships.filter(({ role }) => role === 'parent');
   const followers = memberships.filter(({ role }) => role !== 'parent');
 
@@ -18,6 +22,15 @@ const MemberSections = ({ child, memberships, openInvites = [] }) => {
         {parents.map((membership) => (
           <ParentRow key={membership.id} child={child} membership={membership} />
         ))}
+        {parents.length === 1 && (
+          <ListRow
+            icon={ROLES.parent.icon}
+            tone={ROLES.parent.tone}
+            title="Add a co-parent"
+            subtitle="Keep the album together"
+            onPress={() => navigation.navigate('Invite', { childId: child.id, role: 'parent' })}
+          />
+        )}
       </ListCard>
       <SectionTitle>Followers</SectionTitle>
       <ListCard>

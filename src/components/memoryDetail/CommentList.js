@@ -41,7 +41,7 @@ const CommentRow = ({ comment, onDeletePress }) => {
         <RoundIconButton
           variant="plain"
           icon="dots-horizontal"
-          color="outlineStrong"
+          color="textSecondary"
           label={`Delete comment by ${authorName}`}
           onPress={() => onDeletePress(comment)}
           style={styles.deleteButton}

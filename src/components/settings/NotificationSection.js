@@ -1,8 +1,6 @@
-import { useDevice } from '../../context/DeviceContext';
 import { useUserSetting } from '../../hooks/useAccount';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import NotificationPermissionNotice from '../inbox/NotificationPermissionNotice';
 import ListCard from '../ListCard';
-import Notice from '../Notice';
 import SectionTitle from '../SectionTitle';
 import SwitchRow from '../SwitchRow';
 
@@ -12,52 +10,28 @@ const NotificationSwitch = ({ fieldName, ...rowProps }) => {
   return <SwitchRow value={isEnabled} onValueChange={setIsEnabled} {...rowProps} />;
 };
 
-const NotificationSection = () => {
-  const { links } = useDevice();
-  const { status, requestPermission } = useNotificationPermission();
-
-  return (
-    <>
-      <SectionTitle>Notifications</SectionTitle>
-      {status === 'denied' && (
-        <Notice
-          tone="warning"
-          icon="bell-off-outline"
-          title="Notifications are off for Dandle"
-          message="Turn them on in your phone’s settings to get alerts. The bell on Home still shows what’s new."
-          actionLabel="Open Settings"
-          onAction={() => links.openSettings()}
-        />
-      )}
-      {status === 'undetermined' && (
-        <Notice
-          icon="bell-outline"
-          message="Dandle needs your permission before it can alert you."
-          actionLabel="Allow notifications"
-          onAction={requestPermission}
-        />
-      )}
-      <ListCard>
-        <NotificationSwitch
-          fieldName="notify_new_memory"
-          icon="image-outline"
-          title="New memories"
-        />
-        <NotificationSwitch
-          fieldName="notify_social"
-          icon="heart-outline"
-          tone="accent"
-          title="Comments and likes"
-        />
+const NotificationSection = ({ showVaccineSwitch }) => (
+  <>
+    <SectionTitle>Notifications</SectionTitle>
+    <NotificationPermissionNotice reason="Dandle needs your permission before it can alert you." />
+    <ListCard>
+      <NotificationSwitch fieldName="notify_new_memory" icon="image-outline" title="New memories" />
+      <NotificationSwitch
+        fieldName="notify_social"
+        icon="heart-outline"
+        tone="accent"
+        title="Comments and likes"
+      />
+      {showVaccineSwitch && (
         <NotificationSwitch
           fieldName="notify_vaccine"
           icon="needle"
           tone="success"
           title="Vaccination reminders"
         />
-      </ListCard>
-    </>
-  );
-};
+      )}
+    </ListCard>
+  </>
+);
 
 export default NotificationSection;

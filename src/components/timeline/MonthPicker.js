@@ -12,8 +12,6 @@ import QueryErrorNotice from '../QueryErrorNotice';
 import Skeleton from '../Skeleton';
 import Touchable from '../Touchable';
 
-const SKELETON_HEIGHT = 320;
-
 const MonthButton = ({ month, memoryCount, isSelected, onPress }) => {
   const styles = useThemedStyles(createStyles);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
@@ -54,7 +52,11 @@ const MonthPicker = ({ childId, selectedMonth, onSelect }) => {
     return error ? (
       <QueryErrorNotice error={error} onRetry={refetch} />
     ) : (
-      <Skeleton height={SKELETON_HEIGHT} radius={RADIUS.card} />
+      <View accessible role="progressbar" aria-label="Loading months" style={styles.wrappingRow}>
+        {listMonthsOfYear(shownYear).map((month) => (
+          <Skeleton key={month} style={styles.month} />
+        ))}
+      </View>
     );
   }
 

@@ -11,7 +11,8 @@ import MemoryThumbnail from '../grid/MemoryThumbnail';
 import RoundIconButton from '../RoundIconButton';
 import Touchable from '../Touchable';
 
-const THUMBNAIL_SIZE = 60;
+const THUMBNAIL_SIZE = 72;
+const MAX_CAPTION_WIDTH = 172;
 
 const OnThisDayCard = ({ child, tiles, onDismiss }) => {
   const today = useToday();
@@ -20,7 +21,7 @@ const OnThisDayCard = ({ child, tiles, onDismiss }) => {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="keepsake" style={styles.title}>
+        <AppText role="heading" variant="keepsake" color="accent" style={styles.title}>
           On this day
         </AppText>
         <RoundIconButton
@@ -44,11 +45,16 @@ const OnThisDayCard = ({ child, tiles, onDismiss }) => {
             style={styles.memory}
           >
             <MemoryThumbnail media={tile.cover_media} size={THUMBNAIL_SIZE} />
-            <View>
+            <View style={styles.caption}>
               <AppText variant="label">{formatAnniversary(tile.taken_on, today)}</AppText>
               <AppText variant="bodySmall" color="textSecondary">
                 {formatAgePhrase(child, tile.taken_on)}
               </AppText>
+              {Boolean(tile.story_excerpt) && (
+                <AppText variant="keepsakeSmall" numberOfLines={1}>
+                  {tile.story_excerpt}
+                </AppText>
+              )}
             </View>
           </Touchable>
         ))}
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   memories: { gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   memory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  caption: { maxWidth: MAX_CAPTION_WIDTH, gap: 2 },
 });
 
 export default OnThisDayCard;

@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useToday } from '../../hooks/useToday';
 import { isBornBy } from '../../utils/ages';
+import Button from '../Button';
 import EmptyState from '../EmptyState';
 
 const TimelineEmptyState = ({ child, onAddPress }) => {
-  const today = useToday();
+  const navigation = useNavigation();
+  const isBorn = isBornBy(child, useToday());
 
   if (!child.can_add) {
     return (
@@ -19,13 +23,21 @@ const TimelineEmptyState = ({ child, onAddPress }) => {
       illustration="memories"
       title={'No memories yet.\nAdd the first one.'}
       message={
-        isBornBy(child, today)
+        isBorn
           ? 'A favourite photo, a little video or a few words are a lovely place to start.'
           : 'A scan, a bump photo or a few words are a lovely place to start.'
       }
       actionLabel="Add a memory"
       onAction={onAddPress}
-    />
+    >
+      {isBorn && (
+        <Button
+          variant="text"
+          label="Bring in your camera roll"
+          onPress={() => navigation.navigate('ImportByDay', { childId: child.id })}
+        />
+      )}
+    </EmptyState>
   );
 };
 

@@ -3,11 +3,10 @@ import { useToday } from '../../hooks/useToday';
 import { formatAge } from '../../utils/ages';
 import { formatNameList } from '../../utils/counts';
 import Button from '../Button';
+import CheckboxRow from '../CheckboxRow';
 import ChildAvatar from '../ChildAvatar';
 import ChildPill from '../ChildPill';
-import Icon from '../Icon';
 import ListCard from '../ListCard';
-import ListRow from '../ListRow';
 import Sheet from '../Sheet';
 
 const isOwnChild = (child) => child.role === 'parent';
@@ -48,27 +47,17 @@ const ChildrenPicker = ({ options, chosenChildren, onChange }) => {
         subtitle={options.length > 1 && 'Each child you tick gets their own copy.'}
       >
         <ListCard>
-          {options.map((child) => {
-            const isChosen = chosenChildren.includes(child);
-            return (
-              <ListRow
-                key={child.id}
-                role="checkbox"
-                aria-checked={isChosen}
-                label={child.name}
-                title={child.name}
-                subtitle={formatAge(child, today)}
-                left={<ChildAvatar child={child} />}
-                right={
-                  <Icon
-                    name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    color={isChosen ? 'primary' : 'outlineStrong'}
-                  />
-                }
-                onPress={() => onChange(toggleChild(chosenChildren, child).map(({ id }) => id))}
-              />
-            );
-          })}
+          {options.map((child) => (
+            <CheckboxRow
+              key={child.id}
+              checked={chosenChildren.includes(child)}
+              label={child.name}
+              title={child.name}
+              subtitle={formatAge(child, today)}
+              left={<ChildAvatar child={child} />}
+              onPress={() => onChange(toggleChild(chosenChildren, child).map(({ id }) => id))}
+            />
+          ))}
         </ListCard>
         <Button label="Done" onPress={sheet.close} />
       </Sheet>

@@ -8,25 +8,11 @@ import { groupDosesByAge } from '../../utils/vaccineDoses';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
-import Icon from '../Icon';
+import CheckboxRow from '../CheckboxRow';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
 import SectionTitle from '../SectionTitle';
-
-const getCheckboxProps = (dose, isGiven, onPress) => ({
-  role: 'checkbox',
-  'aria-checked': isGiven,
-  label: `${dose.name} was given`,
-  onPress,
-  right: (
-    <Icon
-      name={isGiven ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      color={isGiven ? 'success' : 'outlineStrong'}
-      size={28}
-    />
-  ),
-});
 
 /** Lists a schedule's doses, with a checkbox on each new one that could already have been given. */
 const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChange }) => {
@@ -36,13 +22,30 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
     .map(({ name }) => name);
   const areAllGiven = pastDoseNames.every((name) => givenDoseNames.includes(name));
 
-  const getRowProps = (dose) => {
-    if (dose.is_added) return { right: <Badge tone="neutral" label="Added" /> };
-    if (!pastDoseNames.includes(dose.name)) return {};
-    const isGiven = givenDoseNames.includes(dose.name);
-    const otherNames = givenDoseNames.filter((name) => name !== dose.name);
-    return getCheckboxProps(dose, isGiven, () =>
-      onGivenDoseNamesChange(isGiven ? otherNames : [...otherNames, dose.name]),
+  const renderDose = ({ name, due_on: dueOn, note, is_added: isAdded }) => {
+    const rowProps = {
+      title: name,
+      subtitle: [formatDate(dueOn), note].filter(Boolean).join('\n'),
+    };
+    if (!pastDoseNames.includes(name)) {
+      return (
+        <ListRow
+          key={name}
+          {...rowProps}
+          right={isAdded && <Badge tone="neutral" label="Added" />}
+        />
+      );
+    }
+    const isGiven = givenDoseNames.includes(name);
+    const otherNames = givenDoseNames.filter((givenName) => givenName !== name);
+    return (
+      <CheckboxRow
+        key={name}
+        {...rowProps}
+        label={`${name} was given`}
+        checked={isGiven}
+        onPress={() => onGivenDoseNamesChange(isGiven ? otherNames : [...otherNames, name])}
+      />
     );
   };
 
@@ -69,16 +72,7 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
       {groupDosesByAge(schedule.doses, child).map((group) => (
         <Fragment key={group.age}>
           <SectionTitle>{group.age}</SectionTitle>
-          <ListCard>
-            {group.doses.map((dose) => (
-              <ListRow
-                key={dose.name}
-                title={dose.name}
-                subtitle={[formatDate(dose.due_on), dose.note].filter(Boolean).join('\n')}
-                {...getRowProps(dose)}
-              />
-            ))}
-          </ListCard>
+          <ListCard>{group.doses.map(renderDose)}</ListCard>
         </Fragment>
       ))}
       <AppText variant="caption" color="textSecondary" align="center">

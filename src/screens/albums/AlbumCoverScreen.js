@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import ErrorNotice from '../../components/ErrorNotice';
 import MemoryGrid from '../../components/grid/MemoryGrid';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import { useAlbumsQuery, useUpdateAlbumMutation } from '../../hooks/useAlbums';
 import { useReadyMemoryList } from '../../hooks/useMemoryList';
 import { showToast } from '../../stores/toastStore';
@@ -34,17 +33,14 @@ const AlbumCoverScreen = ({ navigation, route }) => {
       leading="close"
       title="Choose a cover"
       footer={
-        <>
-          <ErrorNotice error={updateMutation.error} />
-          <Button
-            label="Use as cover"
-            disabled={!chosenTile}
-            loading={updateMutation.isPending}
-            onPress={() =>
-              updateMutation.mutate({ cover_memory_id: chosenTile.id }, { onSuccess: handleSaved })
-            }
-          />
-        </>
+        <SubmitButton
+          label="Use as cover"
+          disabled={!chosenTile}
+          mutation={updateMutation}
+          onPress={() =>
+            updateMutation.mutate({ cover_memory_id: chosenTile.id }, { onSuccess: handleSaved })
+          }
+        />
       }
     >
       <MemoryGrid

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import { EmailField, PasswordField } from '../../components/auth/accountFields';
 import BrandHeading from '../../components/auth/BrandHeading';
-import PendingInviteNotice from '../../components/auth/PendingInviteNotice';
+import PendingInviteCard from '../../components/auth/PendingInviteCard';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -32,6 +32,7 @@ const SignInScreen = ({ navigation }) => {
     mutation: signInMutation,
   });
 
+  const handleSignUp = () => navigation.navigate('SignUp');
   const handleForgotPassword = () =>
     navigation.navigate('ForgotPassword', { email: getValues('email') });
 
@@ -46,7 +47,7 @@ const SignInScreen = ({ navigation }) => {
       {isSessionExpired && (
         <Notice message="You’ve been signed out. Your drafts and unsent memories are safe." />
       )}
-      <PendingInviteNotice />
+      {hasPendingInvite && <PendingInviteCard onSignUp={handleSignUp} />}
       <EmailField control={control} pill hideLabel {...getNextFieldProps('password')} />
       <PasswordField control={control} pill hideLabel {...lastFieldProps} />
       {methods.password_reset && (
@@ -58,7 +59,12 @@ const SignInScreen = ({ navigation }) => {
           style={styles.forgotPassword}
         />
       )}
-      <SubmitButton label="Sign in" mutation={signInMutation} onPress={submitForm} />
+      <SubmitButton
+        variant={hasPendingInvite ? 'secondary' : 'primary'}
+        label="Sign in"
+        mutation={signInMutation}
+        onPress={submitForm}
+      />
       {methods.phone_code && (
         <Button
           variant="secondary"
@@ -67,14 +73,16 @@ const SignInScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('PhoneNumber')}
         />
       )}
-      <Touchable onPress={() => navigation.navigate('SignUp')} style={styles.signUp}>
-        <AppText variant="bodyMedium" align="center">
-          New here?{' '}
-          <AppText variant="bodyStrong" style={styles.underlined}>
-            Create an account
+      {!hasPendingInvite && (
+        <Touchable onPress={handleSignUp} style={styles.signUp}>
+          <AppText variant="bodyMedium" align="center">
+            New here?{' '}
+            <AppText variant="bodyStrong" style={styles.underlined}>
+              Create an account
+            </AppText>
           </AppText>
-        </AppText>
-      </Touchable>
+        </Touchable>
+      )}
     </Screen>
   );
 };

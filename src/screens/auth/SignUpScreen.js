@@ -4,14 +4,17 @@ import {
   NewPasswordField,
 } from '../../components/auth/accountFields';
 import AccountFormScreen from '../../components/auth/AccountFormScreen';
-import PendingInviteNotice from '../../components/auth/PendingInviteNotice';
 import { useSignUpMutation } from '../../hooks/useAuth';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { signUpSchema } from '../../schemas/accountSchemas';
+import { useHasPendingInvite } from '../../stores/pendingDestinationStore';
 
 const SignUpScreen = () => {
   const isShortWindow = useIsShortWindow();
+  const message = useHasPendingInvite()
+    ? 'Your invite will open as soon as you’re in.'
+    : 'Only the people you invite will see your family’s memories.';
   const signUpMutation = useSignUpMutation();
   const { control, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
     schema: signUpSchema,
@@ -24,12 +27,11 @@ const SignUpScreen = () => {
     <AccountFormScreen
       illustration="family"
       title="Create your account"
-      message={isShortWindow ? null : 'Only the people you invite will see your family’s memories.'}
+      message={isShortWindow ? null : message}
       submitLabel="Create account"
       mutation={signUpMutation}
       onSubmit={submitForm}
     >
-      <PendingInviteNotice />
       <DisplayNameField control={control} {...getNextFieldProps('email')} />
       <EmailField control={control} {...getNextFieldProps('password')} />
       <NewPasswordField control={control} name="password" label="Password" {...lastFieldProps} />

@@ -11,13 +11,13 @@ import { useEditForm } from '../../hooks/useEditForm';
 import { childSchema, getChildFormValues } from '../../schemas/childSchema';
 
 const EditChildScreen = ({ navigation, route }) => {
-  const { childId } = route.params;
+  const { childId, isBorn } = route.params;
   const child = useChild(childId);
   const photoMutation = useSetChildPhotoMutation();
   const form = useEditForm({
     schema: childSchema,
     // Untouched fields follow the server, so that saving does not undo a co-parent's edit.
-    values: getChildFormValues(child),
+    values: { ...getChildFormValues(child), ...(isBorn && { isBorn }) },
     resetOptions: { keepDirtyValues: true },
     mutation: useUpdateChildMutation(childId),
     successMessage: 'The details are saved.',
@@ -40,7 +40,7 @@ const EditChildScreen = ({ navigation, route }) => {
       <ChildSexField control={form.control} />
       <Button
         variant="dangerText"
-        icon="delete-outline"
+        icon="trash-can-outline"
         label={`Delete ${child.name}’s album`}
         onPress={() => navigation.navigate('DeleteChild', { childId })}
       />

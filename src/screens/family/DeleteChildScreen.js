@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import Button from '../../components/Button';
 import DeletionWarning from '../../components/family/DeletionWarning';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import ErrorNotice from '../../components/ErrorNotice';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import { useChild, useDeleteChildMutation } from '../../hooks/useChildren';
 import { useMembershipsQuery } from '../../hooks/useMemberships';
@@ -28,16 +27,13 @@ const DeleteChildScreen = ({ navigation, route }) => {
     <Screen
       title="Delete everything"
       footer={
-        <>
-          <ErrorNotice error={deleteMutation.error} />
-          <Button
-            variant="danger"
-            label="Delete for ever"
-            disabled={!isSameName(typedName, child.name)}
-            loading={deleteMutation.isPending}
-            onPress={() => deleteMutation.mutate(child.name, { onSuccess: handleDeleted })}
-          />
-        </>
+        <SubmitButton
+          variant="danger"
+          label="Delete for good"
+          disabled={!isSameName(typedName, child.name)}
+          mutation={deleteMutation}
+          onPress={() => deleteMutation.mutate(child.name, { onSuccess: handleDeleted })}
+        />
       }
     >
       <QueryBoundary query={membershipsQuery}>

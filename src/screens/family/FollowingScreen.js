@@ -32,7 +32,7 @@ const FollowedChildren = ({ followedChildren, onInviteCodePress }) =>
       </ListCard>
       <Button
         variant="tonal"
-        icon="ticket-confirmation-outline"
+        icon="email-heart-outline"
         label={INVITE_CODE_LABEL}
         onPress={onInviteCodePress}
       />

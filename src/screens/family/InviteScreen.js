@@ -1,19 +1,25 @@
 import { useState } from 'react';
 
 import Button from '../../components/Button';
+import ChildAvatar from '../../components/ChildAvatar';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
 import StepHeading from '../../components/StepHeading';
 import NotificationPermissionNotice from '../../components/inbox/NotificationPermissionNotice';
 import InviteCard from '../../components/invites/InviteCard';
 import RolePicker from '../../components/invites/RolePicker';
-import ErrorNotice from '../../components/ErrorNotice';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import { useDevice } from '../../context/DeviceContext';
-import { useChild } from '../../hooks/useChildren';
+import { useCachedChildren, useChild } from '../../hooks/useChildren';
 import { useCreateInviteMutation } from '../../hooks/useInvites';
 import { buildInviteShareContent } from '../../utils/invites';
 
 const InviteScreen = ({ navigation, route }) => {
   const child = useChild(route.params.childId);
+  const siblings = useCachedChildren().filter(
+    (other) => other.role === 'parent' && other.id !== child.id,
+  );
   const { sharing } = useDevice();
   const [role, setRole] = useState(route.params.role ?? 'family');
   const createMutation = useCreateInviteMutation(child.id);
@@ -31,6 +37,19 @@ const InviteScreen = ({ navigation, route }) => {
         footer={<Button variant="secondary" label="Done" onPress={() => navigation.goBack()} />}
       >
         <InviteCard child={child} invite={createMutation.data} />
+        {siblings.length > 0 && (
+          <ListCard>
+            {siblings.map((sibling) => (
+              <ListRow
+                key={sibling.id}
+                left={<ChildAvatar child={sibling} />}
+                title={`Share ${sibling.name}’s album too`}
+                subtitle="Each child has their own invite"
+                onPress={() => navigation.replace('Invite', { childId: sibling.id, role })}
+              />
+            ))}
+          </ListCard>
+        )}
         <NotificationPermissionNotice reason="Hear when they like or comment on a memory." />
         <Button
           variant="plainText"
@@ -47,14 +66,11 @@ const InviteScreen = ({ navigation, route }) => {
       title="Invite"
       background="gradient"
       footer={
-        <>
-          <ErrorNotice error={createMutation.error} />
-          <Button
-            label="Create and share invite"
-            loading={createMutation.isPending}
-            onPress={handleCreatePress}
-          />
-        </>
+        <SubmitButton
+          label="Create and share invite"
+          mutation={createMutation}
+          onPress={handleCreatePress}
+        />
       }
     >
       <StepHeading

@@ -5,13 +5,13 @@ import EmptyState from '../../components/EmptyState';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import GrowthEntrySheet from '../../components/growth/GrowthEntrySheet';
 import GrowthOverview from '../../components/growth/GrowthOverview';
+import HeadlineCardSkeleton from '../../components/health/HeadlineCardSkeleton';
 import ParentsOnlyBoundary from '../../components/health/ParentsOnlyBoundary';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
 import QueryErrorNotice from '../../components/QueryErrorNotice';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
-import { RADIUS } from '../../constants/theme';
 import { refreshGrowth, useGrowthCurvesQuery, useGrowthEntriesQuery } from '../../hooks/useGrowth';
 import { useCurrentUser } from '../../hooks/useUser';
 
@@ -19,9 +19,10 @@ const TITLE = 'Growth';
 
 const GrowthSkeleton = () => (
   <>
-    <Skeleton height={44} radius={RADIUS.round} />
-    <Skeleton height={346} radius={RADIUS.card} />
-    <ListSkeleton rowCount={3} />
+    <HeadlineCardSkeleton>
+      <Skeleton height={240} />
+    </HeadlineCardSkeleton>
+    <ListSkeleton />
   </>
 );
 
@@ -96,7 +97,8 @@ const GrowthScreen = ({ navigation }) => (
   <ParentsOnlyBoundary title={TITLE}>
     {(child) => {
       const Content = child.birth_date ? ChildGrowth : BeforeBirth;
-      const handleEditChild = () => navigation.navigate('EditChild', { childId: child.id });
+      const handleEditChild = () =>
+        navigation.navigate('EditChild', { childId: child.id, isBorn: true });
       return <Content key={child.id} child={child} onEditChild={handleEditChild} />;
     }}
   </ParentsOnlyBoundary>

@@ -8,11 +8,14 @@ import AlbumSection from '../../components/settings/AlbumSection';
 import NotificationSection from '../../components/settings/NotificationSection';
 import UnitSection from '../../components/settings/UnitSection';
 import { useNeedsEmailConfirmation } from '../../hooks/useAccount';
+import { useCachedChildren } from '../../hooks/useChildren';
 import { useCurrentUser } from '../../hooks/useUser';
 
 const SettingsScreen = ({ navigation }) => {
   const user = useCurrentUser();
   const needsEmailConfirmation = useNeedsEmailConfirmation();
+  const children = useCachedChildren() ?? [];
+  const isFollowerOnly = children.length > 0 && children.every(({ role }) => role !== 'parent');
 
   return (
     <Screen title="Settings">
@@ -37,8 +40,8 @@ const SettingsScreen = ({ navigation }) => {
         />
       )}
       <AlbumSection />
-      <NotificationSection />
-      <UnitSection />
+      <NotificationSection showVaccineSwitch={!isFollowerOnly} />
+      {!isFollowerOnly && <UnitSection />}
       <AccountSection />
     </Screen>
   );

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import ChildSwitcherButton from '../../components/ChildSwitcherButton';
 import EmptyState from '../../components/EmptyState';
 import FloatingAddButton from '../../components/FloatingAddButton';
+import HeadlineCardSkeleton from '../../components/health/HeadlineCardSkeleton';
 import ParentsOnlyBoundary from '../../components/health/ParentsOnlyBoundary';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -19,7 +20,9 @@ const TITLE = 'Vaccinations';
 
 const VaccinationsSkeleton = () => (
   <>
-    <Skeleton height={168} radius={RADIUS.card} />
+    <HeadlineCardSkeleton>
+      <Skeleton height={52} radius={RADIUS.round} />
+    </HeadlineCardSkeleton>
     <ListSkeleton rowCount={4} />
   </>
 );
@@ -33,7 +36,7 @@ const NoDoses = ({ child, onAdd, onOpenSchedule }) =>
       actionLabel="Start from a schedule"
       onAction={onOpenSchedule}
     >
-      <Button variant="secondary" label="Add a dose" onPress={onAdd} />
+      <Button variant="text" label="Add a dose" onPress={onAdd} />
     </EmptyState>
   ) : (
     <EmptyState

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import Button from '../../components/Button';
-import ErrorNotice from '../../components/ErrorNotice';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
+import SubmitButton from '../../components/SubmitButton';
 import SchedulePreview from '../../components/vaccinations/SchedulePreview';
 import { useDevice } from '../../context/DeviceContext';
 import { useChild } from '../../hooks/useChildren';
@@ -41,15 +40,12 @@ const VaccineScheduleScreen = ({ navigation, route }) => {
   };
 
   const footer = schedule && (
-    <>
-      <ErrorNotice error={applyMutation.error} />
-      <Button
-        label={newDoseCount > 0 ? `Add ${formatCount(newDoseCount, 'dose')}` : 'All doses added'}
-        disabled={newDoseCount === 0}
-        loading={applyMutation.isPending}
-        onPress={() => applyMutation.mutate(selection, { onSuccess: handleApplied })}
-      />
-    </>
+    <SubmitButton
+      label={newDoseCount > 0 ? `Add ${formatCount(newDoseCount, 'dose')}` : 'All doses added'}
+      disabled={newDoseCount === 0}
+      mutation={applyMutation}
+      onPress={() => applyMutation.mutate(selection, { onSuccess: handleApplied })}
+    />
   );
 
   return (

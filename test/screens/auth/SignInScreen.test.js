@@ -91,10 +91,12 @@ test('an expired session says that drafts are safe', async () => {
   expect(screen.getByText(/drafts and unsent memories are safe/)).toBeOnTheScreen();
 });
 
-test('a pending invite is mentioned', async () => {
+test('a pending invite offers sign-up first', async () => {
   setPendingDestination({ name: 'AcceptInvite', params: { code: 'ABCD2345' } });
+  const { onNavigate } = await renderSignIn();
 
-  await renderSignIn();
+  await pressButton('Create an account');
 
-  expect(screen.getByText(/You have an invite/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'You have an invite' })).toBeOnTheScreen();
+  expect(onNavigate).toHaveBeenCalledWith('SignUp', undefined);
 });

@@ -7,10 +7,10 @@ import { buildChild } from '../../support/builders/accounts';
 import { chooseDate, fillField, pressButton, pressControl } from '../../support/interactions';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
-const renderEditChild = (childOverrides) => {
+const renderEditChild = (childOverrides, params) => {
   apiMock.onPatch('/children/child-1').reply(200, buildChild());
   return renderScreen(EditChildScreen, {
-    params: { childId: 'child-1' },
+    params: { childId: 'child-1', ...params },
     children: [buildChild(childOverrides)],
   });
 };
@@ -31,6 +31,12 @@ test('recording the birth keeps the due date', async () => {
     birth_date: '2024-03-14',
     due_date: '2024-04-20',
   });
+});
+
+test('the isBorn param preselects Born for an expected baby', async () => {
+  await renderEditChild({ birth_date: null, due_date: '2024-04-20' }, { isBorn: true });
+
+  expect(screen.getByRole('radio', { name: 'Born' })).toBeChecked();
 });
 
 test('saving keeps a co-parent’s edit of another field', async () => {

@@ -40,7 +40,7 @@ test('a different name keeps the button disabled', async () => {
 
   await fillField(NAME_LABEL, 'Mi');
 
-  expect(screen.getByRole('button', { name: 'Delete for ever' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
 });
 
 test('the typed name deletes the child', async () => {
@@ -48,7 +48,7 @@ test('the typed name deletes the child', async () => {
   await renderDeleteChild();
 
   await fillField(NAME_LABEL, 'mia ');
-  await pressButton('Delete for ever');
+  await pressButton('Delete for good');
 
   expect(await screen.findByText('Mia’s album was deleted')).toBeOnTheScreen();
   expect(apiMock.history.delete[0].params).toEqual({ confirmation_name: 'Mia' });

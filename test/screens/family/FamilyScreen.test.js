@@ -32,6 +32,14 @@ test('Invite opens the invite screen of the selected child', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Invite', { childId: 'child-1' });
 });
 
+test('an only parent can start a co-parent invite from the list of parents', async () => {
+  const { onNavigate } = await renderFamily({ memberships: [buildMembership()] });
+
+  await pressButton(/Add a co-parent/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Invite', { childId: 'child-1', role: 'parent' });
+});
+
 test('the switch lets a follower add memories', async () => {
   apiMock.onPatch('/memberships/membership-3').reply(200, buildFollower({ can_add: true }));
   await renderFamily();

@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import InviteScreen from '../../../src/screens/family/InviteScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { buildChild } from '../../support/builders/accounts';
 import { buildInvite } from '../../support/builders/sharing';
 import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-const renderInvite = (params) =>
-  renderScreen(InviteScreen, { params: { childId: 'child-1', ...params } });
+const renderInvite = (params, children) =>
+  renderScreen(InviteScreen, { params: { childId: 'child-1', ...params }, children });
 
 beforeEach(() => {
   apiMock.onPost('/invites').reply(201, buildInvite());
@@ -55,4 +56,14 @@ test('gives the cause when the invite cannot be created', async () => {
   await pressButton('Create and share invite');
 
   expect(await screen.findByText(/can’t reach Dandle/)).toBeOnTheScreen();
+});
+
+test('a created invite leads to one with the same role for a sibling', async () => {
+  const children = [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })];
+  const { onNavigate } = await renderInvite({ role: 'friend' }, children);
+  await pressButton('Create and share invite');
+
+  await pressButton(/Share Leo’s album too/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Invite', { childId: 'child-2', role: 'friend' });
 });

@@ -61,7 +61,7 @@ test.each([
 
   await pressButton(buttonName);
 
-  expect(onNavigate).toHaveBeenCalledWith('EditChild', { childId: 'child-1' });
+  expect(onNavigate).toHaveBeenCalledWith('EditChild', { childId: 'child-1', isBorn: true });
 });
 
 test('a follower is told that growth is for parents', async () => {

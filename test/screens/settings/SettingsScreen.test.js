@@ -47,6 +47,15 @@ test.each([
   expect(getRequestBodies('patch', '/me')).toEqual([{ [fieldName]: false }]);
 });
 
+test.each(['Vaccination reminders', 'Units'])(
+  'a user who only follows has no %j setting',
+  async (text) => {
+    await renderScreen(SettingsScreen, { children: [buildChild({ role: 'family' })] });
+
+    expect(screen.queryByText(text)).toBeNull();
+  },
+);
+
 test('a switch reverts when the save fails', async () => {
   apiMock.onPatch('/me').networkError();
   await renderScreen(SettingsScreen);
