@@ -14,7 +14,15 @@ import {
   createMember,
   TEST_PASSWORD,
 } from '../support/api';
-import { fillField, getHeading, openTab, pressButton } from '../support/controls';
+import {
+  fillField,
+  getButton,
+  getHeading,
+  openScreen,
+  openTab,
+  pressButton,
+} from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 
 const getAddChildHeading = (page) => getHeading(page, 'Who is this album for?');
@@ -117,6 +125,19 @@ test('the last parent is offered a co-parent invite in place of deletion', async
 
   await expect(page.getByRole('button', { name: 'Invite a co-parent for Mia' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeHidden();
+});
+
+test('deleting the last child from Delete account returns to Delete account', async ({
+  openApp,
+}) => {
+  const { parent } = await createParentWithChild();
+  const page = await openApp(parent);
+  await openScreen(page, 'Settings', 'Delete account', 'Delete Mia’s album');
+
+  await fillField(page, 'Type “Mia” to confirm', 'Mia');
+  await pressButton(page, 'Delete for good');
+
+  await expect(getButton(page, 'Delete my account')).toBeVisible();
 });
 
 test('a parent with a co-parent deletes their account', async ({ openApp }) => {

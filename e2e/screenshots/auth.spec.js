@@ -1,7 +1,8 @@
 import { createPhoneNumber, enterCode, signIn } from '../support/accountSteps';
-import { callApi, createAccount, createEmail } from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { callApi, createAccount, createEmail, createInvite } from '../support/api';
+import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
 import { fillField, pressButton } from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 
 test('sign in and sign up', async ({ openApp }) => {
@@ -53,4 +54,17 @@ test('password reset', async ({ openApp }) => {
   await pressButton(page, 'Email me a code');
   await fillField(page, '6-digit code', '482915');
   await captureScreenshot(page, 'password-reset');
+});
+
+test('an invite link opened while signed out', async ({ openApp }) => {
+  const { parent, child } = await createParentWithChild();
+  const invite = await createInvite(parent, child);
+  const page = await openApp(null, { path: invite.url });
+  await captureScreenshot(page, 'invite-page');
+
+  await page.goto(`/invite/${invite.code}`);
+  await captureWithText(page, 'Use a phone code', 'sign-in-invited');
+
+  await pressButton(page, 'Create an account');
+  await captureScreenshot(page, 'sign-up-invited');
 });

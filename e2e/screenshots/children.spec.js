@@ -1,7 +1,8 @@
 import { createAccount, getDemoAccount } from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
-import { chooseRadio, fillField, openTab, pressButton } from '../support/controls';
+import { chooseRadio, fillField, openScreen, openTab, pressButton } from '../support/controls';
+import { createParentWithChild, LONG_CHILD_NAME } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/states';
 
@@ -43,4 +44,13 @@ test('switch and edit a child', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await expect(page.getByRole('dialog')).toBeInViewport();
   await captureScreenshot(page, 'child-edit-unsaved');
+});
+
+test('add a twin', async ({ openApp }) => {
+  const { parent } = await createParentWithChild();
+  const page = await openApp(parent);
+  await openScreen(page, 'Home', 'switch child', 'Add a child');
+  await fillField(page, 'Name or nickname', LONG_CHILD_NAME);
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'Mia’s twin?', 'child-add-twin');
 });

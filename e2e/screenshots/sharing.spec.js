@@ -1,5 +1,6 @@
 import {
   createAccount,
+  createChild,
   createInvite,
   createMember,
   createMemory,
@@ -46,6 +47,7 @@ test('family with long names', async ({ openApp }) => {
 
 test('invite', async ({ openApp }) => {
   const { parent } = await createParentWithChild();
+  await createChild(parent, { name: 'Leo' });
   const page = await openApp(parent, {
     beforeLoad: presetPermission('notifications', 'undetermined'),
   });

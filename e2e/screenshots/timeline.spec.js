@@ -1,6 +1,6 @@
 import { addCalendarDays, getToday } from '../../src/utils/dates';
-import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { createMember, createMemory, getDemoAccount, getSamplePhoto } from '../support/api';
+import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { chooseRadio, getButton, getSheetButton } from '../support/controls';
@@ -74,6 +74,16 @@ test('Home with a failed, an uploading and a pending memory', async ({ openApp }
   await addPhoto(page, 8, 'uploading');
   await addPhoto(page, 5, 'waiting to upload');
   await captureScreenshot(page, 'home-queued');
+});
+
+test('Home at full term', async ({ openApp }) => {
+  const { parent, child } = await createParentWithChild({
+    name: 'Bean',
+    birth_date: null,
+    due_date: addCalendarDays(getToday(), 5),
+  });
+  await createMemory(parent, child, { taken_on: getToday(), story: 'The bag is packed.' });
+  await captureWithText(await openApp(parent), 'The bag is packed.', 'home-full-term');
 });
 
 test('Calendar and date view', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import {
+  callApi,
   createAccount,
   createChild,
   createMember,
@@ -8,7 +9,14 @@ import {
 } from '../support/api';
 import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
 import { chooseFiles } from '../support/chooseFiles';
-import { chooseRadio, fillField, openScreen, openTab, pressButton } from '../support/controls';
+import {
+  chooseMenuOption,
+  chooseRadio,
+  fillField,
+  openScreen,
+  openTab,
+  pressButton,
+} from '../support/controls';
 import { LONG_CHILD_NAME, setCanAdd } from '../support/families';
 import { test } from '../support/fixtures';
 import { goOffline, goOnline, holdRequests, presetPermission } from '../support/states';
@@ -100,6 +108,17 @@ test('Edit Memory', async ({ openApp }) => {
   await goOffline(page);
   await pressButton(page, 'Remove and save');
   await captureWithText(page, 'can’t reach Dandle', 'edit-memory-offline');
+});
+
+test('Edit Memory after a co-parent has changed the story', async ({ openApp }) => {
+  const memory = await createMemory(parent, child, { story: STORY });
+  const path = `/memories/${memory.id}`;
+  const page = await openApp(parent, { path });
+  await chooseMenuOption(page, 'More options', 'Edit memory');
+  await fillField(page, 'Story', 'The leaf now lives on the windowsill.');
+
+  await callApi(parent, 'PATCH', path, { story: 'It was an oak leaf.' });
+  await captureWithText(page, 'Saved while you were writing', 'edit-memory-conflict');
 });
 
 test('Import by day', async ({ openApp }) => {

@@ -11,6 +11,7 @@ const VARIANT_COLORS = {
   secondary: { background: 'surface', foreground: 'text', border: 'outline' },
   tonal: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
   danger: { background: 'error', foreground: 'onError' },
+  dangerTonal: { background: 'errorContainer', foreground: 'onErrorContainer' },
   text: { foreground: 'primary' },
   plainText: { foreground: 'text' },
   dangerText: { foreground: 'error' },

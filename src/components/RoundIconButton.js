@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -18,6 +19,7 @@ const RoundIconButton = ({
   variant = 'raised',
   color = 'text',
   badgeCount = 0,
+  loading = false,
   disabled = false,
   style,
   ...touchableProps
@@ -27,12 +29,17 @@ const RoundIconButton = ({
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={loading}
+      disabled={disabled || loading}
       style={[styles.target, disabled && styles.disabled, style]}
       {...touchableProps}
     >
       <View style={[styles.disc, variant === 'raised' && styles.raised]}>
-        <Icon name={icon} size={22} color={color} />
+        {loading ? (
+          <ActivityIndicator aria-hidden size={20} />
+        ) : (
+          <Icon name={icon} size={22} color={color} />
+        )}
       </View>
       {badgeCount > 0 && (
         <View style={styles.badge}>

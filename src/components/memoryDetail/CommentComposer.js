@@ -56,8 +56,8 @@ const CommentComposer = ({ memoryId, onSent }) => {
         icon="send"
         color="primary"
         label="Send comment"
-        aria-busy={isPending}
-        disabled={!body || isPending}
+        loading={isPending}
+        disabled={!body}
         onPress={handleSend}
         style={styles.sendButton}
       />

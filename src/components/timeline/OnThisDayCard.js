@@ -11,7 +11,7 @@ import MemoryThumbnail from '../grid/MemoryThumbnail';
 import RoundIconButton from '../RoundIconButton';
 import Touchable from '../Touchable';
 
-const THUMBNAIL_SIZE = 72;
+const THUMBNAIL_SIZE = 64;
 const MAX_CAPTION_WIDTH = 172;
 
 const OnThisDayCard = ({ child, tiles, onDismiss }) => {

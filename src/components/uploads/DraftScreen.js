@@ -69,6 +69,7 @@ const DraftScreen = ({
         {...leaveSheetProps}
         title="Finish this later?"
         message="A draft stays on this phone until you come back. Discarding it loses what you’ve written, and anything you took with the camera here."
+        confirmVariant="dangerTonal"
         onConfirm={handleDiscard}
       >
         <Button label="Keep as a draft" onPress={leaveScreen} />

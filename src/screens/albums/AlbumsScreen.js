@@ -25,7 +25,7 @@ const AlbumsScreen = ({ navigation }) => {
       message={
         isParent
           ? 'Gather the days out, the bath times and the birthdays, each in one place.'
-          : `Albums appear here when ${child.name}’s parents share a memory from one with you.`
+          : `When ${child.name}’s parents share an album with you, it will appear here.`
       }
       actionLabel={isParent && 'New album'}
       onAction={newAlbumSheet.open}

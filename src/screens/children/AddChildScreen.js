@@ -24,7 +24,7 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
   const { crypto, haptics } = useDevice();
   // A retry after a lost response repeats this id, so that it creates no second child.
   const [childId] = useState(crypto.createUuid);
-  const { control, formState, handleSubmit, trigger } = useForm({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({
     mode: 'onChange',
     resolver: zodResolver(childSchema),
     defaultValues: NEW_CHILD_VALUES,
@@ -90,6 +90,7 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
     >
       <Content
         control={control}
+        setValue={setValue}
         name={name}
         photoUri={photoUri}
         onPhotoChange={setPhotoUri}

@@ -1,6 +1,7 @@
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import ExportContents from '../../components/export/ExportContents';
+import ListSkeleton from '../../components/ListSkeleton';
 import StepHeading from '../../components/StepHeading';
 import MutationConfirmSheet from '../../components/family/MutationConfirmSheet';
 import Notice from '../../components/Notice';
@@ -20,6 +21,14 @@ const ExportChildScreen = ({ route }) => {
   const downloadMutation = useExportLinkMutation(child.id, links.openUrl);
   const copyMutation = useExportLinkMutation(child.id, clipboard.copyText);
   const copyConfirmation = useDisclosure();
+
+  const heading = (
+    <StepHeading
+      illustration="export"
+      title="Yours to keep"
+      message={`${child.name}’s whole album in one ZIP file, with a page that opens in any browser, even offline.`}
+    />
+  );
 
   const footer = summaryQuery.data && (
     <>
@@ -48,14 +57,18 @@ const ExportChildScreen = ({ route }) => {
 
   return (
     <Screen title="Export" footer={footer}>
-      <QueryBoundary query={summaryQuery}>
+      <QueryBoundary
+        query={summaryQuery}
+        skeleton={
+          <>
+            {heading}
+            <ListSkeleton />
+          </>
+        }
+      >
         {(summary) => (
           <>
-            <StepHeading
-              illustration="export"
-              title="Yours to keep"
-              message={`${child.name}’s whole album in one ZIP file, with a page that opens in any browser, even offline.`}
-            />
+            {heading}
             <ExportContents summary={summary} />
           </>
         )}

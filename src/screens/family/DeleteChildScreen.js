@@ -19,7 +19,11 @@ const DeleteChildScreen = ({ navigation, route }) => {
   const [typedName, setTypedName] = useState('');
 
   const handleDeleted = () => {
-    navigation.popTo('Main', { screen: 'Home' });
+    if (navigation.getState().routes.some(({ name }) => name === 'DeleteAccount')) {
+      navigation.popTo('DeleteAccount');
+    } else {
+      navigation.popTo('Main', { screen: 'Home' });
+    }
     showToast(`${child.name}’s album was deleted`);
   };
 
@@ -27,13 +31,15 @@ const DeleteChildScreen = ({ navigation, route }) => {
     <Screen
       title="Delete everything"
       footer={
-        <SubmitButton
-          variant="danger"
-          label="Delete for good"
-          disabled={!isSameName(typedName, child.name)}
-          mutation={deleteMutation}
-          onPress={() => deleteMutation.mutate(child.name, { onSuccess: handleDeleted })}
-        />
+        membershipsQuery.data && (
+          <SubmitButton
+            variant="danger"
+            label="Delete for good"
+            disabled={!isSameName(typedName, child.name)}
+            mutation={deleteMutation}
+            onPress={() => deleteMutation.mutate(child.name, { onSuccess: handleDeleted })}
+          />
+        )
       }
     >
       <QueryBoundary query={membershipsQuery}>

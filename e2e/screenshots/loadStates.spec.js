@@ -1,0 +1,62 @@
+import { getDemoAccount } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { getButton, openScreen } from '../support/controls';
+import { test } from '../support/fixtures';
+import { holdRequests } from '../support/states';
+
+const UNKNOWN_MEMORY_PATH = '/memories/00000000-0000-4000-8000-000000000000';
+
+/** Screens that a tab and buttons lead to: `[name, request path, tab name, ...button names]`. */
+const NESTED_SCREENS = [
+  ['albums', '/children/*/albums', 'Albums'],
+  ['album', '/children/*/memories?*album_id*', 'Albums', /^Days out/],
+  ['baby-book', '/children/*/record-answers', 'Baby book'],
+  ['growth', '/children/*/growth-entries', 'Baby book', /^Growth/],
+  ['vaccinations', '/children/*/vaccine-doses', 'Baby book', /^Vaccinations/],
+  ['schedule', '/children/*/vaccine-schedules', 'Baby book', /^Vaccinations/, 'from a schedule'],
+  ['family', '/children/*/memberships', 'Family'],
+  ['inbox', '/notifications?*', 'Home', 'Notifications'],
+  ['month-picker', '/children/*/month-counts', 'Home', 'Calendar', 'choose a month'],
+  ['search-results', '/memories?*', 'Home', /^Search$/, /^Search$/],
+  ['recently-deleted', '/children/*/deleted-memories*', 'Settings', 'Recently deleted'],
+  ['export', '/children/*/export', 'Settings', 'Export'],
+  ['delete-child', '/children/*/memberships', 'Settings', '’s details', 'Delete'],
+  ['delete-account', '/children/*/memberships', 'Settings', 'Delete account'],
+];
+
+/** Screens that the app starts on: `[name, request path, link path]`. */
+const INITIAL_SCREENS = [
+  ['child-list', '/children', '/'],
+  ['home', '/children/*/memories*', '/'],
+  ['memory', UNKNOWN_MEMORY_PATH, UNKNOWN_MEMORY_PATH],
+  ['accept-invite', '/invites/*', '/invite/00000000'],
+];
+
+const captureLoadStates = async (page, name, { failRequests }) => {
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreenshot(page, `${name}-loading`);
+
+  await failRequests();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, `${name}-error`);
+};
+
+NESTED_SCREENS.forEach(([name, requestPath, ...controlNames]) => {
+  test(`${name} while loading and after a server error`, async ({ openApp }) => {
+    const page = await openApp(await getDemoAccount('Mum'));
+    const heldRequests = await holdRequests(page, requestPath);
+    await openScreen(page, ...controlNames);
+    await captureLoadStates(page, name, heldRequests);
+  });
+});
+
+INITIAL_SCREENS.forEach(([name, requestPath, path]) => {
+  test(`${name} while loading and after a server error`, async ({ openApp }) => {
+    let heldRequests;
+    const beforeLoad = async (newPage) => {
+      heldRequests = await holdRequests(newPage, requestPath);
+    };
+    const page = await openApp(await getDemoAccount('Mum'), { path, beforeLoad });
+    await captureLoadStates(page, name, heldRequests);
+  });
+});
