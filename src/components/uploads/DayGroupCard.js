@@ -55,7 +55,7 @@ const DayGroupCard = ({ form, group }) => {
             item={item}
             index={index}
             onDatePress={setPressedItem}
-            onRemove={() => form.removeItems([item])}
+            onRemove={form.removeItem}
             style={styles.tile}
           />
         )}
