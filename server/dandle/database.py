@@ -1,5 +1,6 @@
 """The connection pool, the two kinds of session, and the base class of the models."""
 
+import asyncio
 import enum
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -73,6 +74,9 @@ class Database:
         )
         # Shares the pool. A single statement needs no BEGIN and COMMIT round trips.
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        # The pool lets a new request overtake waiting ones, so under load a few would time out.
+        # Authentication acquires this first, which keeps the backlog in arrival order.
+        self.admission_semaphore = asyncio.Semaphore(pool_size)
         self._create_session = async_sessionmaker(
             self.engine, expire_on_commit=False, info=session_info
         )

@@ -72,7 +72,7 @@ async def authenticate_token(
     """Look the session up in one round trip, and release the connection before returning."""
     session_id = decode_session_id(settings, token)
     now = get_current_time()
-    async with database.autocommit_engine.connect() as connection:
+    async with database.admission_semaphore, database.autocommit_engine.connect() as connection:
         row = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).first()
         if row is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
             raise UnauthenticatedError("the session has expired or was revoked")

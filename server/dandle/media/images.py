@@ -36,7 +36,7 @@ TRANSPOSE_BY_ORIENTATION = {
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 # Larger than any output, so that a file is one write and a short write loses JPEG_END_MARKER.
-ImageFile.MAXBLOCK = 8 * 1024 * 1024
+ImageFile.MAXBLOCK = 4 * 1024 * 1024
 
 
 @translate_decoder_errors()
