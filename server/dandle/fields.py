@@ -37,7 +37,7 @@ ClientGeneratedId = Annotated[
     ),
 ]
 
-# The default of a PATCH field. Defaults are not validated, so `title: Title = OMITTED` can be
+# The default of an optional field. Defaults are not validated, so `title: Title = OMITTED` can be
 # left out, while an explicit null is refused unless the field's type allows it.
 OMITTED: Any = None
 

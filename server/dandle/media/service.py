@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ScalarSelect, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -31,8 +31,18 @@ async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:
     return media_item
 
 
+def select_next_position(memory_id: UUID) -> ScalarSelect[int]:
+    next_position = func.coalesce(func.max(MediaItem.position) + 1, 0)
+    return select(next_position).where(MediaItem.memory_id == memory_id).scalar_subquery()
+
+
 async def add_media_item(
-    db: AsyncSession, *, memory_id: UUID, media_id: UUID, position: int, stored_media: StoredMedia
+    db: AsyncSession,
+    *,
+    memory_id: UUID,
+    media_id: UUID,
+    position: int | None,
+    stored_media: StoredMedia,
 ) -> MediaItem:
     """Return the new item, or the existing one if media_id was uploaded before."""
     memory = await lock_editable_memory(db, memory_id=memory_id)
@@ -48,7 +58,7 @@ async def add_media_item(
             height=stored_media.height,
             duration_s=stored_media.duration_s,
             bytes=stored_media.byte_count,
-            position=position,
+            position=select_next_position(memory_id) if position is None else position,
         )
         .on_conflict_do_nothing()
         .returning(MediaItem)

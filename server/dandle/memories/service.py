@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
 from dandle.errors import FieldError, ForbiddenError
-from dandle.fields import apply_changes
+from dandle.fields import apply_changes, reject_future_date
 from dandle.memberships.access import require_can_add, require_parent
 from dandle.memberships.models import Role
 from dandle.memories.access import lock_editable_memory
@@ -37,11 +37,8 @@ def validate_content(memory: Memory | MemoryCreate) -> None:
         raise FieldError("story", "story must not be empty for a note")
 
 
-def validate_taken_on(taken_on: date, *, today: date) -> None:
-    if taken_on > today + FUTURE_DATE_TOLERANCE:
-        raise FieldError(
-            "taken_on", "taken_on must not be in the future", error_type="date_in_future"
-        )
+def validate_taken_on(taken_on: date | None, *, today: date) -> None:
+    reject_future_date("taken_on", taken_on, today=today + FUTURE_DATE_TOLERANCE)
 
 
 async def require_album(db: AsyncSession, *, album_id: UUID, child_id: UUID) -> None:
@@ -51,14 +48,17 @@ async def require_album(db: AsyncSession, *, album_id: UUID, child_id: UUID) -> 
         )
 
 
-async def insert_memory(db: AsyncSession, *, payload: MemoryCreate, author_id: UUID) -> None:
+async def insert_memory(
+    db: AsyncSession, *, payload: MemoryCreate, author_id: UUID, today: date
+) -> None:
     membership = await require_can_add(db, child_id=payload.child_id)
     if payload.album_id is not None:
         await require_album(db, album_id=payload.album_id, child_id=payload.child_id)
     await db.execute(
         insert(Memory)
         .values(
-            **payload.model_dump(exclude={"visibility"}),
+            **payload.model_dump(exclude={"taken_on", "visibility"}),
+            taken_on=payload.taken_on or today,
             visibility=payload.visibility if membership.role == Role.PARENT else Visibility.ALL,
             normalized_story=normalize_text(payload.story),
             author_id=author_id,
@@ -76,14 +76,16 @@ async def create_memory(
     validate_content(payload)
     validate_taken_on(payload.taken_on, today=today)
     if await db.get(Memory, payload.id) is None:
-        await insert_memory(db, payload=payload, author_id=author_id)
+        await insert_memory(db, payload=payload, author_id=author_id, today=today)
 
     memory = await lock_editable_memory(db, memory_id=payload.id)
     if memory.author_id != author_id or memory.child_id != payload.child_id:
         raise ForbiddenError(f"memory_id={payload.id} belongs to another author or child")
     if memory.upload_state != UploadState.READY:
-        memory.media_count = min(memory.media_count, payload.media_count)
-        validate_content(memory)
+        if payload.media_count < memory.media_count:
+            await require_can_add(db, child_id=memory.child_id)
+            memory.media_count = payload.media_count
+            validate_content(memory)
         await reconcile_with_media_items(db, memory=memory)
 
 
@@ -91,6 +93,9 @@ async def update_memory(
     db: AsyncSession, *, memory_id: UUID, changes: MemoryUpdate, today: date
 ) -> None:
     memory = await lock_editable_memory(db, memory_id=memory_id)
+    if memory.upload_state != UploadState.READY:
+        # A lower media_count can publish the memory.
+        await require_can_add(db, child_id=memory.child_id)
     if changes.taken_on not in (None, memory.taken_on):
         validate_taken_on(changes.taken_on, today=today)
     if changes.album_id is not None and changes.album_id != memory.album_id:

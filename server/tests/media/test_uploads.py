@@ -69,6 +69,16 @@ async def test_items_are_ordered_by_position(parent, pending_memory):
     assert memory["cover_media"]["id"] == first_item["id"]
 
 
+async def test_file_without_id_and_position_is_appended(parent, pending_memory):
+    await upload_media(parent, pending_memory, position=4)
+
+    response = await parent.post(
+        f"/memories/{pending_memory['id']}/media", files={"file": build_jpeg()}
+    )
+
+    assert response.json()["position"] == 5
+
+
 async def test_repeated_upload_stores_one_item(parent, pending_memory, settings):
     media_id = str(uuid4())
 
@@ -145,7 +155,8 @@ async def test_file_one_byte_over_the_limit_is_refused(parent, pending_memory, m
 
 async def test_invalid_form_names_each_field(parent, pending_memory):
     response = await parent.post(
-        f"/memories/{pending_memory['id']}/media", data={"file": "text", "position": "-1"}
+        f"/memories/{pending_memory['id']}/media",
+        data={"file": "text", "id": "1", "position": "-1"},
     )
 
     locations = [error["loc"] for error in response.json()["detail"]]

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -13,6 +13,7 @@ from tests.support.memories import (
     list_items,
     upload_media,
 )
+from tests.support.responses import get_error
 
 
 async def test_note_is_ready_at_once(parent, child):
@@ -35,6 +36,23 @@ async def test_visibility_of_a_parent_defaults_to_family(parent, child):
     response = await parent.post("/memories", json=payload)
 
     assert response.json()["visibility"] == "family"
+
+
+async def test_taken_on_defaults_to_today_in_the_user_time_zone(create_actor, time_machine):
+    time_machine.move_to(datetime(2025, 7, 21, 20, tzinfo=UTC))
+    author = await create_actor("Mum", time_zone="Pacific/Auckland")
+    payload = build_memory_payload(await create_child(author))
+    del payload["taken_on"]
+
+    response = await author.post("/memories", json=payload)
+
+    assert response.json()["taken_on"] == "2025-07-22"
+
+
+async def test_media_count_of_a_photo_memory_defaults_to_one(parent, child):
+    memory = await create_memory(parent, child, type="photo")
+
+    assert (memory["upload_state"], memory["media_count"]) == ("pending", 1)
 
 
 async def test_memory_of_a_follower_is_visible_to_all(contributor, child):
@@ -84,6 +102,17 @@ async def test_repeat_with_a_lower_media_count_completes_the_memory(parent, chil
     repeated_memory = await create_memory(parent, child, id=memory["id"], media_count=1)
 
     assert repeated_memory["upload_state"] == "ready"
+
+
+async def test_repeat_cannot_complete_a_memory_after_can_add_is_revoked(parent, contributor, child):
+    memory = await create_memory(contributor, child, media_count=2)
+    await upload_media(contributor, memory)
+    await parent.patch(f"/memberships/{contributor.membership_id}", json={"can_add": False})
+    payload = build_memory_payload(child, id=memory["id"], media_count=1)
+
+    response = await contributor.post("/memories", json=payload)
+
+    assert get_error(response) == (403, "cannot_add")
 
 
 async def test_id_of_a_hidden_memory_is_refused(parent, child, stranger):

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.actors import create_child
 from tests.support.memories import create_album, create_memory, get_memory, upload_media
+from tests.support.responses import get_error
 
 
 async def patch_memory(actor, memory, **changes):
@@ -125,3 +126,13 @@ async def test_memory_outlives_the_account_of_its_author(
 
     author = (await get_memory(parent, memory))["author"]
     assert author == {"id": None, "display_name": None, "is_former_member": True}
+
+
+async def test_unfinished_memory_cannot_be_completed_without_can_add(parent, contributor, child):
+    memory = await create_memory(contributor, child, media_count=2)
+    await upload_media(contributor, memory)
+    await parent.patch(f"/memberships/{contributor.membership_id}", json={"can_add": False})
+
+    response = await patch_memory(contributor, memory, media_count=1)
+
+    assert get_error(response) == (403, "cannot_add")
