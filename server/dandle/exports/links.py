@@ -1,39 +1,22 @@
 """Download links that are valid for one parent, one child and a limited time."""
 
-import hashlib
 from datetime import timedelta
 from uuid import UUID
 
-from itsdangerous import BadSignature, TimestampSigner
-
 from dandle.clock import get_current_time
 from dandle.config import Settings
-from dandle.errors import ForbiddenError
 from dandle.exports.schemas import ExportLink
+from dandle.url_tokens import UrlTokenIssuer
 
 LINK_LIFETIME = timedelta(minutes=10)
 
 
-def create_signer(settings: Settings, child_id: UUID) -> TimestampSigner:
-    return TimestampSigner(
-        settings.secret_key.get_secret_value(),
-        salt=f"export-{child_id}",
-        digest_method=hashlib.sha256,
-    )
+def build_archive_path(child_id: UUID) -> str:
+    return f"/children/{child_id}/export/archive"
 
 
 def create_export_link(settings: Settings, *, child_id: UUID, user_id: UUID) -> ExportLink:
-    token = create_signer(settings, child_id).sign(user_id.hex).decode()
-    return ExportLink(
-        url=f"/children/{child_id}/export/archive?token={token}",
-        expires_at=get_current_time() + LINK_LIFETIME,
-    )
-
-
-def verify_export_token(settings: Settings, *, child_id: UUID, token: str) -> UUID:
-    """Return the id of the user for whom `token` was signed."""
-    try:
-        user_id = create_signer(settings, child_id).unsign(token, max_age=LINK_LIFETIME.seconds)
-    except BadSignature as error:
-        raise ForbiddenError(f"token is expired or invalid for child_id={child_id}") from error
-    return UUID(user_id.decode())
+    expires_at = get_current_time().replace(microsecond=0) + LINK_LIFETIME
+    issuer = UrlTokenIssuer(settings, user_id=user_id, expiry_timestamp=int(expires_at.timestamp()))
+    path = build_archive_path(child_id)
+    return ExportLink(url=f"{path}?token={issuer.issue_token(path)}", expires_at=expires_at)

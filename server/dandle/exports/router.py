@@ -10,6 +10,7 @@ from dandle.exports.records import Overview
 from dandle.exports.schemas import ExportLink, ExportSummary
 from dandle.media.dependencies import Storage
 from dandle.memberships.access import require_parent
+from dandle.url_tokens import verify_url_token
 
 ZIP_MEDIA_TYPE = "application/zip"
 
@@ -37,7 +38,7 @@ async def create_export_link(
 async def download_export(
     child_id: UUID, token: str, database: AppDatabase, settings: AppSettings, storage: Storage
 ) -> StreamingResponse:
-    user_id = links.verify_export_token(settings, child_id=child_id, token=token)
+    user_id = verify_url_token(settings, path=links.build_archive_path(child_id), token=token)
     async with database.open_user_session(user_id) as db:
         overview = await service.get_overview(db, child_id=child_id)
         memory_ids = await service.list_memory_ids(db, child_id=child_id)

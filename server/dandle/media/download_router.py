@@ -13,13 +13,9 @@ from dandle.media import service
 from dandle.media.dependencies import Storage
 from dandle.media.models import MediaItem
 from dandle.media.references import find_referenced_file_ids
-from dandle.media.signing import (
-    EXPIRY_WINDOW_SECONDS,
-    build_media_item_path,
-    build_photo_path,
-    verify_media_token,
-)
+from dandle.media.signing import EXPIRY_WINDOW_SECONDS, build_media_item_path, build_photo_path
 from dandle.media.storage import IMAGE_SUFFIX, THUMBNAIL_SUFFIX, MediaStorage, build_key
+from dandle.url_tokens import verify_url_token
 
 FILE_HEADERS = {
     "Cache-Control": f"private, max-age={EXPIRY_WINDOW_SECONDS}",
@@ -39,7 +35,7 @@ router = APIRouter(
 async def authorize_media_item(
     media_id: UUID, token: str, settings: AppSettings, database: AppDatabase
 ) -> MediaItem:
-    user_id = verify_media_token(settings, path=build_media_item_path(media_id), token=token)
+    user_id = verify_url_token(settings, path=build_media_item_path(media_id), token=token)
     async with database.open_user_session(user_id) as db:
         return await service.get_media_item(db, media_id=media_id)
 
@@ -47,7 +43,7 @@ async def authorize_media_item(
 async def authorize_photo(
     photo_id: UUID, token: str, settings: AppSettings, database: AppDatabase
 ) -> UUID:
-    user_id = verify_media_token(settings, path=build_photo_path(photo_id), token=token)
+    user_id = verify_url_token(settings, path=build_photo_path(photo_id), token=token)
     async with database.open_user_session(user_id) as db:
         if not await find_referenced_file_ids(db, file_ids=[photo_id]):
             raise ForbiddenError(f"photo_id={photo_id} is not visible to the caller")

@@ -5,7 +5,6 @@ from contextlib import contextmanager
 from dandle.errors import (
     ConflictError,
     DomainError,
-    ForbiddenError,
     TooLargeError,
     UnsupportedMediaError,
 )
@@ -24,10 +23,6 @@ class ImageTooLargeError(TooLargeError):
 
 class VideoTooLongError(TooLargeError):
     code = "video_too_long"
-
-
-class MediaUrlExpiredError(ForbiddenError):
-    code = "media_url_expired"
 
 
 class TooManyMediaItemsError(ConflictError):

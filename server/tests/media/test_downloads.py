@@ -66,7 +66,7 @@ async def test_url_expires_within_an_hour(anonymous, url, advance_clock):
 
     response = await anonymous.get(url)
 
-    assert (response.status_code, response.json()["code"]) == (403, "media_url_expired")
+    assert (response.status_code, response.json()["code"]) == (403, "url_expired")
 
 
 async def test_url_is_constant_within_an_expiry_window(family, memory, time_machine):
@@ -88,6 +88,13 @@ async def test_token_is_not_valid_for_another_item(parent, child, anonymous, mem
 
 async def test_token_is_not_valid_for_another_user(parent, family, anonymous, url):
     response = await anonymous.get(url.replace(UUID(family.id).hex, UUID(parent.id).hex))
+
+    assert response.status_code == 403
+
+
+async def test_token_with_a_changed_last_character_is_refused(anonymous, url):
+    # Base64 has spare bits there, so the next character decodes to the same signature.
+    response = await anonymous.get(url[:-1] + chr(ord(url[-1]) + 1))
 
     assert response.status_code == 403
 
