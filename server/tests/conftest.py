@@ -17,6 +17,7 @@ from dev.fake_mailer import FakeMailer
 from dev.fake_push_service import FakePushService
 from dev.fake_sms import FakeSmsSender
 from tests.support import actors
+from tests.support.children import create_child
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -99,11 +100,11 @@ def database(app):
 def execute_owner_sql(database):
     """Run and commit one statement as the database's owner, without row-level security."""
 
-    async def execute(statement, **parameters):
+    async def execute_statement(statement, **parameters):
         async with database.open_privileged_session() as db:
             return await db.execute(text(statement), parameters)
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
@@ -111,7 +112,7 @@ def record_queries(database):
     """`with record_queries() as statements` collects the SQL that the block sends."""
 
     @contextmanager
-    def record():
+    def record_statements():
         statements = []
 
         def append_statement(statement, **_):
@@ -122,7 +123,7 @@ def record_queries(database):
         yield statements
         event.remove(engine, "before_cursor_execute", append_statement)
 
-    return record
+    return record_statements
 
 
 @pytest.fixture
@@ -132,12 +133,12 @@ def create_actor(app):
 
 @pytest.fixture
 def create_member(create_actor, child):
-    async def create(display_name, **membership_fields):
+    async def create_joined_actor(display_name, **membership_fields):
         actor = await create_actor(display_name)
         await actor.join_child(child, **membership_fields)
         return actor
 
-    return create
+    return create_joined_actor
 
 
 @pytest.fixture
@@ -153,7 +154,7 @@ async def parent(create_actor):
 @pytest.fixture
 async def child(parent):
     """Mia, a girl born on 2024-01-15, as the API returns her to parent, who created her."""
-    child = await actors.create_child(parent)
+    child = await create_child(parent)
     parent.membership_id = child["membership_id"]
     return child
 
@@ -171,6 +172,12 @@ async def family(create_member):
 @pytest.fixture
 async def friend(create_member):
     return await create_member("Alex", role="friend")
+
+
+@pytest.fixture
+async def contributor(create_member):
+    """A follower who can add memories."""
+    return await create_member("Aunt", role="family", can_add=True)
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ import pytest
 from dandle.cleanup import CleanupResult, delete_expired_data
 from tests.support.accounts import PHONE
 from tests.support.invites import create_invite_code
-from tests.support.memories import create_photo_memory, list_stored_files
+from tests.support.memories import create_photo_memory
+from tests.support.storage import list_stored_files
 
 
 @pytest.mark.parametrize(

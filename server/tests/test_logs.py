@@ -9,8 +9,9 @@ from dandle.config import Settings
 from dev.databases import create_temporary_database
 from dev.server_process import ServerProcess
 from tests.support.accounts import PHONE, read_latest_code, sign_in, sign_up
-from tests.support.actors import ACTOR_PASSWORD, create_child
-from tests.support.invites import create_invite_code
+from tests.support.actors import ACTOR_PASSWORD
+from tests.support.children import create_child
+from tests.support.invites import accept_invite, create_invite_code
 from tests.support.memories import create_photo_memory
 from tests.support.message_servers import run_sms_gateway, run_smtp_server
 
@@ -53,7 +54,7 @@ async def use_url_secrets(client):
     export_url = (await client.post(f"/children/{child['id']}/export")).json()["url"]
     for url in (f"/invite/{invite_code}", media_url, export_url, "/memories?search_text=midwife"):
         (await client.get(url)).raise_for_status()
-    await client.post(f"/invites/{invite_code}/accept")
+    await accept_invite(client, invite_code)
     return {
         "invite_code": invite_code,
         "media_signature": media_url.rpartition(".")[2],
@@ -78,7 +79,7 @@ async def server_run(tmp_path_factory):
             )
             with ServerProcess(settings, log_path=log_path) as server:
                 async with httpx.AsyncClient(
-                    base_url=server.url, timeout=REQUEST_TIMEOUT_SECONDS
+                    base_url=server.url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
                 ) as client:
                     secrets = await use_account_secrets(client, inbox=inbox, gateway=gateway)
                     secrets |= await use_url_secrets(client)

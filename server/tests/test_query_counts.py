@@ -1,14 +1,22 @@
 """No route's query count grows with its result. The OpenAPI document supplies the list routes."""
 
-from datetime import timedelta
-
 import pytest
 
 from dandle.app import create_api
 from dandle.clock import get_current_time
 from dandle.record_book.questions import QUESTIONS
-from tests.support.actors import create_child
-from tests.support.memories import create_album, create_photo_memory, upload_media
+from tests.support.children import create_child
+from tests.support.growth import create_growth_entry
+from tests.support.invites import create_invite_code
+from tests.support.memories import (
+    create_album,
+    create_comment,
+    create_photo_memory,
+    like_memory,
+    upload_media,
+)
+from tests.support.record_book import build_answer_path
+from tests.support.vaccinations import create_vaccine_dose
 
 # These return bundled data, whose size is fixed.
 STATIC_LIST_PATHS = {"/record-questions", "/children/{child_id}/vaccine-schedules"}
@@ -30,8 +38,6 @@ async def memory(parent, child):
 
 @pytest.fixture
 def add_row_to_every_list(parent, child, memory, create_member):
-    child_path = f"/children/{child['id']}"
-    memory_path = f"/memories/{memory['id']}"
     today = get_current_time().date()
 
     async def add_memories(row_number):
@@ -46,29 +52,27 @@ def add_row_to_every_list(parent, child, memory, create_member):
         await add_memories(row_number)
         await create_child(parent)
         member = await create_member("Relative", role="family")
-        await member.put(f"{memory_path}/like")
-        await member.post(f"{memory_path}/comments", json={"body": "Lovely"})
-        await parent.post("/invites", json={"child_id": child["id"], "role": "family"})
-        answer_path = f"{child_path}/record-answers/{QUESTIONS[row_number].id}"
+        await like_memory(member, memory)
+        await create_comment(member, memory)
+        await create_invite_code(parent, child)
+        answer_path = build_answer_path(child, QUESTIONS[row_number].id)
         await parent.put(answer_path, json={"text": "Answer"})
-        entry = {"measured_on": f"2024-05-0{row_number}", "weight_kg": 6}
-        await parent.post(f"{child_path}/growth-entries", json=entry)
-        dose = {"name": "Dose", "due_on": (today + timedelta(days=row_number)).isoformat()}
-        await parent.post(f"{child_path}/vaccine-doses", json=dose)
+        await create_growth_entry(parent, child, measured_on=f"2024-05-0{row_number}")
+        await create_vaccine_dose(parent, child, due_on=today.isoformat())
 
     return add_rows
 
 
 @pytest.fixture
 def count_rows_and_queries(parent, child, memory, record_queries):
-    async def count(path, list_field):
+    async def request_and_count(path, list_field):
         url = path.format(child_id=child["id"], memory_id=memory["id"])
         query = {"month": "2024-05"} if path.endswith("/day-counts") else {}
         with record_queries() as statements:
             response = await parent.get(url, params=query)
         return len(response.raise_for_status().json()[list_field]), len(statements)
 
-    return count
+    return request_and_count
 
 
 @pytest.mark.parametrize(

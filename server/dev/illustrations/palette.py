@@ -1,4 +1,4 @@
-"""Colours that several scenes share. A colour of one scene is written where it is used."""
+"""Colors that several scenes share. A color of one scene is written where it is used."""
 
 INK = "#3A2B35"
 WHITE = "#FFFFFF"

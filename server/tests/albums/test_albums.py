@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.memories import (
-    create_album,
-    create_memory,
-    create_photo_memory,
-    get_ids,
-    get_memory,
-    list_items,
-)
+from tests.support.memories import create_album, create_memory, create_photo_memory, get_memory
+from tests.support.responses import get_ids, list_items
 
 
 @pytest.fixture

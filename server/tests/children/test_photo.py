@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.family_records import put_child_photo
-from tests.support.memories import list_stored_files
+from tests.support.children import put_child_photo
+from tests.support.memberships import end_membership
+from tests.support.storage import list_stored_files
 
 
 async def get_photo(actor, child):
@@ -24,7 +25,7 @@ async def test_follower_downloads_the_photo(friend, anonymous, child):
 async def test_photo_url_stops_working_when_its_member_is_removed(parent, friend, anonymous, child):
     url = (await get_photo(friend, child))["url"]
 
-    await parent.delete(f"/memberships/{friend.membership_id}")
+    await end_membership(parent, friend)
 
     assert (await anonymous.get(url)).status_code == 403
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.memories import create_memory, get_ids, list_items
+from tests.support.memories import create_memory
+from tests.support.responses import get_ids, list_items
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ import pytest
 from tests.contract.access_rules import ALLOWED, SAMPLES_BY_OPERATION_NAME
 from tests.contract.sample_requests import OPERATIONS_BY_NAME, send_sample
 from tests.support.family_records import PARENTS_ONLY_TEXT
+from tests.support.memberships import end_membership
 
 READ_OPERATION_NAMES = [name for name in SAMPLES_BY_OPERATION_NAME if name.startswith("GET ")]
 # The rest return no body, and some of them end the session or delete the records.
@@ -82,7 +83,7 @@ async def test_no_read_shows_parents_only_text_to_a_follower(callers, record_ids
 
 
 async def test_after_removal_only_an_invite_shows_anything_of_the_child(parent, family, record_ids):
-    await parent.delete(f"/memberships/{family.membership_id}")
+    await end_membership(parent, family)
 
     exposures = await find_exposures(
         family, READ_OPERATION_NAMES, record_ids, values=['"Mia"', f'"{record_ids["child_id"]}"']

@@ -47,7 +47,7 @@ FIELDS_BY_LOCATION = {
 def send_to_fields(parent, record_ids):
     """Send value in each selected field, and return the fields that got each status code."""
 
-    async def send(value, *, location, is_selected=lambda name, schema: True):
+    async def send_value(value, *, location, is_selected=lambda name, schema: True):
         fields_by_status = {}
         for operation_name, field_name, schema in FIELDS_BY_LOCATION[location]:
             if is_selected(field_name, schema):
@@ -59,7 +59,7 @@ def send_to_fields(parent, record_ids):
                 fields.append(f"{operation_name} {field_name}")
         return fields_by_status
 
-    return send
+    return send_value
 
 
 @pytest.mark.parametrize(

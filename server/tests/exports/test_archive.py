@@ -2,22 +2,27 @@ import pytest
 from PIL import ExifTags
 
 from dandle.exports import archive as archive_module
-from tests.support.actors import create_child
+from tests.support.children import create_child
 from tests.support.exports import ExportPage, download_archive, list_media_paths, read_album
 from tests.support.image_files import build_jpeg, parse_image
 from tests.support.memories import (
     create_album,
+    create_comment,
     create_memory,
     create_photo_memory,
-    get_ids,
-    list_stored_files,
+    like_memory,
     upload_media,
 )
-from tests.support.notifications import create_comment, like_memory
+from tests.support.responses import get_ids
+from tests.support.storage import list_stored_files
 from tests.support.video_files import build_video
 
 HTML_STORY = '<script>alert("Mia")</script> & <img src=x>\n👶'
 JPEG_START_OF_SCAN = b"\xff\xda"
+
+
+def strip_jpeg_headers(name, content):
+    return content.partition(JPEG_START_OF_SCAN)[2] if name.endswith(".jpg") else content
 
 
 @pytest.fixture
@@ -65,9 +70,6 @@ async def test_media_has_dated_paths(full_archive):
 
 
 async def test_archive_holds_every_stored_file_without_reencoding(full_archive, settings):
-    def strip_jpeg_headers(name, content):
-        return content.partition(JPEG_START_OF_SCAN)[2] if name.endswith(".jpg") else content
-
     stored_paths = list_stored_files(settings.media_directory)
     exported_names = set(full_archive.namelist()) - {"album.json", "index.html"}
 

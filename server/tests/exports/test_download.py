@@ -1,15 +1,13 @@
-from datetime import timedelta
 from uuid import UUID
 
 import pytest
-import time_machine
 from anyio import to_thread
 
-from dandle.clock import get_current_time
 from dandle.errors import ForbiddenError
 from dandle.exports import archive
-from tests.support.actors import create_child
+from tests.support.children import create_child
 from tests.support.exports import create_export_url
+from tests.support.memberships import end_membership
 from tests.support.memories import create_memory, create_photo_memory
 
 
@@ -50,11 +48,11 @@ async def test_follower_cannot_create_a_link(family, child):
     assert response.status_code == 403
 
 
-async def test_link_expires_after_ten_minutes(parent, child, anonymous):
+async def test_link_expires_after_ten_minutes(parent, child, anonymous, advance_clock):
     url = await create_export_url(parent, child)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=10, seconds=2)):
-        response = await anonymous.get(url)
+    advance_clock(minutes=10)
+    response = await anonymous.get(url)
 
     assert response.status_code == 403
 
@@ -62,7 +60,7 @@ async def test_link_expires_after_ten_minutes(parent, child, anonymous):
 async def test_link_stops_working_when_its_parent_is_removed(parent, co_parent, child, anonymous):
     url = await create_export_url(co_parent, child)
 
-    await parent.delete(f"/memberships/{co_parent.membership_id}")
+    await end_membership(parent, co_parent)
 
     assert (await anonymous.get(url)).status_code == 403
 
@@ -81,7 +79,7 @@ async def test_paused_stream_holds_no_connection(memory_stream, database):
 
 
 async def test_removal_ends_a_stream_that_has_started(parent, co_parent, memory_stream):
-    await parent.delete(f"/memberships/{co_parent.membership_id}")
+    await end_membership(parent, co_parent)
 
     with pytest.raises(ForbiddenError):
         await to_thread.run_sync(next, memory_stream)

@@ -41,10 +41,10 @@ async def pending_memory(client, child):
 def download_all_files(client):
     """Return the status of each item and thumbnail of a memory, which must be ready."""
 
-    async def download(memory):
+    async def download_files(memory):
         detail = await get_memory(client, memory)
         assert detail["upload_state"] == "ready"
         urls = [item[field] for item in detail["media"] for field in ("url", "thumbnail_url")]
         return [(await client.get(url)).status_code for url in urls]
 
-    return download
+    return download_files

@@ -8,7 +8,9 @@ import psutil
 import pytest
 
 from tests.support.image_files import build_jpeg
-from tests.support.memories import create_memory, get_memory, list_stored_files, upload_media
+from tests.support.memories import create_memory, get_memory, upload_media
+from tests.support.responses import get_error
+from tests.support.storage import list_stored_files
 from tests.support.video_files import build_video
 
 FILE_SIZE_LIMIT_BYTES = 30_000
@@ -68,5 +70,5 @@ async def test_full_disk_that_only_fsync_reports_gets_507(parent, child, setting
 
     response = await upload_media(parent, memory)
 
-    assert (response.status_code, response.json()["code"]) == (507, "storage_full")
+    assert get_error(response) == (507, "storage_full")
     assert list_stored_files(settings.media_directory) == []

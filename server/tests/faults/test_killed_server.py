@@ -8,7 +8,8 @@ from sqlalchemy import text
 from dandle.cleanup import delete_expired_data
 from tests.support.image_files import build_jpeg
 from tests.support.locks import wait_until_blocked
-from tests.support.memories import get_memory, list_stored_files, upload_media
+from tests.support.memories import get_memory, upload_media
+from tests.support.storage import list_stored_files
 
 
 @pytest.fixture

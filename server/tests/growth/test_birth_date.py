@@ -2,8 +2,9 @@ import asyncio
 
 import pytest
 
-from tests.support.actors import create_child
-from tests.support.health import create_growth_entry, get_field_messages, post_growth_entry
+from tests.support.children import create_child
+from tests.support.growth import create_growth_entry, post_growth_entry
+from tests.support.responses import get_field_messages
 
 BEFORE_BIRTH_MESSAGES = {"measured_on": "measured_on must not be before birth_date=2024-01-15"}
 

@@ -2,13 +2,10 @@ from datetime import datetime
 
 import pytest
 
-from tests.support.actors import create_child
-from tests.support.health import (
-    create_growth_entry,
-    get_field_messages,
-    list_growth_entries,
-    post_growth_entry,
-)
+from tests.support.children import create_child
+from tests.support.growth import create_growth_entry, list_growth_entries, post_growth_entry
+from tests.support.notifications import get_recipient_ids
+from tests.support.responses import get_field_messages
 
 
 async def test_co_parent_reads_created_entry(parent, co_parent, child):
@@ -135,7 +132,4 @@ async def test_live_update_reaches_only_parents(parent, co_parent, family, child
 
     await create_growth_entry(parent, child)
 
-    assert {(str(user_id), event.type) for user_id, event in push_service.sent_events} == {
-        (parent.id, "growth_entry"),
-        (co_parent.id, "growth_entry"),
-    }
+    assert get_recipient_ids(push_service, "growth_entry") == {parent.id, co_parent.id}

@@ -3,8 +3,8 @@ from datetime import date, timedelta
 import pytest
 
 from dandle.growth.percentiles import compute_correction_days
-from tests.support.actors import create_child
-from tests.support.health import create_growth_entry, list_growth_entries
+from tests.support.children import create_child
+from tests.support.growth import create_growth_entry, list_growth_entries
 
 
 @pytest.fixture

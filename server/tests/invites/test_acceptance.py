@@ -1,13 +1,10 @@
 import pytest
 
 from dandle.invites.codes import normalize_invite_code
-from tests.support.invites import create_invite_code
+from tests.support.invites import accept_invite, create_invite_code
 from tests.support.locks import race_requests
+from tests.support.memberships import end_membership
 from tests.support.responses import get_error, get_item_values, get_sorted_status_codes
-
-
-async def accept_invite(actor, code):
-    return await actor.post(f"/invites/{code}/accept")
 
 
 async def test_preview_names_the_child_and_the_inviter(stranger, code):
@@ -99,7 +96,7 @@ async def test_removed_member_returns_with_the_new_role_and_can_add_off(
 
 
 async def test_removed_parent_cannot_return_with_a_code_that_they_saw(parent, co_parent, code):
-    await parent.delete(f"/memberships/{co_parent.membership_id}")
+    await end_membership(parent, co_parent)
 
     response = await accept_invite(co_parent, code)
 
@@ -107,7 +104,7 @@ async def test_removed_parent_cannot_return_with_a_code_that_they_saw(parent, co
 
 
 async def test_departed_parent_cannot_return_with_a_code_that_they_saw(co_parent, code):
-    await co_parent.delete(f"/memberships/{co_parent.membership_id}")
+    await end_membership(co_parent, co_parent)
 
     response = await accept_invite(co_parent, code)
 
@@ -115,7 +112,7 @@ async def test_departed_parent_cannot_return_with_a_code_that_they_saw(co_parent
 
 
 async def test_removed_member_returns_with_an_invite_created_afterwards(parent, family, child):
-    await parent.delete(f"/memberships/{family.membership_id}")
+    await end_membership(parent, family)
 
     response = await accept_invite(family, await create_invite_code(parent, child))
 

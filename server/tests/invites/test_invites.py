@@ -1,6 +1,6 @@
 import re
 
-from tests.support.invites import create_invite_code
+from tests.support.invites import accept_invite, create_invite_code
 from tests.support.responses import get_error, get_item_values
 
 
@@ -16,7 +16,7 @@ async def test_link_points_to_the_public_url(parent, child, code):
 
 async def test_list_omits_used_invites(parent, stranger, child, code):
     open_code = await create_invite_code(parent, child)
-    await stranger.post(f"/invites/{code}/accept")
+    await accept_invite(stranger, code)
 
     response = await parent.get(f"/children/{child['id']}/invites")
 
@@ -35,13 +35,13 @@ async def test_list_omits_expired_invites(parent, child, advance_clock):
 async def test_invite_revoked_by_a_co_parent_cannot_be_accepted(co_parent, stranger, code):
     await co_parent.delete(f"/invites/{code}")
 
-    response = await stranger.post(f"/invites/{code}/accept")
+    response = await accept_invite(stranger, code)
 
     assert get_error(response) == (410, "invite_invalid")
 
 
 async def test_revoking_an_accepted_invite_is_refused(parent, stranger, code):
-    await stranger.post(f"/invites/{code}/accept")
+    await accept_invite(stranger, code)
 
     response = await parent.delete(f"/invites/{code}")
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.invites import accept_invite
+
 
 async def test_page_links_to_the_app(anonymous, code):
     response = await anonymous.get(f"/invite/{code}")
@@ -23,7 +25,7 @@ async def test_page_names_nobody(anonymous, code, name):
 async def test_page_does_not_consume_the_invite(anonymous, stranger, code):
     await anonymous.get(f"/invite/{code}")
 
-    assert (await stranger.post(f"/invites/{code}/accept")).status_code == 200
+    assert (await accept_invite(stranger, code)).status_code == 200
 
 
 async def test_page_says_that_an_expired_invite_is_no_longer_valid(anonymous, code, advance_clock):

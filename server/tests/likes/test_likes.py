@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.memories import create_memory, get_memory, list_items
+from tests.support.memories import create_memory, get_memory, like_memory
+from tests.support.responses import list_items
 
 
 @pytest.fixture
@@ -8,26 +9,26 @@ async def memory(parent, child):
     return await create_memory(parent, child)
 
 
-async def like_memory(memory, *actors):
+async def add_likes(memory, *actors):
     for actor in actors:
-        (await actor.put(f"/memories/{memory['id']}/like")).raise_for_status()
+        await like_memory(actor, memory)
 
 
 async def test_liking_twice_counts_once(family, memory):
-    await like_memory(memory, family, family)
+    await add_likes(memory, family, family)
 
     assert (await get_memory(family, memory))["like_count"] == 1
 
 
 async def test_is_liked_describes_the_caller(parent, family, memory):
-    await like_memory(memory, family)
+    await add_likes(memory, family)
 
     assert (await get_memory(family, memory))["is_liked"] is True
     assert (await get_memory(parent, memory))["is_liked"] is False
 
 
 async def test_unliking_removes_only_the_like_of_the_caller(parent, family, memory):
-    await like_memory(memory, parent, family)
+    await add_likes(memory, parent, family)
 
     await parent.delete(f"/memories/{memory['id']}/like")
 
@@ -41,7 +42,7 @@ async def test_liker_names_are_the_latest_three_others(
 ):
     uncle = await create_member("Uncle", role="family")
 
-    await like_memory(memory, uncle, co_parent, family, friend, parent)
+    await add_likes(memory, uncle, co_parent, family, friend, parent)
 
     assert (await get_memory(parent, memory))["liker_names"] == ["Alex", "Grandma", "Dad"]
 

@@ -6,8 +6,10 @@ import pytest
 from dandle.media.cleanup import delete_interrupted_uploads, delete_queued_files
 from dandle.media.processing import store_image
 from dandle.media.storage import MediaStorage, parse_file_id
+from tests.support.children import delete_child
 from tests.support.image_files import build_jpeg
-from tests.support.memories import create_photo_memory, list_stored_files
+from tests.support.memories import create_photo_memory
+from tests.support.storage import list_stored_files
 
 
 @pytest.fixture
@@ -17,12 +19,12 @@ def storage(settings):
 
 @pytest.fixture
 def run_cleanup(database, storage):
-    async def run():
+    async def delete_files():
         async with database.open_privileged_session() as db:
             await delete_queued_files(db, storage=storage)
             await delete_interrupted_uploads(db, storage=storage)
 
-    return run
+    return delete_files
 
 
 @pytest.fixture
@@ -42,7 +44,7 @@ async def test_removing_an_item_deletes_only_its_files(parent, child, count_stor
 async def test_deleting_a_child_deletes_its_files(parent, child, count_stored_files):
     await create_photo_memory(parent, child, media_count=2)
 
-    await parent.delete(f"/children/{child['id']}", params={"confirmation_name": child["name"]})
+    await delete_child(parent, child)
 
     assert count_stored_files() == 0
 

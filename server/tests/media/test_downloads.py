@@ -5,6 +5,7 @@ import pytest
 
 from dandle.clock import get_current_time
 from tests.support.memories import create_memory, create_photo_memory, get_memory, upload_media
+from tests.support.responses import get_error
 from tests.support.video_files import build_video
 
 
@@ -66,7 +67,7 @@ async def test_url_expires_within_an_hour(anonymous, url, advance_clock):
 
     response = await anonymous.get(url)
 
-    assert (response.status_code, response.json()["code"]) == (403, "url_expired")
+    assert get_error(response) == (403, "url_expired")
 
 
 async def test_url_is_constant_within_an_expiry_window(family, memory, time_machine):

@@ -1,10 +1,5 @@
-from tests.support.memories import (
-    create_memory,
-    create_photo_memory,
-    get_ids,
-    get_memory,
-    upload_media,
-)
+from tests.support.memories import create_memory, create_photo_memory, get_memory, upload_media
+from tests.support.responses import get_error, get_ids
 from tests.support.video_files import build_video
 
 
@@ -26,14 +21,14 @@ async def test_twenty_first_item_is_refused(parent, child):
 
     response = await upload_media(parent, memory, position=20)
 
-    assert (response.status_code, response.json()["code"]) == (409, "too_many_media_items")
+    assert get_error(response) == (409, "too_many_media_items")
     assert len((await get_memory(parent, memory))["media"]) == 20
 
 
 async def test_note_takes_no_item(parent, child):
     response = await upload_media(parent, await create_memory(parent, child))
 
-    assert (response.status_code, response.json()["code"]) == (409, "note_has_no_media")
+    assert get_error(response) == (409, "note_has_no_media")
 
 
 async def test_removing_an_item_lowers_media_count(parent, child):
@@ -60,7 +55,7 @@ async def test_last_item_cannot_be_removed(parent, child):
 
     response = await delete_first_item(parent, memory)
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_media_item")
+    assert get_error(response) == (409, "last_media_item")
     assert (await parent.get(memory["media"][0]["url"])).status_code == 200
 
 
@@ -73,19 +68,17 @@ async def test_type_follows_the_remaining_items(parent, child):
     assert (await get_memory(parent, memory))["type"] == "video"
 
 
-async def test_follower_cannot_add_to_the_memory_of_another_author(parent, child, create_member):
-    contributor = await create_member("Aunt", role="family", can_add=True)
+async def test_follower_cannot_add_to_the_memory_of_another_author(parent, child, contributor):
 
     response = await upload_media(contributor, await create_photo_memory(parent, child))
 
     assert response.status_code == 403
 
 
-async def test_author_needs_can_add_to_add_an_item(child, create_member, execute_owner_sql):
-    contributor = await create_member("Aunt", role="family", can_add=True)
+async def test_author_needs_can_add_to_add_an_item(child, contributor, execute_owner_sql):
     memory = await create_photo_memory(contributor, child)
     await execute_owner_sql("UPDATE memberships SET can_add = false WHERE role = 'family'")
 
     response = await upload_media(contributor, memory, position=1)
 
-    assert (response.status_code, response.json()["code"]) == (403, "cannot_add")
+    assert get_error(response) == (403, "cannot_add")

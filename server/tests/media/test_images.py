@@ -8,7 +8,7 @@ from dandle.media.errors import DamagedMediaError, ImageTooLargeError
 from dandle.media.images import build_srgb_transform, decode_image, save_image, save_thumbnail
 from tests.support.image_files import (
     RED,
-    UPRIGHT_QUADRANT_COLOURS,
+    UPRIGHT_QUADRANT_COLORS,
     WHITE,
     build_display_p3_profile,
     build_gps_exif,
@@ -18,7 +18,7 @@ from tests.support.image_files import (
     build_srgb_profile,
     draw_quadrants,
     encode_image,
-    get_quadrant_colours,
+    get_quadrant_colors,
     parse_image,
 )
 from tests.support.video_files import build_video
@@ -44,7 +44,7 @@ def transpose_quadrants(transpose):
 def test_format_is_identified_by_content(image_format):
     image = decode_content(encode_image(draw_quadrants(), image_format))
 
-    assert get_quadrant_colours(image) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(image) == UPRIGHT_QUADRANT_COLORS
 
 
 @pytest.mark.parametrize("image_format", ["MPO", "GIF"])
@@ -54,7 +54,7 @@ def test_multi_frame_file_yields_its_first_frame(image_format):
         draw_quadrants(), image_format, save_all=True, append_images=[second_frame]
     )
 
-    assert get_quadrant_colours(decode_content(content)) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(decode_content(content)) == UPRIGHT_QUADRANT_COLORS
 
 
 @pytest.mark.parametrize(
@@ -74,7 +74,7 @@ def test_exif_orientation_is_applied(orientation, stored_image):
     image = decode_content(encode_image(stored_image, exif=build_orientation_exif(orientation)))
 
     assert image.size == (96, 64)
-    assert get_quadrant_colours(image) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(image) == UPRIGHT_QUADRANT_COLORS
 
 
 @pytest.mark.parametrize("image_format", ["PNG", "WEBP", "AVIF", "HEIF", "TIFF"])
@@ -84,7 +84,7 @@ def test_orientation_is_applied_once_in_other_formats(image_format):
     image = decode_content(encode_image(stored_image, image_format, exif=build_orientation_exif(6)))
 
     assert image.size == (96, 64)
-    assert get_quadrant_colours(image) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(image) == UPRIGHT_QUADRANT_COLORS
 
 
 def test_orientation_is_applied_beside_a_malformed_exif_value():
@@ -92,14 +92,14 @@ def test_orientation_is_applied_beside_a_malformed_exif_value():
 
     image = decode_content(encode_image(stored_image, exif=build_malformed_exif(orientation=6)))
 
-    assert get_quadrant_colours(image) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(image) == UPRIGHT_QUADRANT_COLORS
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_unparsable_exif_block_is_ignored(image_format):
     content = encode_image(draw_quadrants(), image_format, exif=b"Exif\0\0not a TIFF header")
 
-    assert get_quadrant_colours(decode_content(content)) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(decode_content(content)) == UPRIGHT_QUADRANT_COLORS
 
 
 @pytest.mark.parametrize(
@@ -113,7 +113,7 @@ def test_transparent_pixels_become_white(mode, options):
 
 
 @pytest.mark.parametrize(
-    ("mode", "colour", "image_format", "expected_colour"),
+    ("mode", "color", "image_format", "expected_color"),
     [
         ("CMYK", (0, 255, 255, 0), "JPEG", RED),
         ("L", 100, "JPEG", (100, 100, 100)),
@@ -122,10 +122,10 @@ def test_transparent_pixels_become_white(mode, options):
         ("I;16B", 100 * 257, "TIFF", (100, 100, 100)),
     ],
 )
-def test_colour_mode_is_converted_to_rgb(mode, colour, image_format, expected_colour):
-    image = decode_content(encode_image(Image.new(mode, (8, 8), colour), image_format))
+def test_color_mode_is_converted_to_rgb(mode, color, image_format, expected_color):
+    image = decode_content(encode_image(Image.new(mode, (8, 8), color), image_format))
 
-    assert image.getpixel((0, 0)) == pytest.approx(expected_colour, abs=2)
+    assert image.getpixel((0, 0)) == pytest.approx(expected_color, abs=2)
 
 
 def test_display_p3_is_converted_to_srgb():
@@ -143,10 +143,10 @@ def test_srgb_profile_needs_no_transform():
 def test_malformed_icc_profile_is_ignored():
     image = decode_content(build_jpeg(icc_profile=b"not a profile"))
 
-    assert get_quadrant_colours(image) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(image) == UPRIGHT_QUADRANT_COLORS
 
 
-def test_icc_profile_of_another_colour_space_is_ignored():
+def test_icc_profile_of_another_color_space_is_ignored():
     content = encode_image(Image.new("L", (8, 8), 100), icc_profile=build_display_p3_profile())
 
     assert decode_content(content).getpixel((0, 0)) == (100, 100, 100)

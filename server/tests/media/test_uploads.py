@@ -7,14 +7,9 @@ from PIL import Image
 from dandle.media import uploads
 from tests.support.image_files import build_gps_exif, build_jpeg, encode_image, parse_image
 from tests.support.locks import race_requests
-from tests.support.memories import (
-    create_memory,
-    create_photo_memory,
-    get_ids,
-    get_memory,
-    list_stored_files,
-    upload_media,
-)
+from tests.support.memories import create_memory, create_photo_memory, get_memory, upload_media
+from tests.support.responses import get_error, get_ids
+from tests.support.storage import list_stored_files
 from tests.support.video_files import build_video
 
 
@@ -122,7 +117,7 @@ async def test_refused_file_leaves_no_row_or_file(
 ):
     response = await upload_media(parent, pending_memory, build_content())
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert (await get_memory(parent, pending_memory))["media"] == []
     assert list_stored_files(settings.media_directory) == []
 
@@ -142,7 +137,7 @@ async def test_declared_length_over_the_limit_is_refused(parent, pending_memory)
         },
     )
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_large")
+    assert get_error(response) == (413, "too_large")
 
 
 async def test_file_one_byte_over_the_limit_is_refused(parent, pending_memory, monkeypatch):

@@ -8,10 +8,10 @@ from dandle.media.errors import DamagedMediaError, VideoTooLongError
 from dandle.media.iso_container import is_video
 from dandle.media.videos import remux_video
 from tests.support.image_files import (
-    UPRIGHT_QUADRANT_COLOURS,
+    UPRIGHT_QUADRANT_COLORS,
     draw_quadrants,
     encode_image,
-    get_quadrant_colours,
+    get_quadrant_colors,
 )
 from tests.support.video_files import LOCATION, build_audio_only_file, build_video
 
@@ -38,7 +38,7 @@ def test_poster_is_upright(rotation, output_path):
     video = remux_content(build_video(rotation=rotation), output_path)
 
     assert video.poster.size == (96, 64)
-    assert get_quadrant_colours(video.poster) == UPRIGHT_QUADRANT_COLOURS
+    assert get_quadrant_colors(video.poster) == UPRIGHT_QUADRANT_COLORS
 
 
 def test_output_keeps_the_display_rotation(output_path):

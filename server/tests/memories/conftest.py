@@ -2,12 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def contributor(create_member):
-    """A follower who can add memories."""
-    return await create_member("Aunt", role="family", can_add=True)
-
-
-@pytest.fixture
 def actors(co_parent, family, friend, contributor, removed_member, stranger):
     return {
         "co_parent": co_parent,

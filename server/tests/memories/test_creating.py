@@ -3,17 +3,11 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from dandle.clock import get_current_time
-from tests.support.actors import create_child
+from tests.support.children import create_child
 from tests.support.locks import race_requests
-from tests.support.memories import (
-    build_memory_payload,
-    create_album,
-    create_memory,
-    get_ids,
-    list_items,
-    upload_media,
-)
-from tests.support.responses import get_error
+from tests.support.memberships import update_membership
+from tests.support.memories import build_memory_payload, create_album, create_memory, upload_media
+from tests.support.responses import get_error, get_field_errors, get_ids, list_items
 
 
 async def test_note_is_ready_at_once(parent, child):
@@ -64,7 +58,7 @@ async def test_memory_of_a_follower_is_visible_to_all(contributor, child):
 async def test_follower_needs_can_add(family, child):
     response = await family.post("/memories", json=build_memory_payload(child))
 
-    assert (response.status_code, response.json()["code"]) == (403, "cannot_add")
+    assert get_error(response) == (403, "cannot_add")
 
 
 async def test_repeated_request_returns_the_existing_memory(parent, child):
@@ -107,7 +101,7 @@ async def test_repeat_with_a_lower_media_count_completes_the_memory(parent, chil
 async def test_repeat_cannot_complete_a_memory_after_can_add_is_revoked(parent, contributor, child):
     memory = await create_memory(contributor, child, media_count=2)
     await upload_media(contributor, memory)
-    await parent.patch(f"/memberships/{contributor.membership_id}", json={"can_add": False})
+    await update_membership(parent, contributor, can_add=False)
     payload = build_memory_payload(child, id=memory["id"], media_count=1)
 
     response = await contributor.post("/memories", json=payload)
@@ -140,7 +134,7 @@ async def test_album_of_another_child_is_refused(parent, child):
         "/memories", json=build_memory_payload(child, album_id=album["id"])
     )
 
-    assert (response.status_code, response.json()["code"]) == (403, "album_unavailable")
+    assert get_error(response) == (403, "album_unavailable")
 
 
 @pytest.mark.parametrize(
@@ -158,8 +152,7 @@ async def test_album_of_another_child_is_refused(parent, child):
 async def test_invalid_field_is_named(fields, expected_field, parent, child):
     response = await parent.post("/memories", json=build_memory_payload(child, **fields))
 
-    assert response.status_code == 422
-    assert response.json()["detail"][0]["loc"] == ["body", expected_field]
+    assert list(get_field_errors(response)) == [expected_field]
 
 
 async def test_story_length_is_counted_in_code_points(parent, child):

@@ -3,13 +3,9 @@ from datetime import datetime, timedelta
 import pytest
 
 from dandle.memories.deletion_service import erase_expired_memories
-from tests.support.memories import (
-    create_memory,
-    create_photo_memory,
-    get_ids,
-    list_items,
-    list_stored_files,
-)
+from tests.support.memories import create_memory, create_photo_memory
+from tests.support.responses import get_ids, list_items
+from tests.support.storage import list_stored_files
 
 
 async def delete_memory(actor, memory):

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.actors import create_child
+from tests.support.children import create_child
+from tests.support.memberships import update_membership
 from tests.support.memories import create_album, create_memory, get_memory, upload_media
 from tests.support.responses import get_error
 
@@ -87,7 +88,7 @@ async def test_memory_cannot_be_moved_into_the_album_of_another_child(parent, ch
 
     response = await patch_memory(parent, await create_memory(parent, child), album_id=album["id"])
 
-    assert (response.status_code, response.json()["code"]) == (403, "album_unavailable")
+    assert get_error(response) == (403, "album_unavailable")
 
 
 async def test_lowering_media_count_completes_the_memory(parent, child):
@@ -131,7 +132,7 @@ async def test_memory_outlives_the_account_of_its_author(
 async def test_unfinished_memory_cannot_be_completed_without_can_add(parent, contributor, child):
     memory = await create_memory(contributor, child, media_count=2)
     await upload_media(contributor, memory)
-    await parent.patch(f"/memberships/{contributor.membership_id}", json={"can_add": False})
+    await update_membership(parent, contributor, can_add=False)
 
     response = await patch_memory(contributor, memory, media_count=1)
 

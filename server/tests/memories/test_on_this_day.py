@@ -3,7 +3,8 @@ from datetime import UTC, date, datetime
 import pytest
 
 from dandle.memories.anniversaries import list_anniversary_dates
-from tests.support.memories import create_memory, get_ids, list_items
+from tests.support.memories import create_memory
+from tests.support.responses import get_ids, list_items
 
 BIRTH_DATE = date(2024, 1, 15)
 

@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy.exc import IntegrityError, ProgrammingError
 
-from tests.support.actors import create_child
+from tests.support.children import create_child
 from tests.support.memories import create_album, create_memory
 
 INSERT_NOTE = """

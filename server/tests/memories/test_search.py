@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.actors import create_child
-from tests.support.memories import create_album, create_memory, get_ids, list_items
+from tests.support.children import create_child
+from tests.support.memories import create_album, create_memory
+from tests.support.responses import get_ids, list_items
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from dandle.pagination import encode_cursor
-from tests.support.memories import create_memory, create_photo_memory, get_ids, list_items
+from tests.support.memories import create_memory, create_photo_memory
+from tests.support.responses import get_ids, list_items
 
 DATES = ["2024-06-01", "2024-05-31", "2024-05-10", "2024-05-10", "2024-04-30"]
 

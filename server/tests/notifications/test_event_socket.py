@@ -63,11 +63,11 @@ def open_user_socket(open_socket):
 def send_marker(database):
     """Events keep their order, so a marker that arrives first shows that nothing else was sent."""
 
-    async def send(actor):
+    async def send_marker_event(actor):
         async with database.open_privileged_session() as db:
             await send_event(db, user_ids=[UUID(actor.id)], event=MARKER_EVENT)
 
-    return send
+    return send_marker_event
 
 
 @pytest.fixture

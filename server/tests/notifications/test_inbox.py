@@ -1,14 +1,14 @@
 import pytest
 
 from dandle.notifications import inbox_service
-from tests.support.memories import create_memory, create_photo_memory
-from tests.support.notifications import (
+from tests.support.memberships import end_membership
+from tests.support.memories import (
     create_comment,
-    get_unread_count,
-    list_memory_counts,
-    list_notifications,
+    create_memory,
+    create_photo_memory,
     set_visibility,
 )
+from tests.support.notifications import get_unread_count, list_memory_counts, list_notifications
 
 
 @pytest.fixture
@@ -80,7 +80,7 @@ async def test_restored_memory_returns_to_the_inbox(parent, family, commented_me
 
 
 async def test_removed_member_has_an_empty_inbox(parent, family, commented_memory):
-    await parent.delete(f"/memberships/{family.membership_id}")
+    await end_membership(parent, family)
 
     assert (await list_notifications(family), await get_unread_count(family)) == ([], 0)
 

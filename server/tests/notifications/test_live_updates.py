@@ -3,8 +3,10 @@ from uuid import UUID
 import pytest
 
 from dandle.notifications.live_updates import publish_child_change
-from tests.support.memories import create_memory
-from tests.support.notifications import get_recipient_ids, set_visibility
+from tests.support.children import delete_child
+from tests.support.memberships import end_membership
+from tests.support.memories import create_memory, set_visibility
+from tests.support.notifications import get_recipient_ids
 
 pytestmark = pytest.mark.usefixtures("family", "friend", "removed_member", "stranger")
 
@@ -37,13 +39,13 @@ async def test_deletion_reaches_the_former_viewers(parent, family, family_memory
 
 
 async def test_removal_reaches_the_removed_member(parent, family, friend, push_service):
-    await parent.delete(f"/memberships/{family.membership_id}")
+    await end_membership(parent, family)
 
     assert get_recipient_ids(push_service, "membership") == {parent.id, family.id, friend.id}
 
 
 async def test_child_deletion_reaches_every_member(parent, family, friend, child, push_service):
-    await parent.delete(f"/children/{child['id']}", params={"confirmation_name": "Mia"})
+    await delete_child(parent, child)
 
     assert get_recipient_ids(push_service, "child") == {parent.id, family.id, friend.id}
 

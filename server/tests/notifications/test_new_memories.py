@@ -2,19 +2,18 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from dandle.clock import get_current_time
-from tests.support.actors import create_child
-from tests.support.memories import create_memory, create_photo_memory, get_ids, upload_media
+from tests.support.children import create_child
+from tests.support.memories import create_memory, create_photo_memory, set_visibility, upload_media
 from tests.support.notifications import (
     get_recipient_ids,
     get_unread_count,
     list_memory_counts,
     list_notifications,
     set_preferences,
-    set_visibility,
 )
+from tests.support.responses import get_ids
 
 
 async def test_ready_photo_notifies_a_member_once(parent, family, child):
@@ -101,11 +100,12 @@ async def test_adding_an_item_to_a_ready_memory_does_not_notify(parent, family, 
     ("delay", "expected_counts"),
     [(timedelta(minutes=9, seconds=59), [2]), (timedelta(minutes=10), [1, 1])],
 )
-async def test_batch_lasts_ten_minutes(parent, family, child, delay, expected_counts):
-    with time_machine.travel(get_current_time().replace(microsecond=0), tick=False) as clock:
-        await create_memory(parent, child)
-        clock.shift(delay)
-        await create_memory(parent, child)
+async def test_batch_lasts_ten_minutes(parent, family, child, time_machine, delay, expected_counts):
+    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
+    await create_memory(parent, child)
+    time_machine.shift(delay)
+
+    await create_memory(parent, child)
 
     assert await list_memory_counts(family) == expected_counts
 

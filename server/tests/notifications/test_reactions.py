@@ -1,14 +1,7 @@
 import pytest
 
-from tests.support.memories import create_memory
-from tests.support.notifications import (
-    create_comment,
-    get_recipient_ids,
-    like_memory,
-    list_notifications,
-    set_preferences,
-    set_visibility,
-)
+from tests.support.memories import create_comment, create_memory, like_memory, set_visibility
+from tests.support.notifications import get_recipient_ids, list_notifications, set_preferences
 
 for_each_reaction = pytest.mark.parametrize("add_reaction", [like_memory, create_comment])
 

@@ -9,6 +9,7 @@ from tests.support.record_book import (
     put_answer,
     put_answer_photo,
 )
+from tests.support.responses import get_error, get_sorted_status_codes
 
 
 @pytest.fixture
@@ -29,7 +30,7 @@ async def test_current_revision_is_accepted(parent, child):
 async def test_stale_revision_returns_the_current_answer(parent, child, stale_revision):
     response = await put_answer(parent, child, "Edited", expected_revision=stale_revision)
 
-    assert (response.status_code, response.json()["code"]) == (409, "answer_changed")
+    assert get_error(response) == (409, "answer_changed")
     assert response.json()["current_answer"]["text"] == "From a film."
     assert response.json()["current_answer"]["updated_by_name"] == "Dad"
 
@@ -55,7 +56,7 @@ async def test_one_of_two_simultaneous_first_answers_conflicts(parent, co_parent
         put_answer(co_parent, child, "From a film.", expected_revision="none"),
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert get_sorted_status_codes(responses) == [200, 409]
 
 
 async def test_new_photo_changes_the_revision(parent, co_parent, child):

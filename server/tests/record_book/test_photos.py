@@ -1,13 +1,15 @@
 import pytest
 
+from tests.support.children import delete_child
 from tests.support.image_files import build_gps_exif, build_jpeg, parse_image
-from tests.support.memories import list_stored_files
+from tests.support.memberships import end_membership
 from tests.support.record_book import (
     build_answer_path,
     create_answer,
     list_answers,
     put_answer_photo,
 )
+from tests.support.storage import list_stored_files
 
 
 async def add_photo(actor, child, content=None):
@@ -60,7 +62,7 @@ async def test_deletion_removes_the_files(parent, child, settings, subpath):
 async def test_deleting_the_child_removes_the_files(parent, child, settings):
     await add_photo(parent, child)
 
-    await parent.delete(f"/children/{child['id']}", params={"confirmation_name": child["name"]})
+    await delete_child(parent, child)
 
     assert list_stored_files(settings.media_directory) == []
 
@@ -88,7 +90,7 @@ async def test_follower_cannot_add_a_photo(family, child):
 
 async def test_photo_url_stops_working_for_a_removed_parent(parent, co_parent, anonymous, child):
     photo = await add_photo(co_parent, child)
-    await parent.delete(f"/memberships/{co_parent.membership_id}")
+    await end_membership(parent, co_parent)
 
     response = await anonymous.get(photo["url"])
 

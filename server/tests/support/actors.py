@@ -75,9 +75,3 @@ async def create_actor(app, display_name, **user_fields):
         await db.flush()
         access_token = await create_session(db, app.state.settings, user_id=user.id)
     return Actor(app, user=user, access_token=access_token)
-
-
-async def create_child(actor, **fields):
-    defaults = {"name": "Mia", "birth_date": "2024-01-15", "sex": "girl"}
-    response = await actor.post("/children", json=defaults | fields)
-    return response.raise_for_status().json()

@@ -9,7 +9,7 @@ RED = (255, 0, 0)
 GREEN = (0, 255, 0)
 BLUE = (0, 0, 255)
 WHITE = (255, 255, 255)
-UPRIGHT_QUADRANT_COLOURS = [RED, GREEN, BLUE, WHITE]
+UPRIGHT_QUADRANT_COLORS = [RED, GREEN, BLUE, WHITE]
 
 DISPLAY_P3_COLORANTS = {
     b"rXYZ": (0.51512, 0.24120, -0.00105),
@@ -21,11 +21,11 @@ DISPLAY_P3_COLORANTS = {
 def draw_quadrants(size=(96, 64)):
     """Return an image in which every rotation and reflection is detectable."""
     image = Image.new("RGB", (2, 2))
-    image.putdata(UPRIGHT_QUADRANT_COLOURS)
+    image.putdata(UPRIGHT_QUADRANT_COLORS)
     return image.resize(size, Image.Resampling.NEAREST)
 
 
-def get_quadrant_colours(image):
+def get_quadrant_colors(image):
     quadrants = image.resize((2, 2), Image.Resampling.NEAREST)
     return list(quadrants.point(lambda sample: 255 * (sample > 127)).get_flattened_data())
 

@@ -48,14 +48,15 @@ async def create_album(actor, child, title="Days out"):
     return response.raise_for_status().json()
 
 
-async def list_items(actor, path, **query):
-    return (await actor.get(path, params=query)).raise_for_status().json()["items"]
+async def set_visibility(actor, memory, visibility):
+    response = await actor.patch(f"/memories/{memory['id']}", json={"visibility": visibility})
+    response.raise_for_status()
 
 
-def get_ids(items):
-    return [item["id"] for item in items]
+async def like_memory(actor, memory):
+    (await actor.put(f"/memories/{memory['id']}/like")).raise_for_status()
 
 
-def list_stored_files(media_directory):
-    """Return the stored files and the staging directories."""
-    return sorted([*media_directory.glob("files/*/*"), *media_directory.glob("staging/*")])
+async def create_comment(actor, memory, body="Lovely"):
+    response = await actor.post(f"/memories/{memory['id']}/comments", json={"body": body})
+    return response.raise_for_status().json()

@@ -28,7 +28,7 @@ class SmtpInbox:
         self.sender_addresses.append(envelope.mail_from)
         return self.reply
 
-    def authenticate(self, server, session, envelope, mechanism, credentials):
+    def record_credentials(self, server, session, envelope, mechanism, credentials):
         self.credentials.append((credentials.login.decode(), credentials.password.decode()))
         return AuthResult(success=True)
 
@@ -40,7 +40,10 @@ async def run_smtp_server():
 
     def create_protocol():
         return SMTP(
-            inbox, hostname="localhost", authenticator=inbox.authenticate, auth_require_tls=False
+            inbox,
+            hostname="localhost",
+            authenticator=inbox.record_credentials,
+            auth_require_tls=False,
         )
 
     loop = asyncio.get_running_loop()

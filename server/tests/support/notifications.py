@@ -1,4 +1,4 @@
-from tests.support.memories import list_items
+from tests.support.responses import list_items
 
 
 async def list_notifications(actor):
@@ -16,20 +16,6 @@ async def get_unread_count(actor):
 
 async def set_preferences(actor, **preferences):
     (await actor.patch("/me", json=preferences)).raise_for_status()
-
-
-async def set_visibility(actor, memory, visibility):
-    response = await actor.patch(f"/memories/{memory['id']}", json={"visibility": visibility})
-    response.raise_for_status()
-
-
-async def like_memory(actor, memory):
-    (await actor.put(f"/memories/{memory['id']}/like")).raise_for_status()
-
-
-async def create_comment(actor, memory, body="Lovely"):
-    response = await actor.post(f"/memories/{memory['id']}/comments", json={"body": body})
-    return response.raise_for_status().json()
 
 
 def get_recipient_ids(push_service, event_type):

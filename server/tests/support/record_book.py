@@ -1,4 +1,5 @@
 from tests.support.image_files import build_jpeg
+from tests.support.responses import list_items
 
 
 def build_answer_path(child, question_id="arrival-name"):
@@ -20,5 +21,4 @@ async def put_answer_photo(actor, child, content=None, **query):
 
 
 async def list_answers(actor, child):
-    response = await actor.get(f"/children/{child['id']}/record-answers")
-    return response.raise_for_status().json()["items"]
+    return await list_items(actor, f"/children/{child['id']}/record-answers")

@@ -1,9 +1,10 @@
 import pytest
 
 from tests.support.accounts import sign_up
-from tests.support.actors import create_child
+from tests.support.children import create_child
 from tests.support.invites import create_invite_code
 from tests.support.locks import race_requests
+from tests.support.memberships import end_membership
 from tests.support.memories import create_memory, create_photo_memory, get_memory
 from tests.support.responses import get_error, get_item_values, get_sorted_status_codes
 from tests.support.tables import list_tables_containing
@@ -85,7 +86,7 @@ async def test_one_parent_deleting_while_the_other_leaves_leaves_one(parent, co_
     responses = await race_requests(
         database,
         parent.delete("/me"),
-        co_parent.delete(f"/memberships/{co_parent.membership_id}"),
+        end_membership(co_parent, co_parent),
         written_table="memberships",
     )
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.responses import get_field_error_types
+from tests.support.responses import get_field_errors
 
 
 @pytest.mark.parametrize(
@@ -30,4 +30,4 @@ async def test_update_changes_only_the_given_field(parent, changes):
 async def test_invalid_update_names_the_field(parent, changes):
     response = await parent.patch("/me", json=changes)
 
-    assert get_field_error_types(response).keys() == changes.keys()
+    assert get_field_errors(response).keys() == changes.keys()

@@ -1,19 +1,15 @@
 import pytest
 
-from tests.support.actors import create_child
-from tests.support.health import (
-    create_vaccine_dose,
-    get_field_messages,
-    list_vaccine_doses,
-    post_vaccine_dose,
-)
+from tests.support.children import create_child
+from tests.support.notifications import get_recipient_ids
+from tests.support.responses import get_field_errors, list_items
+from tests.support.vaccinations import create_vaccine_dose, list_vaccine_doses, post_vaccine_dose
 
 FUTURE_DATE = "2099-01-01"
 
 
 async def list_pending_doses(actor):
-    response = await actor.get("/me/pending-vaccine-doses")
-    return response.raise_for_status().json()["items"]
+    return await list_items(actor, "/me/pending-vaccine-doses")
 
 
 async def test_co_parent_lists_doses_by_due_date(parent, co_parent, child):
@@ -56,7 +52,7 @@ async def test_clearing_given_on_restores_status(parent, child):
 async def test_create_refuses_invalid_field(parent, child, field, value):
     response = await post_vaccine_dose(parent, child, **{field: value})
 
-    assert list(get_field_messages(response)) == [field]
+    assert list(get_field_errors(response)) == [field]
 
 
 @pytest.mark.parametrize("changes", [{"name": None}, {"due_on": None}, {"given_on": FUTURE_DATE}])
@@ -65,7 +61,7 @@ async def test_update_refuses_invalid_field(parent, child, changes):
 
     response = await parent.patch(f"/vaccine-doses/{dose['id']}", json=changes)
 
-    assert get_field_messages(response).keys() == changes.keys()
+    assert get_field_errors(response).keys() == changes.keys()
 
 
 async def test_name_length_counts_code_points_after_trimming(parent, child):
@@ -104,10 +100,7 @@ async def test_live_update_reaches_only_parents(
 
     await parent.request(method, f"/vaccine-doses/{dose['id']}", json={"name": "BCG"})
 
-    assert {(str(user_id), event.type) for user_id, event in push_service.sent_events} == {
-        (parent.id, "vaccine_dose"),
-        (co_parent.id, "vaccine_dose"),
-    }
+    assert get_recipient_ids(push_service, "vaccine_dose") == {parent.id, co_parent.id}
 
 
 async def test_pending_doses_cover_all_children(parent, child):

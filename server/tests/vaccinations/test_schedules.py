@@ -4,8 +4,9 @@ from datetime import date
 import pytest
 
 from dandle.vaccinations.schedules import SCHEDULES
-from tests.support.actors import create_child
-from tests.support.health import create_vaccine_dose, get_field_messages, list_vaccine_doses
+from tests.support.children import create_child
+from tests.support.responses import get_error, get_field_errors
+from tests.support.vaccinations import create_vaccine_dose, list_vaccine_doses
 
 UK_DOSE_COUNT = 14
 
@@ -88,7 +89,7 @@ async def test_future_or_unknown_dose_cannot_be_given(create_actor, time_machine
 
     response = await apply_schedule(parent, child, given_dose_names=[dose_name])
 
-    assert list(get_field_messages(response)) == ["given_dose_names"]
+    assert list(get_field_errors(response)) == ["given_dose_names"]
 
 
 async def test_second_use_changes_nothing(parent, child):
@@ -121,4 +122,4 @@ async def test_schedule_is_refused_during_pregnancy(parent):
 
     response = await apply_schedule(parent, child)
 
-    assert (response.status_code, response.json()["code"]) == (409, "birth_date_required")
+    assert get_error(response) == (409, "birth_date_required")

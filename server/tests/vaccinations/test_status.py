@@ -4,8 +4,8 @@ import pytest
 
 from dandle.vaccinations.models import VaccineDose
 from dandle.vaccinations.status import derive_status
-from tests.support.actors import create_child
-from tests.support.health import create_vaccine_dose, list_vaccine_doses
+from tests.support.children import create_child
+from tests.support.vaccinations import create_vaccine_dose, list_vaccine_doses
 
 
 @pytest.mark.parametrize(
