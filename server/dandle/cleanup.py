@@ -30,7 +30,7 @@ async def delete_expired_data(settings: Settings) -> CleanupResult:
             await mark_expired_invites(db)
         async with database.open_privileged_session() as db:
             erased_memory_count = await erase_expired_memories(db)
-        # Files go only after the deletion of their rows has been committed.
+        # Files are deleted only after the deletion of their rows has been committed.
         async with database.open_privileged_session() as db:
             queued_file_count = await delete_queued_files(db, storage=storage)
             interrupted_upload_count = await delete_interrupted_uploads(db, storage=storage)

@@ -40,11 +40,11 @@ def main(arguments: list[str] | None = None) -> None:
     try:
         parser.parse_args(arguments).handler()
     except ValidationError as error:
-        problems = (
-            f"{''.join(map(str, problem['loc'])).upper() or 'settings'}: {problem['msg']}"
-            for problem in error.errors()
+        messages = (
+            f"{''.join(map(str, details['loc'])).upper() or 'settings'}: {details['msg']}"
+            for details in error.errors()
         )
-        raise SystemExit("\n".join(problems)) from error
+        raise SystemExit("\n".join(messages)) from error
     except OperationalError as error:
         raise SystemExit(f"DATABASE_URL: {error.orig}") from error
 

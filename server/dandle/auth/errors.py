@@ -19,7 +19,7 @@ class MethodNotOfferedError(ForbiddenError):
     code = "method_not_offered"
 
 
-# A signed-in user's mistakes are 403, because a 401 tells the app that the session has ended.
+# Wrong credentials within a session are 403, because 401 tells the app that the session has ended.
 class WrongPasswordError(ForbiddenError):
     code = "wrong_password"
 

@@ -28,6 +28,6 @@ async def require_no_entry_before_birth(
         raise GrowthEntryBeforeBirthError(
             f"birth_date={birth_date} would leave growth entry id={entry.id} with "
             f"measured_on={entry.measured_on} before the birth",
-            growth_entry_id=str(entry.id),
-            measured_on=entry.measured_on.isoformat(),
+            growth_entry_id=entry.id,
+            measured_on=entry.measured_on,
         )

@@ -17,7 +17,7 @@ MAX_WEIGHT_KG = 120
 def validate_height(height_cm: float) -> float:
     if not MIN_HEIGHT_CM <= height_cm <= MAX_HEIGHT_CM:
         raise PydanticCustomError(
-            "out_of_range", f"Height must be between {MIN_HEIGHT_CM} and {MAX_HEIGHT_CM} cm"
+            "out_of_range", f"height_cm must be between {MIN_HEIGHT_CM} and {MAX_HEIGHT_CM}"
         )
     return round(height_cm, 2)
 
@@ -25,7 +25,7 @@ def validate_height(height_cm: float) -> float:
 def validate_weight(weight_kg: float) -> float:
     if not MIN_WEIGHT_KG <= weight_kg <= MAX_WEIGHT_KG:
         raise PydanticCustomError(
-            "out_of_range", f"Weight must be between {MIN_WEIGHT_KG} and {MAX_WEIGHT_KG} kg"
+            "out_of_range", f"weight_kg must be between {MIN_WEIGHT_KG} and {MAX_WEIGHT_KG}"
         )
     return round(weight_kg, 3)
 

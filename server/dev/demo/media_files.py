@@ -10,6 +10,7 @@ import av
 from PIL import ExifTags, Image, ImageOps
 
 from dev.illustrations import SCENE_NAMES, draw_scene
+from dev.settings import SERVER_DIRECTORY
 
 PHOTO_SUFFIXES = {".jpg", ".jpeg", ".png", ".webp"}
 MAX_PHOTO_SIZE_PX = (1200, 1200)
@@ -42,10 +43,8 @@ def load_scene_image(scene_name: str) -> Image.Image:
     if not photo_directory:
         return draw_scene(scene_name)
     # The npm scripts run this module in server/, and a relative path starts at the project's root.
-    project_directory = Path(__file__).resolve().parents[3]
-    with Image.open(
-        assign_photos_to_scenes(project_directory / photo_directory)[scene_name]
-    ) as photo:
+    paths_by_scene_name = assign_photos_to_scenes(SERVER_DIRECTORY.parent / photo_directory)
+    with Image.open(paths_by_scene_name[scene_name]) as photo:
         return ImageOps.contain(ImageOps.exif_transpose(photo).convert("RGB"), MAX_PHOTO_SIZE_PX)
 
 

@@ -40,14 +40,14 @@ async def test_range_bounds_are_accepted(parent, child, fields):
 async def test_weight_outside_range_is_refused(parent, child, weight_kg):
     response = await post_growth_entry(parent, child, weight_kg=weight_kg)
 
-    assert get_field_messages(response) == {"weight_kg": "Weight must be between 0.5 and 120 kg"}
+    assert get_field_messages(response) == {"weight_kg": "weight_kg must be between 0.5 and 120"}
 
 
 @pytest.mark.parametrize("height_cm", [29.99, 200.01])
 async def test_height_outside_range_is_refused(parent, child, height_cm):
     response = await post_growth_entry(parent, child, height_cm=height_cm)
 
-    assert get_field_messages(response) == {"height_cm": "Height must be between 30 and 200 cm"}
+    assert get_field_messages(response) == {"height_cm": "height_cm must be between 30 and 200"}
 
 
 async def test_nan_weight_is_refused(parent, child):

@@ -208,7 +208,7 @@ def create_dependent_policies() -> None:
     grant_to_restricted_role("SELECT, INSERT, DELETE ON media_items, likes, comments")
     op.execute(f"""
         ALTER TABLE albums ENABLE ROW LEVEL SECURITY;
-        CREATE POLICY albums_parent ON albums USING ({IS_PARENT});
+        CREATE POLICY albums_parents ON albums USING ({IS_PARENT});
         CREATE POLICY albums_follower_select ON albums FOR SELECT USING (EXISTS (
             SELECT FROM memories
             WHERE memories.child_id = albums.child_id AND album_id = albums.id AND {IS_PUBLISHED}

@@ -26,7 +26,7 @@ def upgrade() -> None:
         CREATE INDEX ix_record_answers_updated_by ON record_answers (updated_by);
 
         ALTER TABLE record_answers ENABLE ROW LEVEL SECURITY;
-        CREATE POLICY parents_only ON record_answers
+        CREATE POLICY record_answers_parents ON record_answers
             USING (child_id = ANY ((SELECT get_child_ids('parent'))::uuid[]));
 
         CREATE TRIGGER queue_photo_deletion AFTER UPDATE OF photo_key OR DELETE ON record_answers
