@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, Connection, DateTime, Enum, Text, event, make_url, text
+from sqlalchemy import URL, Connection, DateTime, Enum, Row, Select, Text, event, make_url, text
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column, registry
 
@@ -22,6 +22,9 @@ RESTRICT_TRANSACTION = text(
     f"SELECT set_config('role', {RESTRICTED_ROLE_SQL}, true),"
     " set_config('dandle.user_id', :user_id, true)"
 )
+
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]

@@ -5,13 +5,12 @@ from types import GenericAlias
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from dandle.database import AnyRow, AnySelect
 from dandle.pagination import PageParameters, decode_cursor, encode_cursor
-
-AnySelect = Select[*tuple[Any, ...]]
 
 
 class Keyset:
@@ -37,7 +36,7 @@ class Keyset:
 
     async def fetch_page(
         self, db: AsyncSession, statement: AnySelect, page: PageParameters
-    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    ) -> tuple[Sequence[AnyRow], str | None]:
         """Return the page's rows and the cursor of the next page, if there is one."""
         rows = (await db.execute(self.limit_to_page(statement, page))).all()
         if len(rows) <= page.limit:

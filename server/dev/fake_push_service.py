@@ -17,7 +17,7 @@ class SentEvent(NamedTuple):
 
 
 class FakePushService(PushService):
-    """Records committed events in `sent_events` and calls this process's receivers directly."""
+    """Records committed events in sent_events and calls this process's receivers directly."""
 
     def __init__(self) -> None:
         super().__init__()

@@ -6,7 +6,6 @@ from dandle.albums import service
 from dandle.albums.schemas import AlbumCreate, AlbumRead, AlbumUpdate
 from dandle.dependencies import UserDbSession
 from dandle.media.dependencies import UrlSigner
-from dandle.memberships.access import require_member, require_parent
 from dandle.pagination import ItemList
 
 router = APIRouter(tags=["albums"])
@@ -15,7 +14,6 @@ router = APIRouter(tags=["albums"])
 @router.get("/children/{child_id}/albums")
 async def list_albums(child_id: UUID, db: UserDbSession, signer: UrlSigner) -> ItemList[AlbumRead]:
     """A follower gets only the albums that hold a memory that they can see."""
-    await require_member(db, child_id=child_id)
     return ItemList(items=await service.list_albums(db, child_id=child_id, signer=signer))
 
 
@@ -23,7 +21,6 @@ async def list_albums(child_id: UUID, db: UserDbSession, signer: UrlSigner) -> I
 async def create_album(
     child_id: UUID, payload: AlbumCreate, db: UserDbSession, signer: UrlSigner
 ) -> AlbumRead:
-    await require_parent(db, child_id=child_id)
     album = await service.create_album(db, child_id=child_id, payload=payload)
     return await service.get_album(db, album_id=album.id, signer=signer)
 

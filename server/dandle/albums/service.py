@@ -9,6 +9,7 @@ from dandle.errors import FieldError, ForbiddenError
 from dandle.fields import apply_changes
 from dandle.media.serialization import build_cover_media, select_cover
 from dandle.media.signing import MediaUrlSigner
+from dandle.memberships.access import require_member, require_parent
 from dandle.memories.models import IS_PUBLISHED, NEWEST_FIRST, Memory
 from dandle.notifications.live_updates import publish_child_change
 
@@ -43,6 +44,7 @@ async def find_albums(
 async def list_albums(
     db: AsyncSession, *, child_id: UUID, signer: MediaUrlSigner
 ) -> list[AlbumRead]:
+    await require_member(db, child_id=child_id)
     return await find_albums(db, condition=Album.child_id == child_id, signer=signer)
 
 
@@ -62,6 +64,7 @@ async def lock_album(db: AsyncSession, *, album_id: UUID) -> Album:
 
 
 async def create_album(db: AsyncSession, *, child_id: UUID, payload: AlbumCreate) -> Album:
+    await require_parent(db, child_id=child_id)
     album = Album(child_id=child_id, title=payload.title)
     db.add(album)
     await db.flush()

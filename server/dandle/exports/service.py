@@ -2,10 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
@@ -13,6 +12,7 @@ from dandle.albums.service import SELECT_ALBUMS
 from dandle.children.service import get_child
 from dandle.clock import get_current_time
 from dandle.comments.models import Comment
+from dandle.database import AnyRow, AnySelect
 from dandle.exports.records import (
     AlbumRecord,
     AnswerRecord,
@@ -28,7 +28,7 @@ from dandle.growth.service import list_entries
 from dandle.likes.models import Like
 from dandle.media.models import MediaItem, MediaKind
 from dandle.media.serialization import MEDIA_ITEM_ORDER
-from dandle.media.storage import THUMBNAIL_SUFFIX, build_key, parse_file_id
+from dandle.media.storage import build_thumbnail_key
 from dandle.memberships.access import require_parent
 from dandle.memberships.service import list_memberships
 from dandle.memories.authors import select_author
@@ -69,8 +69,8 @@ async def list_memories(
     await require_parent(db, child_id=child_id)
 
     async def group_by_memory(
-        statement: Select[*tuple[Any, ...]],
-    ) -> dict[UUID, list[Row[*tuple[Any, ...]]]]:
+        statement: AnySelect,
+    ) -> dict[UUID, list[AnyRow]]:
         rows_by_memory_id = defaultdict(list)
         for row in await db.execute(statement.join(Memory).where(Memory.id.in_(memory_ids))):
             rows_by_memory_id[row.memory_id].append(row)
@@ -126,8 +126,7 @@ async def get_overview(db: AsyncSession, *, child_id: UUID) -> Overview:
 def build_photo_record(photo_key: str | None) -> FileRecord | None:
     if photo_key is None:
         return None
-    thumb_key = build_key(parse_file_id(photo_key), THUMBNAIL_SUFFIX)
-    return FileRecord(object_key=photo_key, thumb_key=thumb_key)
+    return FileRecord(object_key=photo_key, thumb_key=build_thumbnail_key(photo_key))
 
 
 def build_answer_record(answer: RecordAnswer) -> AnswerRecord:

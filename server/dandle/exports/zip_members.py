@@ -34,7 +34,7 @@ def build_text_member(name: str, text_chunks: Iterable[str]) -> MemberFile:
 def generate_file_members(
     storage: MediaStorage, record: FileRecord, *, stem: str, taken_on: date | None
 ) -> Iterator[MemberFile]:
-    """Yield the file of `record` and its thumbnail, and store their paths in `record`."""
+    """Yield the file of record and its thumbnail, and store their paths in record."""
     source = storage.get_path(record.object_key)
     record.path = yield from generate_member(source, f"media/{stem}{source.suffix}", taken_on)
     record.thumbnail_path = yield from generate_member(
@@ -45,7 +45,7 @@ def generate_file_members(
 def generate_member(
     source: Path, name: str, taken_on: date | None
 ) -> Generator[MemberFile, None, str | None]:
-    """Yield `source` and return `name`, or return None if it was erased or lost."""
+    """Yield source and return name, or return None if it was erased or lost."""
     try:
         file = source.open("rb")
     except FileNotFoundError:

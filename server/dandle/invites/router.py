@@ -4,14 +4,17 @@ from fastapi import APIRouter, Depends
 from fastapi.responses import HTMLResponse
 
 from dandle.children.schemas import ChildRead, build_child_read
-from dandle.config import Settings
 from dandle.dependencies import AppSettings, CurrentUser, PrivilegedDbSession, UserDbSession
 from dandle.invites import acceptance_service, service
-from dandle.invites.models import Invite
 from dandle.invites.page import INVITE_PAGE_RESPONSES, render_invite_page
-from dandle.invites.schemas import InviteCode, InviteCreate, InvitePreview, InviteRead
+from dandle.invites.schemas import (
+    InviteCode,
+    InviteCreate,
+    InvitePreview,
+    InviteRead,
+    build_invite_read,
+)
 from dandle.media.dependencies import UrlSigner
-from dandle.memberships.access import require_parent
 from dandle.pagination import ItemList
 from dandle.rate_limits.dependencies import RequestRateLimiter
 from dandle.rate_limits.limits import INVITE_LOOKUPS_BY_ADDRESS, INVITE_LOOKUPS_BY_USER
@@ -22,18 +25,6 @@ router = APIRouter(tags=["invites"])
 async def limit_invite_lookups(limiter: RequestRateLimiter, user: CurrentUser) -> None:
     await limiter.count_attempt(INVITE_LOOKUPS_BY_USER, str(user.id))
     await limiter.count_address_attempt(INVITE_LOOKUPS_BY_ADDRESS)
-
-
-def build_invite_read(invite: Invite, settings: Settings) -> InviteRead:
-    return InviteRead(
-        id=invite.id,
-        child_id=invite.child_id,
-        code=invite.code,
-        url=f"{str(settings.public_url).rstrip('/')}/invite/{invite.code}",
-        role=invite.role,
-        state=invite.state,
-        expires_at=invite.expires_at,
-    )
 
 
 @router.post("/invites", status_code=201)
@@ -51,7 +42,6 @@ async def list_invites(
     child_id: UUID, db: UserDbSession, settings: AppSettings
 ) -> ItemList[InviteRead]:
     """List the invites that can still be accepted, newest first."""
-    await require_parent(db, child_id=child_id)
     invites = await service.list_valid_invites(db, child_id=child_id)
     return ItemList(items=[build_invite_read(invite, settings) for invite in invites])
 

@@ -13,6 +13,7 @@ from dandle.errors import ForbiddenError
 from dandle.invites.acceptance_service import InviteInvalidError
 from dandle.invites.codes import generate_invite_code
 from dandle.invites.models import Invite, InviteState
+from dandle.memberships.access import require_parent
 from dandle.memberships.models import Role
 from dandle.notifications.live_updates import publish_child_change
 
@@ -39,6 +40,7 @@ async def create_invite(
 
 
 async def list_valid_invites(db: AsyncSession, *, child_id: UUID) -> Sequence[Invite]:
+    await require_parent(db, child_id=child_id)
     invites = await db.scalars(
         select(Invite)
         .where(Invite.child_id == child_id, Invite.is_valid)

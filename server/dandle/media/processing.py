@@ -10,11 +10,10 @@ from dandle.media.images import decode_image, save_image, save_thumbnail
 from dandle.media.iso_container import is_video
 from dandle.media.storage import (
     IMAGE_SUFFIX,
-    THUMBNAIL_SUFFIX,
     VIDEO_SUFFIX,
     MediaStorage,
     build_key,
-    parse_file_id,
+    build_thumbnail_key,
 )
 from dandle.media.videos import remux_video
 
@@ -55,7 +54,7 @@ def store_image_or_video(source: BinaryIO, storage: MediaStorage, file_id: UUID)
 def store_with_thumbnail(
     storage: MediaStorage, *, object_key: str, image: Image.Image, duration_s: int | None
 ) -> StoredMedia:
-    thumb_key = build_key(parse_file_id(object_key), THUMBNAIL_SUFFIX)
+    thumb_key = build_thumbnail_key(object_key)
     save_thumbnail(image, storage.get_staging_path(thumb_key))
     storage.move_staged_files(object_key, thumb_key)
     return StoredMedia(

@@ -31,6 +31,10 @@ def parse_file_id(key: str) -> UUID:
     return UUID(Path(key).name.partition(".")[0])
 
 
+def build_thumbnail_key(object_key: str) -> str:
+    return build_key(parse_file_id(object_key), THUMBNAIL_SUFFIX)
+
+
 def sync_to_disk(path: Path) -> None:
     descriptor = os.open(path, os.O_RDONLY)
     try:

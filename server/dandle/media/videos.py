@@ -53,7 +53,7 @@ def get_duration_s(container: InputContainer) -> int:
 
 
 def copy_streams(container: InputContainer, *, video: av.VideoStream, output_path: Path) -> None:
-    """Write `video` and one audio stream. Tags and data streams, which hold locations, are lost."""
+    """Write video and one audio stream. Tags and data streams, which hold locations, are lost."""
     audio_streams = [stream for stream in container.streams.audio if stream.cctx is not None][:1]
     with av.open(
         output_path, "w", format="mp4", container_options={"movflags": "+faststart"}

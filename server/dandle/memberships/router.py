@@ -4,7 +4,6 @@ from fastapi import APIRouter
 
 from dandle.dependencies import CurrentUser, UserDbSession
 from dandle.memberships import service
-from dandle.memberships.access import require_member
 from dandle.memberships.schemas import MembershipRead, MembershipUpdate
 from dandle.pagination import ItemList
 
@@ -13,7 +12,6 @@ router = APIRouter(tags=["memberships"])
 
 @router.get("/children/{child_id}/memberships")
 async def list_memberships(child_id: UUID, db: UserDbSession) -> ItemList[MembershipRead]:
-    await require_member(db, child_id=child_id)
     return ItemList(items=await service.list_memberships(db, child_id=child_id))
 
 

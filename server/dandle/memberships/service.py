@@ -9,6 +9,7 @@ from dandle.children.service import lock_child
 from dandle.clock import get_current_time
 from dandle.errors import ConflictError, FieldError, ForbiddenError
 from dandle.invites.service import revoke_invites_by_creator
+from dandle.memberships.access import require_member
 from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership, MembershipStatus, Role
 from dandle.memberships.schemas import MembershipRead, MembershipUpdate
 from dandle.notifications.live_updates import publish_child_change
@@ -38,6 +39,7 @@ class CreatorNotRemovableError(ForbiddenError):
 
 
 async def list_memberships(db: AsyncSession, *, child_id: UUID) -> list[MembershipRead]:
+    await require_member(db, child_id=child_id)
     rows = await db.execute(
         SELECT_ACTIVE_MEMBERSHIPS.where(Membership.child_id == child_id).order_by(
             Membership.joined_at, Membership.id

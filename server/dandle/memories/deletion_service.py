@@ -10,6 +10,7 @@ from dandle.clock import get_current_time
 from dandle.errors import ForbiddenError
 from dandle.keyset import Keyset
 from dandle.media.signing import MediaUrlSigner
+from dandle.memberships.access import require_parent
 from dandle.memories.models import Memory, UploadState
 from dandle.memories.schemas import DeletedMemoryTile
 from dandle.memories.tiles import SELECT_TILES, build_tile_fields
@@ -47,6 +48,7 @@ async def erase_memory(db: AsyncSession, *, memory_id: UUID) -> None:
 async def list_deleted_tiles(
     db: AsyncSession, *, child_id: UUID, page: PageParameters, signer: MediaUrlSigner
 ) -> Page[DeletedMemoryTile]:
+    await require_parent(db, child_id=child_id)
     statement = SELECT_TILES.add_columns(Memory.deleted_at).where(
         Memory.child_id == child_id,
         Memory.upload_state == UploadState.READY,

@@ -3,14 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dandle.children.service import get_child
 from dandle.dependencies import CurrentUser, UserDbSession
 from dandle.media.dependencies import DeletesFiles, UrlSigner
-from dandle.memberships.access import require_member, require_parent
 from dandle.memories import deletion_service, detail_service, service, timeline_service
-from dandle.memories.anniversaries import list_anniversary_dates
 from dandle.memories.filters import MONTH_QUERY, MemoryFilters
-from dandle.memories.models import Memory
 from dandle.memories.schemas import (
     DayCount,
     DeletedMemoryTile,
@@ -20,9 +16,7 @@ from dandle.memories.schemas import (
     MemoryUpdate,
     MonthCount,
 )
-from dandle.pagination import ItemList, Page, PageParameters, PageQuery
-
-ON_THIS_DAY_PAGE = PageParameters(limit=20)
+from dandle.pagination import ItemList, Page, PageQuery
 
 router = APIRouter(tags=["memories"])
 
@@ -32,7 +26,6 @@ async def list_memories(
     child_id: UUID, db: UserDbSession, filters: MemoryFilters, page: PageQuery, signer: UrlSigner
 ) -> Page[MemoryTile]:
     """Newest first. Use `to` to start the timeline at an earlier date."""
-    await require_member(db, child_id=child_id)
     return await timeline_service.list_tiles(
         db, child_ids=[child_id], filters=filters, page=page, signer=signer
     )
@@ -49,15 +42,13 @@ async def search_memories(
     page: PageQuery,
     signer: UrlSigner,
 ) -> Page[MemoryTile]:
-    resolved_child_ids = await timeline_service.resolve_child_ids(db, child_ids=child_ids)
     return await timeline_service.list_tiles(
-        db, child_ids=resolved_child_ids, filters=filters, page=page, signer=signer
+        db, child_ids=child_ids, filters=filters, page=page, signer=signer
     )
 
 
 @router.get("/children/{child_id}/month-counts")
 async def list_month_counts(child_id: UUID, db: UserDbSession) -> ItemList[MonthCount]:
-    await require_member(db, child_id=child_id)
     return ItemList(items=await timeline_service.count_memories_by_month(db, child_id=child_id))
 
 
@@ -65,7 +56,6 @@ async def list_month_counts(child_id: UUID, db: UserDbSession) -> ItemList[Month
 async def list_day_counts(
     child_id: UUID, month: Annotated[str, MONTH_QUERY], db: UserDbSession
 ) -> ItemList[DayCount]:
-    await require_member(db, child_id=child_id)
     day_counts = await timeline_service.count_memories_by_day(db, child_id=child_id, month=month)
     return ItemList(items=day_counts)
 
@@ -75,16 +65,10 @@ async def list_on_this_day(
     child_id: UUID, db: UserDbSession, user: CurrentUser, signer: UrlSigner
 ) -> ItemList[MemoryTile]:
     """Memories from today's date in earlier years, and in earlier months until the child is one."""
-    child = await get_child(db, child_id=child_id)
-    dates = list_anniversary_dates(today=user.get_today(), birth_date=child.birth_date)
-    page = await timeline_service.list_tiles(
-        db,
-        child_ids=[child_id],
-        filters=[Memory.taken_on.in_(dates)],
-        page=ON_THIS_DAY_PAGE,
-        signer=signer,
+    tiles = await timeline_service.list_anniversary_tiles(
+        db, child_id=child_id, today=user.get_today(), signer=signer
     )
-    return ItemList(items=page.items)
+    return ItemList(items=tiles)
 
 
 @router.post("/memories", status_code=201)
@@ -126,7 +110,6 @@ async def restore_memory(memory_id: UUID, db: UserDbSession, signer: UrlSigner) 
 async def list_deleted_memories(
     child_id: UUID, db: UserDbSession, page: PageQuery, signer: UrlSigner
 ) -> Page[DeletedMemoryTile]:
-    await require_parent(db, child_id=child_id)
     return await deletion_service.list_deleted_tiles(
         db, child_id=child_id, page=page, signer=signer
     )

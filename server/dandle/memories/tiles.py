@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from sqlalchemy import Row, case, func, select
+from sqlalchemy import case, func, select
 
 from dandle.comments.models import Comment
+from dandle.database import AnyRow
 from dandle.likes.models import Like
 from dandle.media.serialization import build_cover_media, select_cover
 from dandle.media.signing import MediaUrlSigner
@@ -31,6 +32,6 @@ SELECT_TILES = select(
 )
 
 
-def build_tile_fields(row: Row[*tuple[Any, ...]], signer: MediaUrlSigner) -> dict[str, Any]:
+def build_tile_fields(row: AnyRow, signer: MediaUrlSigner) -> dict[str, Any]:
     """Return the response fields for a row of SELECT_TILES, added columns included."""
     return {**row._asdict(), "cover_media": build_cover_media(row.cover, signer)}

@@ -1,14 +1,14 @@
 """Reads the inbox. Row-level security limits each query to what its recipient can still see."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.children.models import Child
 from dandle.clock import get_current_time
 from dandle.comments.models import Comment
+from dandle.database import AnyRow
 from dandle.keyset import Keyset
 from dandle.media.serialization import build_cover_media, select_cover
 from dandle.media.signing import MediaUrlSigner
@@ -58,7 +58,7 @@ async def list_notifications(
     return Page[NotificationRead](items=items, next_cursor=next_cursor)
 
 
-def build_notification_read(row: Row[*tuple[Any, ...]], signer: MediaUrlSigner) -> NotificationRead:
+def build_notification_read(row: AnyRow, signer: MediaUrlSigner) -> NotificationRead:
     memories = [
         NotifiedMemoryRead(**preview, cover_media=build_cover_media(preview["cover"], signer))
         for preview in row.previews

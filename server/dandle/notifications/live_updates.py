@@ -42,5 +42,5 @@ async def publish_child_change(
 
 
 async def publish_session_revocation(db: AsyncSession, *, user_id: UUID) -> None:
-    """Make each WebSocket of `user_id` check its session again, and close if that has ended."""
+    """Make each WebSocket of user_id check its session again, and close if that has ended."""
     await send_event(db, user_ids=[user_id], event=PushEvent(type="session_revocation"))

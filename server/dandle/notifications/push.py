@@ -34,11 +34,11 @@ class PushService(ABC):
 
     @abstractmethod
     async def send(self, db: AsyncSession, *, user_ids: Sequence[UUID], event: PushEvent) -> None:
-        """Send `event` to `user_ids` when the transaction of `db` commits; a rollback drops it."""
+        """Send event to user_ids when the transaction of db commits; a rollback drops it."""
 
     @contextmanager
     def register(self, *, user_id: UUID, on_receive: Receiver) -> Iterator[None]:
-        """Call `on_receive` with each event for `user_id` for the duration of the context."""
+        """Call on_receive with each event for user_id for the duration of the context."""
         receivers = self._receivers_by_user_id.setdefault(user_id, [])
         receivers.append(on_receive)
         try:

@@ -46,7 +46,7 @@ async def notify_comment(db: AsyncSession, *, comment_id: UUID) -> None:
 
 
 async def write_notifications(db: AsyncSession, statement: str, **parameters: object) -> None:
-    """Run `statement`, which returns the recipients' ids, and send each of them an event."""
+    """Run statement, which returns the recipients' ids, and send each of them an event."""
     await db.flush()
     result = await db.scalars(text(statement), {"notified_at": get_current_time(), **parameters})
     await send_event(db, user_ids=result.all(), event=PushEvent(type="notification"))

@@ -7,21 +7,16 @@ from fastapi import APIRouter, Depends, Query, Request
 from dandle.dependencies import CurrentUser, UserDbSession, get_current_user
 from dandle.errors import ConflictError
 from dandle.media.dependencies import DeletesFiles, UrlSigner
-from dandle.media.photos import (
-    MAX_PHOTO_REQUEST_BYTES,
-    PHOTO_UPLOAD_OPENAPI,
-    build_photo,
-    receive_photo,
-)
+from dandle.media.photos import MAX_PHOTO_REQUEST_BYTES, PHOTO_UPLOAD_OPENAPI, receive_photo
 from dandle.pagination import ItemList
 from dandle.record_book import service
-from dandle.record_book.models import RecordAnswer
 from dandle.record_book.questions import QUESTIONS, RecordQuestion
 from dandle.record_book.schemas import (
     ExpectedRevision,
     RecordAnswerConflictRead,
     RecordAnswerRead,
     RecordAnswerUpdate,
+    build_answer_read,
 )
 
 EXPECTED_REVISION_DESCRIPTION = (
@@ -38,21 +33,6 @@ answer_router = APIRouter(
 
 class AnswerChangedError(ConflictError):
     code = "answer_changed"
-
-
-def build_answer_read(answer: RecordAnswer, signer: UrlSigner) -> RecordAnswerRead:
-    return RecordAnswerRead(
-        id=answer.id,
-        child_id=answer.child_id,
-        question_id=answer.question_id,
-        text=answer.text,
-        answered_on=answer.answered_on,
-        photo=build_photo(answer.photo_key, signer),
-        revision=answer.revision,
-        updated_by=answer.updated_by,
-        updated_by_name=answer.updated_by_name,
-        updated_at=answer.updated_at,
-    )
 
 
 async def open_answer_edit(
