@@ -82,11 +82,11 @@ async def test_no_read_shows_parents_only_text_to_a_follower(callers, record_ids
     assert exposures == []
 
 
-async def test_after_removal_only_an_invite_shows_anything_of_the_child(parent, family, record_ids):
+async def test_no_read_shows_the_child_to_a_removed_member(parent, family, record_ids):
     await end_membership(parent, family)
 
     exposures = await find_exposures(
         family, READ_OPERATION_NAMES, record_ids, values=['"Mia"', f'"{record_ids["child_id"]}"']
     )
 
-    assert exposures == [("GET /invites/{code}", '"Mia"')]
+    assert exposures == []

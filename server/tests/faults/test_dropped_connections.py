@@ -30,8 +30,8 @@ async def interrupted_response(client, database, pending_memory):
 
 
 @pytest.fixture
-def lost_commit_result():
-    # An upload commits its authorization first and its row second.
+def lost_commit_result(pending_memory):
+    """An upload to pending_memory commits its authorization first and its row second."""
     report_commit = Mock(side_effect=[None, OperationalError("COMMIT", None, OSError())])
     event.listen(RestrictedSession, "after_commit", report_commit)
     yield
