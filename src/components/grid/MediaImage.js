@@ -3,7 +3,8 @@ import RemoteImage from '../RemoteImage';
 const getSourceProps = (media, isFullSize) => {
   const thumbnailKey = `${media.id}:thumbnail`;
   if (!media.thumbnail_url) {
-    return { source: media.local_uri };
+    // A queued file is the original, which iOS would otherwise decode and cache at its full size.
+    return { source: media.local_uri, cachePolicy: 'none', enforceEarlyResizing: true };
   }
   if (isFullSize && media.kind === 'image') {
     return {

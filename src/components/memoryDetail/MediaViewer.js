@@ -103,7 +103,7 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
             disabled={activeIndex === 0}
             onPress={() => showItem(activeIndex - 1)}
           />
-          <AppText aria-live="polite" variant="label" color="onOverlay">
+          <AppText accessibilityLiveRegion="polite" variant="label" color="onOverlay">
             {`${activeIndex + 1} of ${media.length}`}
           </AppText>
           <ViewerButton

@@ -6,7 +6,7 @@ import { resolveMediaUrl } from '../../api/client';
 import { SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import AppText from '../AppText';
+import AlertText from '../AlertText';
 import Button from '../Button';
 
 /** Plays a video. `onError` should refetch `item`; a new signed URL makes a new attempt. */
@@ -25,9 +25,9 @@ const ViewerVideo = ({ item, label, onError }) => {
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       {failedUrl === item.url ? (
         <View style={styles.failure}>
-          <AppText role="alert" color="onOverlay" align="center">
+          <AlertText color="onOverlay" align="center">
             This video didn’t play. Check your connection and try again.
-          </AppText>
+          </AlertText>
           <Button variant="secondary" label="Try again" onPress={() => setFailedUrl(null)} />
         </View>
       ) : (
