@@ -22,7 +22,10 @@ const createProject = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockLibraries.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/resetState.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/checkControls.js',
+    '<rootDir>/test/support/resetState.js',
+  ],
   clearMocks: true,
 });
 
