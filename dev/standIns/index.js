@@ -25,6 +25,11 @@ import { uploader } from './uploader';
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web has under its old name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// A multiline input grows with its text on a phone, but a textarea has two rows by default.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('textarea { field-sizing: content; }');
+document.adoptedStyleSheets.push(styleSheet);
+
 /** The phone's adapters where their library also runs in a browser, and stand-ins for the rest. */
 export const browserAdapters = {
   backgroundTasks,
