@@ -20,7 +20,7 @@ test('150 kg is blocked with the range message, and 8.2 kg appears on the chart'
   const page = await openHealthScreen(await openApp(parent), 'Growth');
   await getButton(page, 'Add a measurement').click();
 
-  await page.getByRole('textbox', { name: 'Weight' }).fill('150');
+  await page.getByRole('textbox', { name: 'Weight' }).pressSequentially('150', { delay: 100 });
   await getButton(page, 'Save').click();
   await expect(page.getByText('Weight must be between 0.5 and 120 kg.')).toBeVisible();
 

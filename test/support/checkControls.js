@@ -1,3 +1,5 @@
+const REPORTED_COMPONENT_COUNT = 8;
+
 const isPressable = ({ type, props }) => type === 'View' && props.accessible && props.onClick;
 
 const hasLabel = ({ props }) => Boolean(props['aria-label'] ?? props.accessibilityLabel);
@@ -15,6 +17,9 @@ const isInaccessibleControl = (element) =>
 const getComponentPath = (element) =>
   element ? [element.type.name, ...getComponentPath(element.parent)].filter(Boolean) : [];
 
+const describeControl = (control) =>
+  getComponentPath(control).slice(0, REPORTED_COMPONENT_COUNT).join(' < ');
+
 // Fails any test that ends with a control that has no role or no accessible name.
 afterEach(() => {
   // An import would register the library's cleanup first, and so unmount the tree before this hook.
@@ -22,5 +27,5 @@ afterEach(() => {
   if (screen.isDetached || screen.toJSON() === null) return;
 
   const controls = screen.UNSAFE_root.findAll(isInaccessibleControl);
-  expect(controls.map((control) => getComponentPath(control).join(' < '))).toEqual([]);
+  expect(controls.map(describeControl)).toEqual([]);
 });
