@@ -1,6 +1,6 @@
 import { createAccount, createChild, getDemoAccount } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
-import { openTab, pressButton } from '../support/controls';
+import { getButton, openTab, pressButton } from '../support/controls';
 import { LONG_CHILD_NAME, LONG_DISPLAY_NAME } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { presetPermission } from '../support/states';
@@ -33,6 +33,7 @@ test('settings of a follower', async ({ openApp }) => {
     beforeLoad: presetPermission('notifications', 'denied'),
   });
   await openTab(page, 'Settings');
+  await getButton(page, 'Open Settings').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'settings-follower-notifications-denied');
 
   await pressButton(page, 'Delete account');

@@ -8,7 +8,7 @@ import {
   getSamplePhoto,
 } from '../support/api';
 import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
-import { fillField, openTab, pressButton } from '../support/controls';
+import { fillField, getButton, openTab, pressButton } from '../support/controls';
 import { downloadExport } from '../support/downloadExport';
 import {
   createFamily,
@@ -35,7 +35,8 @@ test('family with long names', async ({ openApp }) => {
   const member = await createMember(parent, child, { displayName: LONG_DISPLAY_NAME });
   const page = await openApp(parent);
   await openTab(page, 'Family');
-  await captureWithText(page, 'Followers', 'family-long-names');
+  await getButton(page, 'Leave this album').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'family-long-names');
   await pressButton(page, 'Leave this album');
   await captureWithText(page, 'You’re the only parent here', 'family-last-parent');
   await pressButton(page, 'Delete');

@@ -27,7 +27,7 @@ export const callApi = async (account, method, path, body) => {
   return text ? JSON.parse(text) : null;
 };
 
-export const createEmail = () => `${randomUUID()}@example.com`;
+export const createEmail = () => `${randomUUID().slice(-12)}@example.com`;
 
 /** Returns an account: `{ access_token, user }`. */
 export const createAccount = (displayName = 'Mum') =>

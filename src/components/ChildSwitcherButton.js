@@ -22,12 +22,12 @@ const ChildTitle = ({ child, label, onPress }) => {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.title}>
       <View style={styles.ring}>
-        <ChildAvatar child={child} size={isNarrowWindow ? 36 : 46} />
+        <ChildAvatar child={child} size={isNarrowWindow ? 32 : 46} />
       </View>
       <View style={styles.shrink}>
         <View style={styles.nameRow}>
           <AppText
-            variant="title"
+            variant={isNarrowWindow ? 'titleSmall' : 'title'}
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.shrink}

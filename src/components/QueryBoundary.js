@@ -1,12 +1,23 @@
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import ErrorState from './ErrorState';
 import ListSkeleton from './ListSkeleton';
+import QueryErrorNotice from './QueryErrorNotice';
 import UnavailableState from './UnavailableState';
 
 /**
  * Renders `children(query.data)`, or the query's loading, error or no-longer-available state.
  * Cached data outlasts a failed refetch, except a 403, which means that access has ended.
+ * With `isSection`, a short window gets an error notice, whose button fits below the other content.
  */
-const QueryBoundary = ({ query, skeleton = <ListSkeleton />, unavailableMessage, children }) => {
+const QueryBoundary = ({
+  query,
+  skeleton = <ListSkeleton />,
+  unavailableMessage,
+  isSection = false,
+  children,
+}) => {
+  const ErrorView = useIsShortWindow() && isSection ? QueryErrorNotice : ErrorState;
+
   if (query.error?.status === 403) {
     return <UnavailableState message={unavailableMessage} />;
   }
@@ -14,7 +25,7 @@ const QueryBoundary = ({ query, skeleton = <ListSkeleton />, unavailableMessage,
     return children(query.data);
   }
   if (query.isError) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <ErrorView error={query.error} onRetry={query.refetch} />;
   }
   return skeleton;
 };

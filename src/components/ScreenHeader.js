@@ -15,7 +15,8 @@ const LEADING_BUTTONS = {
 const ScreenHeader = ({ title, left, right, leading, onLeadingPress }) => {
   const navigation = useNavigation();
   const leadingButton = LEADING_BUTTONS[leading];
-  const inlineTitleVariant = useIsNarrowWindow() ? 'titleSmall' : 'title';
+  const isNarrowWindow = useIsNarrowWindow();
+  const inlineTitleVariant = isNarrowWindow ? 'titleSmall' : 'title';
 
   return (
     <View style={styles.header}>
@@ -39,7 +40,9 @@ const ScreenHeader = ({ title, left, right, leading, onLeadingPress }) => {
             </AppText>
           ))}
       </View>
-      {right && <View style={styles.actions}>{right}</View>}
+      {right && (
+        <View style={[styles.actions, isNarrowWindow && styles.narrowActions]}>{right}</View>
+      )}
     </View>
   );
 };
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
   leadingButton: { marginLeft: -2 },
   main: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  narrowActions: { gap: 0 },
 });
 
 export default ScreenHeader;

@@ -1,26 +1,31 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
+import { navigationRef } from '../navigation/navigationRef';
 import { dismissToast, useToastStore } from '../stores/toastStore';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 
-/** Clears the tab bar and the floating add button above it. */
-const BOTTOM_OFFSET = 136;
+/** Clears a footer button or the floating add button. */
+const BUTTON_CLEARANCE = 72;
+const TAB_BAR_CLEARANCE = 64;
 
-/** Clears the button that a form keeps above the keyboard. */
-const KEYBOARD_OFFSET = 72;
+const subscribeToNavigation = (onChange) => navigationRef.addListener('state', onChange);
+
+const isStackScreenOpen = () => navigationRef.isReady() && navigationRef.getRootState()?.index > 0;
 
 /** Draws the message of `showToast`. It is mounted once, above the navigator. */
 const ToastHost = () => {
   const { toast, toastCount } = useToastStore();
-  const bottom = useKeyboardState(({ isVisible, height }) =>
-    isVisible ? height + KEYBOARD_OFFSET : BOTTOM_OFFSET,
-  );
+  const tabBarClearance = useSyncExternalStore(subscribeToNavigation, isStackScreenOpen)
+    ? 0
+    : TAB_BAR_CLEARANCE;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(keyboardHeight, tabBarClearance) + BUTTON_CLEARANCE;
 
   useEffect(() => {
     // Snackbar is a live region, which only Android announces.

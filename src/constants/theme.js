@@ -100,7 +100,7 @@ const DARK_COLORS = {
   onPrimaryContainer: '#B4D3FA',
   accent: '#FF94B8',
   onAccent: '#3D0A20',
-  accentContainer: '#4A2339',
+  accentContainer: '#4C2649',
   onAccentContainer: '#FFA9C6',
   note: '#BDB6FA',
   noteContainer: '#322F5E',

@@ -22,8 +22,8 @@ const NameStep = ({ control, onSubmit }) => (
 const DatesStep = ({ control, name, setValue }) => (
   <>
     <StepHeading illustration="calendar" title={`Has ${name} arrived?`} />
-    <ChildDateFields control={control} />
     <TwinDatesButton setValue={setValue} />
+    <ChildDateFields control={control} />
   </>
 );
 
@@ -47,7 +47,7 @@ const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
       onPick={onPhotoChange}
       onRemove={() => onPhotoChange(null)}
     />
-    <StepHeading title={`A picture of ${name}`} message="A scan counts too, or add one later." />
+    <StepHeading title={`A picture of ${name}`} message="A photo or a scan. It can wait, too." />
   </View>
 );
 

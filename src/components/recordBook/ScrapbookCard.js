@@ -32,8 +32,8 @@ const ScrapbookCard = ({ child, entries, onOpen }) => {
         )}
       </PhotoFrame>
       <View style={styles.details}>
-        <AppText role="heading" variant="titleSmall" style={isNameLong && styles.longTitle}>
-          {formatScrapbookTitle(child)}
+        <AppText role="heading" variant="titleSmall">
+          {isNameLong ? 'Scrapbook' : formatScrapbookTitle(child)}
         </AppText>
         <RecordProgress entries={entries} />
         <Button compact label="Open scrapbook" onPress={onOpen} style={styles.button} />
@@ -48,7 +48,6 @@ const createStyles = ({ art }) =>
     photo: { aspectRatio: 0.94 },
     logo: { alignItems: 'center', justifyContent: 'center', backgroundColor: art.roseTint },
     details: { flex: 1 },
-    longTitle: { fontSize: 16, lineHeight: 21 },
     button: { marginTop: SPACING.md },
   });
 

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: SPACING.lg,
     marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
     padding: 0,
     paddingLeft: 10,
     paddingRight: SPACING.xs,

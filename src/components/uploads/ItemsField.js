@@ -79,7 +79,15 @@ const ItemsField = ({ type, items, itemCount = items.length, canAdd = true, onPi
 
 const styles = StyleSheet.create({
   sources: { flexDirection: 'row', gap: 10 },
-  source: { flex: 1, minHeight: 140, gap: SPACING.sm, padding: SPACING.md },
+  // Aligned to the top, so that the icons stay level when only one label wraps.
+  source: {
+    flex: 1,
+    minHeight: 132,
+    justifyContent: 'flex-start',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingTop: 36,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
   cell: { padding: 5 },
   thirdWidth: { width: '33.33%' },

@@ -39,7 +39,7 @@ const FamilyScreen = ({ navigation }) => {
       {membershipsQuery.isSuccess && invitesQuery.isError && (
         <QueryErrorNotice error={invitesQuery.error} onRetry={invitesQuery.refetch} />
       )}
-      <QueryBoundary query={membershipsQuery}>
+      <QueryBoundary isSection query={membershipsQuery}>
         {(memberships) => (
           <MemberSections child={child} memberships={memberships} openInvites={invitesQuery.data} />
         )}

@@ -1,10 +1,9 @@
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import FollowedChildRow from '../../components/family/FollowedChildRow';
+import FollowedChildCard from '../../components/family/FollowedChildCard';
 import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
-import StepHeading from '../../components/StepHeading';
 import { useChildrenQuery } from '../../hooks/useChildren';
 
 const INVITE_CODE_LABEL = 'I have an invite code';
@@ -20,22 +19,17 @@ const FollowedChildren = ({ followedChildren, onInviteCodePress }) =>
     />
   ) : (
     <>
-      <StepHeading
-        illustration="following"
-        title="Watch them grow"
-        message="You see what their parents share with you."
-      />
+      {followedChildren.map((child) => (
+        <FollowedChildCard key={child.id} child={child} />
+      ))}
       <ListCard>
-        {followedChildren.map((child) => (
-          <FollowedChildRow key={child.id} child={child} />
-        ))}
+        <ListRow
+          icon="email-heart-outline"
+          tone="note"
+          title={INVITE_CODE_LABEL}
+          onPress={onInviteCodePress}
+        />
       </ListCard>
-      <Button
-        variant="tonal"
-        icon="email-heart-outline"
-        label={INVITE_CODE_LABEL}
-        onPress={onInviteCodePress}
-      />
     </>
   );
 

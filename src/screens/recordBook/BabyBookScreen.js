@@ -53,7 +53,7 @@ const BabyBookScreen = ({ navigation }) => {
         <VaccinationSummaryCard child={child} onPress={() => navigation.navigate('Vaccinations')} />
       </View>
       <SectionTitle>Record book</SectionTitle>
-      <QueryBoundary query={recordBookQuery} skeleton={<ListSkeleton rowCount={6} />}>
+      <QueryBoundary isSection query={recordBookQuery} skeleton={<ListSkeleton rowCount={6} />}>
         {(entries) => (
           <ListCard>
             {getSectionNames(entries).map((section) =>

@@ -9,35 +9,43 @@ import { useToday } from '../../hooks/useToday';
 import { showToast } from '../../stores/toastStore';
 import { formatAge } from '../../utils/ages';
 import Button from '../Button';
+import Card from '../Card';
 import ChildAvatar from '../ChildAvatar';
 import ListRow from '../ListRow';
 import MutationConfirmSheet from './MutationConfirmSheet';
 
-const FollowedChildRow = ({ child }) => {
+const FollowedChildCard = ({ child }) => {
   const today = useToday();
   const openTimeline = useOpenTimeline();
   const confirmation = useDisclosure();
   const leaveMutation = useLeaveChildMutation(child);
 
   return (
-    <View style={styles.row}>
+    <Card style={styles.card}>
       <ListRow
-        left={<ChildAvatar child={child} size={52} />}
+        left={<ChildAvatar child={child} size={56} />}
         title={child.name}
-        subtitle={[ROLES[child.role].label, formatAge(child, today)].filter(Boolean).join(' · ')}
-        label={`Open ${child.name}’s album`}
-        showChevron={false}
-        onPress={() => openTimeline(child.id)}
+        titleVariant="titleSmall"
+        subtitle={`${formatAge(child, today)} · ${ROLES[child.role].label}`}
         style={styles.identity}
       />
-      <Button
-        compact
-        variant="dangerText"
-        label="Unfollow"
-        aria-label={`Unfollow ${child.name}`}
-        onPress={confirmation.open}
-        style={styles.unfollowButton}
-      />
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="tonal"
+          label="See memories"
+          aria-label={`See memories of ${child.name}`}
+          onPress={() => openTimeline(child.id)}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="dangerText"
+          label="Unfollow"
+          aria-label={`Unfollow ${child.name}`}
+          onPress={confirmation.open}
+        />
+      </View>
       <MutationConfirmSheet
         mutation={leaveMutation}
         disclosure={confirmation}
@@ -46,14 +54,15 @@ const FollowedChildRow = ({ child }) => {
         confirmLabel="Stop following"
         onSuccess={() => showToast(`You no longer follow ${child.name}`)}
       />
-    </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  identity: { flex: 1 },
-  unfollowButton: { marginRight: -SPACING.sm },
+  card: { gap: SPACING.md },
+  identity: { paddingVertical: 0 },
+  actions: { flexDirection: 'row', gap: SPACING.md },
+  action: { flex: 1 },
 });
 
-export default FollowedChildRow;
+export default FollowedChildCard;
