@@ -60,7 +60,7 @@ ANSWERS = (
     DemoAnswer(
         "arrival-first-hold",
         0,
-        "The whole room went quiet. You frowned at us, sighed, and fell asleep.",
+        "The whole room went quiet. You frowned at us, gave one long sigh, and fell asleep.",
         "swaddled_newborn",
     ),
     DemoAnswer("arrival-appearance", 0, "3.3 kg, with long fingers and one dark curl."),

@@ -17,8 +17,9 @@ MAX_PHOTO_SIZE_PX = (1200, 1200)
 VIDEO_ZOOM_FRACTION = 0.1
 
 
-def count_shared_words(scene_name: str, file_stem: str) -> int:
-    return sum(word in file_stem for word in scene_name.split("_"))
+def score_match(scene_name: str, path: Path) -> tuple[int, int]:
+    """Rank a file by the words of scene_name in its name, then by the shortest name."""
+    return sum(word in path.stem for word in scene_name.split("_")), -len(path.stem)
 
 
 @cache
@@ -27,13 +28,14 @@ def assign_photos_to_scenes(photo_directory: Path) -> dict[str, Path]:
     paths = [path for path in photo_directory.iterdir() if path.suffix.lower() in PHOTO_SUFFIXES]
     if not paths:
         raise ValueError(f"DEMO_PHOTO_DIRECTORY={photo_directory} has no JPEG, PNG or WebP file")
+    # Scenes with more matching words choose first, then those that are newer on the timeline.
+    word_counts = {name: max(score_match(name, path) for path in paths)[0] for name in SCENE_NAMES}
     assignments = {}
-    unused_paths: dict[str, Path] = {}
-    # The last scenes are the first on the timeline, so they are assigned first.
-    for scene_name in reversed(SCENE_NAMES):
-        unused_paths = unused_paths or {path.stem: path for path in paths}
-        best_stem = max(sorted(unused_paths), key=partial(count_shared_words, scene_name))
-        assignments[scene_name] = unused_paths.pop(best_stem)
+    unused_paths: list[Path] = []
+    for scene_name in sorted(reversed(SCENE_NAMES), key=lambda name: -word_counts[name]):
+        unused_paths = unused_paths or sorted(paths)
+        assignments[scene_name] = max(unused_paths, key=partial(score_match, scene_name))
+        unused_paths.remove(assignments[scene_name])
     return assignments
 
 

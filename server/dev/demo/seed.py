@@ -142,6 +142,8 @@ async def add_toddler(accounts: AccountsByName) -> None:
 async def add_pregnancy(accounts: AccountsByName) -> None:
     body = {"name": "Bean", "due_date": format_day(days_from_today=DAYS_UNTIL_DUE_DATE)}
     child_id = (await accounts["Mum"].call_api("POST", "/children", body))["id"]
+    scan = encode_scene("ultrasound_scan")
+    await accounts["Mum"].call_api("PUT", f"/children/{child_id}/photo", file=scan)
     for login in DEMO_LOGINS[1:]:
         if login.role != "friend":
             await add_member(accounts, child_id=child_id, login=login)
