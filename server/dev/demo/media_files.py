@@ -29,10 +29,12 @@ def assign_photos_to_scenes(photo_directory: Path) -> dict[str, Path]:
     if not paths:
         raise ValueError(f"DEMO_PHOTO_DIRECTORY={photo_directory} has no JPEG, PNG or WebP file")
     # Scenes with more matching words choose first, then those that are newer on the timeline.
-    word_counts = {name: max(score_match(name, path) for path in paths)[0] for name in SCENE_NAMES}
+    word_counts = {
+        name: max(score_match(name, path) for path in paths)[0] for name in reversed(SCENE_NAMES)
+    }
     assignments = {}
     unused_paths: list[Path] = []
-    for scene_name in sorted(reversed(SCENE_NAMES), key=lambda name: -word_counts[name]):
+    for scene_name in sorted(word_counts, key=lambda name: -word_counts[name]):
         unused_paths = unused_paths or sorted(paths)
         assignments[scene_name] = max(unused_paths, key=partial(score_match, scene_name))
         unused_paths.remove(assignments[scene_name])

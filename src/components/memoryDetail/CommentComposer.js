@@ -43,7 +43,6 @@ const CommentComposer = ({ memoryId, onSent }) => {
         label="Add a comment"
         hideLabel
         multiline
-        rows={text === '' ? 1 : undefined}
         value={text}
         onChangeText={setText}
         error={validationError?.issues[0].message ?? (error && getErrorMessage(error))}
