@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetHandle,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetHandle, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -16,6 +11,7 @@ import { dismissToast } from '../stores/toastStore';
 import AccessibilityLayer from './AccessibilityLayer';
 import AppText from './AppText';
 import RoundIconButton from './RoundIconButton';
+import SheetScrollView from './SheetScrollView';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -113,29 +109,29 @@ const PresentedSheet = ({
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          onAccessibilityEscape={handleDismiss}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <AppText role="heading" variant="titleSmall">
-                {title}
+      <SheetScrollView
+        role="dialog"
+        aria-modal
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={handleDismiss}
+        style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="titleSmall">
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="bodySmall" color="textSecondary">
+                {subtitle}
               </AppText>
-              {Boolean(subtitle) && (
-                <AppText variant="bodySmall" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            <RoundIconButton icon="close" label="Dismiss" onPress={handleDismiss} />
+            )}
           </View>
-          <SheetContext value={true}>{children}</SheetContext>
+          <RoundIconButton icon="close" label="Dismiss" onPress={handleDismiss} />
         </View>
-      </BottomSheetScrollView>
+        <SheetContext value={true}>{children}</SheetContext>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 };

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, ScrollView, TextInput } from 'react-native';
 
 import FormSheet from '../../src/components/FormSheet';
 import OptionSheet from '../../src/components/OptionSheet';
@@ -38,6 +38,19 @@ test('the back button dismisses an open sheet and goes no further', async () => 
 
   expect(isHandled).toBe(true);
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that the keyboard shortens scrolls to its focused input', async () => {
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+    measureLayout: (_content, onSuccess) => onSuccess(0, 350, 320, 70),
+  });
+  await renderScreen(() => <Sheet {...SHEET_PROPS} />);
+
+  await fireEventAsync(screen.getByText('Album'), 'layout', {
+    nativeEvent: { layout: { height: 300 } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 144, animated: false });
 });
 
 test('choosing an option reports its value and dismisses the sheet', async () => {
