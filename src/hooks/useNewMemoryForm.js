@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { DEFAULT_VISIBILITY, FOLLOWER_VISIBILITY } from '../constants/visibility';
 import { getDraftErrors } from '../schemas/memoryDraftSchema';
 import { selectChild } from '../stores/selectedChildStore';
-import { showToast } from '../stores/toastStore';
 import { isSplitDraft } from '../uploads/drafts';
 import { buildDailyTemplates, buildMemoryTemplates } from '../uploads/entryTemplates';
-import { formatMemoryCount } from '../utils/counts';
 import { useCachedChildren, useSelectedChild } from './useChildren';
 import { useDraftForm } from './useDraftForm';
+import { useSavedMemoryToast } from './useSavedMemoryToast';
 import { useToday } from './useToday';
 import { useUploadQueue } from './useUploadQueue';
 
@@ -28,6 +27,7 @@ export const useWritableChildren = () =>
 export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) => {
   const queue = useUploadQueue();
   const today = useToday();
+  const showSavedToast = useSavedMemoryToast(params.takenOn);
   const selectedChild = useSelectedChild();
   const writableChildren = useWritableChildren();
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
@@ -41,11 +41,9 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   const submit = async (draft) => {
     const children = listChosenChildren(draft);
     const buildTemplates = isSplitDraft(draft) ? buildDailyTemplates : buildMemoryTemplates;
-    const entryCount = await queue.submitDraft(formKey, (storedDraft) =>
-      buildTemplates(storedDraft, children, today),
-    );
+    await queue.submitDraft(formKey, (storedDraft) => buildTemplates(storedDraft, children, today));
     if (!draft.childIds.includes(selectedChild.id)) selectChild(children[0].id);
-    showToast(entryCount === 1 ? 'Memory saved' : `${formatMemoryCount(entryCount)} saved`);
+    showSavedToast(buildTemplates(draft, children, today).map(({ memory }) => memory));
   };
 
   const form = useDraftForm({

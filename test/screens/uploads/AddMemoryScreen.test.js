@@ -60,6 +60,44 @@ test('starts with the album and the date that it was opened from', async () => {
   expect(await saveMemory(device)).toMatchObject([{ album_id: 'album-1', taken_on: '2024-07-01' }]);
 });
 
+describe('the toast after saving', () => {
+  const saveMayPhoto = async (params) => {
+    const view = await renderScreen(AddMemoryScreen, { params });
+    await pickFromLibrary(view.device, [MAY_PHOTO]);
+    await saveMemory(view.device);
+    return view;
+  };
+
+  test('names an earlier month', async () => {
+    await saveMayPhoto();
+
+    expect(screen.getByText('Memory saved to May 2024')).toBeOnTheScreen();
+  });
+
+  test('opens the date of a memory in an earlier month', async () => {
+    const { onNavigate } = await saveMayPhoto();
+
+    await pressButton('View');
+
+    expect(onNavigate).toHaveBeenCalledWith('DateView', { childId: 'child-1', date: '2024-05-10' });
+  });
+
+  test('has no action when the form returns to that date', async () => {
+    await saveMayPhoto({ takenOn: '2024-05-10' });
+
+    expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
+  });
+
+  test('names no month for a memory from today', async () => {
+    const { device } = await renderScreen(AddMemoryScreen);
+    await pickFromLibrary(device, [buildPickedPhoto()]);
+
+    await saveMemory(device);
+
+    expect(screen.getByText('Memory saved')).toBeOnTheScreen();
+  });
+});
+
 test('refuses a clip over 3 minutes when it is picked', async () => {
   const { device } = await renderScreen(AddMemoryScreen);
 
