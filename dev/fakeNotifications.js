@@ -28,6 +28,10 @@ export const createFakeNotifications = ({
     showNotification: async (notification) => {
       notifications.shown.push(notification);
     },
+    getShownNotifications: async () => [...notifications.shown],
+    dismissNotification: async (notificationId) => {
+      notifications.shown = notifications.shown.filter(({ id }) => id !== notificationId);
+    },
     scheduleNotification: async (notification) => {
       await notifications.cancelScheduledNotification(notification.id);
       notifications.scheduled.push(notification);

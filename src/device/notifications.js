@@ -54,6 +54,17 @@ const postNotification = async ({ id, title, body, data }, trigger) => {
 const showNotification = (notification) =>
   postNotification(notification, { channelId: ACTIVITY_CHANNEL_ID });
 
+// Android also lists notifications that this adapter did not post, such as a group's summary.
+const getShownNotifications = async () => {
+  const presentedNotifications = await Notifications.getPresentedNotificationsAsync();
+  return presentedNotifications.map(({ request }) => ({
+    id: request.identifier,
+    data: request.content.data ?? {},
+  }));
+};
+
+const dismissNotification = (id) => Notifications.dismissNotificationAsync(id);
+
 // iOS stores a date trigger as an interval, so the date is kept in data.timestampMs.
 const scheduleNotification = ({ date, data, ...notification }) =>
   postNotification(
@@ -98,6 +109,8 @@ export const notifications = {
   getPermissionStatus,
   requestPermission,
   showNotification,
+  getShownNotifications,
+  dismissNotification,
   scheduleNotification,
   getScheduledNotifications,
   cancelScheduledNotification,

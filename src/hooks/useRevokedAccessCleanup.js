@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { subscribeToApiErrors } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
+import { dismissRevokedAlerts } from '../push/alerts';
 import { childKeys, useChildrenQuery } from './useChildren';
 
 const hasSameAccess = (child, children) =>
@@ -18,9 +19,9 @@ const resetRevokedQueries = (retainedChildren) => {
   queryClient.resetQueries({ predicate: (query) => !retainedQueries.includes(query) });
 };
 
-/** Drops cached data and images when the user loses a child or gets another role for it. */
+/** Drops what the phone holds of a child when the user loses access or gets another role. */
 export const useRevokedAccessCleanup = () => {
-  const { imageCache } = useDevice();
+  const device = useDevice();
   const { data: children } = useChildrenQuery();
   const previousChildrenRef = useRef([]);
 
@@ -44,7 +45,8 @@ export const useRevokedAccessCleanup = () => {
     const retainedChildren = previousChildren.filter((child) => hasSameAccess(child, children));
     if (retainedChildren.length < previousChildren.length) {
       resetRevokedQueries(retainedChildren);
-      imageCache.clear();
+      device.imageCache.clear();
+      dismissRevokedAlerts(device, children);
     }
-  }, [children, imageCache]);
+  }, [children, device]);
 };

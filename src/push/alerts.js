@@ -57,4 +57,12 @@ export const alertNewNotifications = async ({ notifications }) => {
   }
 };
 
+/** Removes from the notification tray each alert or reminder about a child not in `children`. */
+export const dismissRevokedAlerts = async ({ notifications }, children) => {
+  const revokedAlerts = (await notifications.getShownNotifications()).filter(
+    ({ data }) => data.childId && !children.some(({ id }) => id === data.childId),
+  );
+  await Promise.all(revokedAlerts.map(({ id }) => notifications.dismissNotification(id)));
+};
+
 export const eraseKnownNotifications = () => knownNotificationStore.setState({ knownIds: [] });

@@ -1,6 +1,7 @@
 import { reconcileVaccineReminders } from '../reminders/reconcileVaccineReminders';
+import { listChildren } from '../services/childService';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
-import { alertNewNotifications } from './alerts';
+import { alertNewNotifications, dismissRevokedAlerts } from './alerts';
 
 const TASK_NAME = 'dandle.backgroundSync';
 
@@ -10,10 +11,11 @@ const runBackgroundSync = async (device) => {
     // Reminders go first because their reconciliation does not reject when a request fails.
     await reconcileVaccineReminders(device);
     await alertNewNotifications(device);
+    await dismissRevokedAlerts(device, await listChildren());
   }
 };
 
-/** Defines the task that fetches notifications and doses while the app is closed. */
+/** Defines the task that updates reminders and alerts while the app is closed. */
 export const defineBackgroundSync = (device) =>
   device.backgroundTasks.defineTask(TASK_NAME, () => runBackgroundSync(device));
 

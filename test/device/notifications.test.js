@@ -9,9 +9,11 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -25,8 +27,6 @@ const NOTIFICATION = {
   data: { childId: 'child-1' },
 };
 const RESPONSE = { notification: { request: { content: { data: NOTIFICATION.data } } } };
-
-beforeEach(() => jest.clearAllMocks());
 
 test.each([
   ['allowed', { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
@@ -82,6 +82,23 @@ test('reads a scheduled date back although iOS reports an interval', async () =>
   ]);
 
   expect(await notifications.getScheduledNotifications()).toEqual([reminder]);
+});
+
+test.each([
+  [NOTIFICATION.data, NOTIFICATION.data],
+  [null, {}],
+])('lists a shown notification whose data is %j', async (data, expectedData) => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'id-1', content: { data } } },
+  ]);
+
+  expect(await notifications.getShownNotifications()).toEqual([{ id: 'id-1', data: expectedData }]);
+});
+
+test('dismisses one shown notification by its id', async () => {
+  await notifications.dismissNotification('id-1');
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('id-1');
 });
 
 test('clears scheduled and shown notifications', async () => {

@@ -20,11 +20,14 @@ const changeAccess = async (children) => {
     children: [ownChild, followedChild],
   });
   [OWN_KEY, FOLLOWED_KEY, MEMORY_KEY].forEach((key) => queryClient.setQueryData(key, 'cached'));
+  await device.notifications.showNotification({ id: 'own-alert', data: { childId: 'own' } });
+  await device.notifications.showNotification({ id: 'other-alert', data: { childId: 'followed' } });
   apiMock.onGet('/children').reply(200, { items: children });
   apiMock.onGet('/memories/memory-1').reply(403);
 
   await act(() => Promise.allSettled([apiClient.get('/memories/memory-1')]));
   await waitFor(() => expect(device.imageCache.clear).toHaveBeenCalled());
+  return device;
 };
 
 test('removal drops the queries of that child', async () => {
@@ -43,6 +46,12 @@ test('removal keeps the queries of other children', async () => {
   await changeAccess([ownChild]);
 
   expect(queryClient.getQueryData(OWN_KEY)).toBe('cached');
+});
+
+test('removal dismisses only the alerts about that child', async () => {
+  const device = await changeAccess([ownChild]);
+
+  expect(device.notifications.shown).toMatchObject([{ id: 'own-alert' }]);
 });
 
 test('a role change drops the queries of that child', async () => {

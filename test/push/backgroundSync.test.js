@@ -4,7 +4,7 @@ import { queryClient } from '../../src/api/queryClient';
 import { defineBackgroundSync } from '../../src/push/backgroundSync';
 import { SESSION_STORAGE_KEY } from '../../src/stores/sessionStore';
 import { apiMock } from '../support/apiMock';
-import { buildUser } from '../support/builders/accounts';
+import { buildChild, buildUser } from '../support/builders/accounts';
 import { buildNotification } from '../support/builders/sharing';
 import { createFakeDevice } from '../support/fakes';
 import { createNotificationFakes } from '../support/fakes/notifications';
@@ -16,6 +16,7 @@ const replyWithNotifications = (items) =>
 const startHeadless = async (device = createFakeDevice()) => {
   const session = { accessToken: 'stored-token', user: buildUser() };
   await device.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  apiMock.onGet('/children').reply(200, { items: [buildChild()] });
   defineBackgroundSync(device);
   const [, runTask] = device.backgroundTasks.defineTask.mock.lastCall;
   return { device, runTask };
@@ -78,6 +79,17 @@ test('does not alert without the permission', async () => {
   const { device, runTask } = await startHeadless(
     createFakeDevice(createNotificationFakes({ permissionStatus: 'denied' })),
   );
+
+  await runTask();
+
+  expect(device.notifications.shown).toEqual([]);
+});
+
+test('dismisses an alert after access to its child has ended', async () => {
+  replyWithNotifications([buildNotification()]);
+  const { device, runTask } = await startHeadless();
+  await runTask();
+  apiMock.onGet('/children').reply(200, { items: [] });
 
   await runTask();
 
