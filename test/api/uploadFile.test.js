@@ -53,7 +53,6 @@ test('reports a 401, so that the session ends', async () => {
 
 describe('the stall timeout', () => {
   beforeEach(() => {
-    jest.useFakeTimers();
     sendFile.mockImplementation(
       ({ signal }) =>
         new Promise((resolve, reject) => {
@@ -62,8 +61,6 @@ describe('the stall timeout', () => {
         }),
     );
   });
-
-  afterEach(() => jest.useRealTimers());
 
   test('ends an upload after 15 s without progress', async () => {
     const errorCode = startUpload().catch((error) => error.code);

@@ -18,8 +18,6 @@ const failRefetch = (error) => {
   return act(() => queryClient.refetchQueries({ queryKey: ['title'] }));
 };
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['does not answer', createNetworkError('Connection refused')],
   ['is down behind its proxy', createResponseError(502, 'Bad Gateway')],
@@ -40,7 +38,6 @@ test('shows nothing after a refusal', async () => {
 });
 
 test('disappears without a user action once the server answers again', async () => {
-  jest.useFakeTimers();
   await renderScreen(CachedScreen);
   await failRefetch(createNetworkError('Connection refused'));
 

@@ -12,6 +12,9 @@ import { renderScreen } from '../support/renderScreen';
 // Other tests use the library's mock, which has no portal and no life cycle.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
+// The test renderer has no native views, and the sheet requires a handle for its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 const RenameScreen = () => {
   const sheet = useDisclosure();
   const [name, setName] = useState('');

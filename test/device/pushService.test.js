@@ -9,7 +9,6 @@ let unsubscribe;
 const getSocket = () => WebSocket.mock.results.at(-1).value;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   global.WebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
   listener = jest.fn();
   unsubscribe = pushService.onReceive(listener);
@@ -22,7 +21,6 @@ beforeEach(() => {
 afterEach(() => {
   registration.unregister();
   unsubscribe();
-  jest.useRealTimers();
 });
 
 test('sends the token in the first message and not in the URL', () => {

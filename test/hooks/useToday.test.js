@@ -14,7 +14,7 @@ const renderToday = (timeZone) => {
   return renderHook(useToday, { wrapper }).result;
 };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2024-05-10T18:08:00Z') }));
+beforeEach(() => jest.setSystemTime(new Date('2024-05-10T18:08:00Z')));
 
 test.each([
   ['America/Los_Angeles', '2024-05-10'],

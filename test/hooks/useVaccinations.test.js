@@ -12,10 +12,8 @@ const mockDoseStatus = (status) =>
     .onGet('/children/child-1/vaccine-doses')
     .reply(200, { items: [buildVaccineDose({ status })] });
 
-afterEach(() => jest.useRealTimers());
-
 test('statuses are refetched at midnight', async () => {
-  jest.useFakeTimers({ now: new Date('2025-03-29T23:00Z') });
+  jest.setSystemTime(new Date('2025-03-29T23:00Z'));
   mockDoseStatus('due');
   const { result } = await renderAppHook(() => useVaccineDosesQuery('child-1').data?.[0].status);
   await waitFor(() => expect(result.current).toBe('due'));

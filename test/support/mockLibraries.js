@@ -1,3 +1,9 @@
+import { Platform, ReactNativeVersion } from 'react-native';
+
+// The preset reports version 1000, for which React Navigation loads a deprecated module.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

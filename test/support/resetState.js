@@ -1,13 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 
-import { setAccessToken } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
-import { clearQueryCache } from '../../src/api/queryPersistence';
-import { apiMock } from './apiMock';
+import { resetApp } from './killApp';
 
-const { createdStores } = jest.requireMock('zustand');
+// Timers advance only inside `act` and `waitFor`, so no animation updates a component outside them.
+jest.useFakeTimers();
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -20,15 +18,7 @@ queryClient.setDefaultOptions({
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(async () => {
-  cleanup();
-  apiMock.reset();
-  setAccessToken(null);
-  await clearQueryCache();
+  await resetApp();
   onlineManager.setOnline(true);
   focusManager.setFocused(undefined);
-  await Promise.allSettled(
-    createdStores.map((store) => store.setState(store.getInitialState(), true)),
-  );
-  await AsyncStorage.clear();
-  await Promise.all(createdStores.map((store) => store.persist?.rehydrate()));
 });

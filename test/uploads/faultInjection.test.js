@@ -123,10 +123,9 @@ const runUntilQueueIsEmpty = async (device, faults) => {
 describe('with injected failures and restarts', () => {
   const { multiSet, removeItem } = AsyncStorage;
 
-  beforeEach(() => jest.useFakeTimers());
+  beforeEach(() => jest.clearAllTimers());
 
   afterEach(() => {
-    jest.useRealTimers();
     Object.assign(AsyncStorage, { multiSet, removeItem });
   });
 

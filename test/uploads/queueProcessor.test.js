@@ -20,13 +20,11 @@ let queue;
 let server;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.clearAllTimers();
   device = createFakeDevice();
   server = startFakeMemoryServer(device);
   queue = await openQueue(device);
 });
-
-afterEach(() => jest.useRealTimers());
 
 const runProcessor = async () => {
   const stopProcessor = startProcessor(device, queue);

@@ -7,8 +7,6 @@ import { buildAlbum } from '../../support/builders/memories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const ALBUMS_URL = '/children/child-1/albums';
 
 const onSelect = jest.fn();

@@ -10,8 +10,6 @@ import { fillField, pressButton, pressControl } from '../../support/interactions
 import { listTileLabels, mockMemoryList } from '../../support/memoryGrid';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const ALBUM_URL = '/albums/album-1';
 const params = { childId: 'child-1', albumId: 'album-1' };
 

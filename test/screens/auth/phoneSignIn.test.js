@@ -86,11 +86,6 @@ test('a new account stores its display name', async () => {
 });
 
 describe('the resend timer', () => {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
-
   test('counts down', async () => {
     await renderPhoneCode();
 

@@ -13,8 +13,6 @@ import {
 } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const renderDateView = (date, options) =>
   renderScreen(DateViewScreen, { params: { childId: 'child-1', date }, ...options });
 

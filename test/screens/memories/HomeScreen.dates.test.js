@@ -10,8 +10,6 @@ import { pressButton, pressControl } from '../../support/interactions';
 import { listTileLabels, mockMemoryList } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 beforeEach(() => {
   mockMemoryList([buildTile({ id: 'memory-2', taken_on: '2025-03-14' }), buildTile()]);
   apiMock.onGet('/children/child-1/month-counts').reply(200, {

@@ -7,8 +7,6 @@ import { pressButton } from '../../support/interactions';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const BIRTH_PROMPT = /Has your baby arrived/;
 
 const buildPregnancy = (daysUntilDue, overrides) =>

@@ -23,8 +23,6 @@ import {
 } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 // MemoryTile calls formatTileLabel once in each render.
 jest.mock('../../../src/utils/memoryLabels', () => {
   const labels = jest.requireActual('../../../src/utils/memoryLabels');

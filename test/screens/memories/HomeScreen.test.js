@@ -24,8 +24,6 @@ import {
 } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const AS_FOLLOWER = { children: [buildChild({ role: 'family', can_add: false })] };
 
 const renderHome = async (tiles, options) => {

@@ -1,15 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { clearQueryCache } from '../../../src/api/queryPersistence';
-import { useSessionStore } from '../../../src/stores/sessionStore';
 import { apiMock } from '../../support/apiMock';
 import { buildTile } from '../../support/builders/memories';
 import { createFakeDevice, createFakeNetwork } from '../../support/fakes';
+import { killApp } from '../../support/killApp';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderApp } from '../../support/renderApp';
-
-jest.useFakeTimers();
 
 const CACHE_STORAGE_KEY = 'dandle.queryCache';
 
@@ -20,13 +17,7 @@ const runAndKillApp = async () => {
   await waitFor(async () =>
     expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toMatch('memory-1'),
   );
-  const storedCache = await AsyncStorage.getItem(CACHE_STORAGE_KEY);
-
-  await screen.unmountAsync();
-  await clearQueryCache();
-  useSessionStore.setState(useSessionStore.getInitialState(), true);
-  apiMock.reset();
-  await AsyncStorage.setItem(CACHE_STORAGE_KEY, storedCache);
+  await killApp();
 };
 
 beforeEach(runAndKillApp);

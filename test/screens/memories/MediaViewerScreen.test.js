@@ -7,8 +7,6 @@ import { buildMediaItem, buildMemory } from '../../support/builders/memories';
 import { pressButton } from '../../support/interactions';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const PHOTO = buildMediaItem({ id: 'photo-1' });
 const VIDEO = buildMediaItem({ id: 'video-1', kind: 'video', duration_s: 42 });
 

@@ -13,8 +13,6 @@ import {
 } from '../../support/memoryDetail';
 import { getCurrentRouteName } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const LIKE_URL = `${MEMORY_URL}/like`;
 
 describe('likes', () => {

@@ -16,8 +16,6 @@ import { pressButton } from '../../support/interactions';
 import { MEMORY_URL, renderMemoryDetail } from '../../support/memoryDetail';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const TWO_ITEMS = [buildMediaItem(), buildMediaItem({ id: 'media-2' })];
 
 const cacheTimelineTile = () =>

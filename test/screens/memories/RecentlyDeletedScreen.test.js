@@ -8,8 +8,6 @@ import { pressButton } from '../../support/interactions';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const DELETED_MEMORIES_URL = '/children/child-1/deleted-memories';
 
 beforeEach(async () => {

@@ -7,8 +7,6 @@ import { pressButton } from '../../support/interactions';
 import { listRequestParams, listTileLabels, mockMemoryList } from '../../support/memoryGrid';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 const renderResults = (tiles, filters) => {
   mockMemoryList(tiles, '/memories');
   return renderScreen(SearchResultsScreen, {

@@ -7,8 +7,6 @@ import { buildAlbum } from '../../support/builders/memories';
 import { chooseDate, fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-jest.useFakeTimers();
-
 let onNavigate;
 
 beforeEach(async () => {
