@@ -45,6 +45,10 @@ export const useDeepLinks = () => {
     return links.subscribe(handleUrl);
   }, [links]);
 
-  useEffect(() => usePendingDestinationStore.subscribe(openPendingDestination), []);
+  useEffect(() => {
+    openPendingDestination();
+    return usePendingDestinationStore.subscribe(openPendingDestination);
+  }, []);
+
   useEffect(() => navigationRef.addListener('state', openPendingDestination), []);
 };

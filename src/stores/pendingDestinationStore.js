@@ -1,7 +1,14 @@
-import { create } from 'zustand';
+import { createPersistedStore } from './createPersistedStore';
 
-/** The screen that a link or a notification asked for, kept until the navigator has that screen. */
-export const usePendingDestinationStore = create(() => ({ destination: null }));
+/**
+ * The screen that a link or a notification asked for, kept until the navigator has that screen.
+ * It is persisted because the system can kill the app while an invitee reads a sign-up code.
+ */
+export const usePendingDestinationStore = createPersistedStore({
+  name: 'pendingDestination',
+  version: 1,
+  initialState: { destination: null },
+});
 
 export const setPendingDestination = (destination) =>
   usePendingDestinationStore.setState({ destination });
