@@ -6,7 +6,7 @@ import { useVaccineReminders } from '../../src/hooks/useVaccineReminders';
 import { useReminderStore } from '../../src/stores/reminderStore';
 import { endSession, updateSessionUser } from '../../src/stores/sessionStore';
 import { buildUser } from '../support/builders/accounts';
-import { mockPendingDoses } from '../support/pendingDoses';
+import { mockPendingDoses } from '../support/mockRoutes';
 import { renderAppHook } from '../support/renderScreen';
 
 const renderWithReminder = async () => {

@@ -1,16 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getLinkDestination } from '../../src/navigation/linking';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSelectedChildStore } from '../../src/stores/selectedChildStore';
 import { startSession } from '../../src/stores/sessionStore';
 import { apiMock, getRequestBodies } from '../support/apiMock';
+import { killApp } from '../support/appLifecycle';
 import { buildChild } from '../support/builders/accounts';
 import { buildSession } from '../support/builders/auth';
 import { buildInvitePreview } from '../support/builders/sharing';
 import { createFakeDevice, createFakeLinks } from '../support/fakes';
 import { createNotificationFakes } from '../support/fakes/notifications';
-import { killApp } from '../support/killApp';
 import { renderApp } from '../support/renderApp';
 
 const INVITE_TITLE = 'Sam invited you to follow Leo';
@@ -23,7 +22,7 @@ const createInvitedDevice = () => {
   return createFakeDevice({ links: createFakeLinks({ initialUrl: 'dandle://invite/K7M29QX0' }) });
 };
 
-const expectCurrentRoute = (route) =>
+const waitForRoute = (route) =>
   waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(route));
 
 test('an invite link opens Accept Invite on a cold start', async () => {
@@ -61,16 +60,16 @@ test('an invite that has opened does not open again after a restart', async () =
 
   await renderApp();
 
-  await expectCurrentRoute({ name: 'Home' });
+  await waitForRoute({ name: 'Home' });
 });
 
 test('a memory link opens the memory while the app runs', async () => {
   const { device } = await renderApp();
-  await expectCurrentRoute({ name: 'Home' });
+  await waitForRoute({ name: 'Home' });
 
   await act(async () => device.links.emitUrl('dandle://memories/memory-1'));
 
-  await expectCurrentRoute(MEMORY_ROUTE);
+  await waitForRoute(MEMORY_ROUTE);
 });
 
 test('a notification that launches the app opens its memory and is marked read', async () => {
@@ -78,7 +77,7 @@ test('a notification that launches the app opens its memory and is marked read',
 
   await renderApp({ device: createFakeDevice(createNotificationFakes({ launchData })) });
 
-  await expectCurrentRoute(MEMORY_ROUTE);
+  await waitForRoute(MEMORY_ROUTE);
   expect(getRequestBodies('post', '/notifications/read')).toEqual([
     { notification_id: 'notification-1' },
   ]);
@@ -92,13 +91,6 @@ test('a reminder that launches the app opens the vaccinations of its child', asy
     device: createFakeDevice(createNotificationFakes({ launchData })),
   });
 
-  await expectCurrentRoute({ name: 'Vaccinations' });
+  await waitForRoute({ name: 'Vaccinations' });
   expect(useSelectedChildStore.getState().childId).toBe('child-2');
 });
-
-test.each(['dandle://', 'dandle://invite/', 'dandle://settings', 'other://invite/K7M29QX0'])(
-  '%s has no destination',
-  (url) => {
-    expect(getLinkDestination(url)).toBeNull();
-  },
-);

@@ -13,12 +13,13 @@ import { recordBookKeys } from '../../src/hooks/useRecordBook';
 import { vaccinationKeys } from '../../src/hooks/useVaccinations';
 import { apiMock, getRequestBodies } from '../support/apiMock';
 import { buildNotification } from '../support/builders/sharing';
+import { mockNotifications } from '../support/mockRoutes';
 import { renderAppHook } from '../support/renderScreen';
 
 const sendEvent = (device, event) => act(() => device.pushService.send('user-1', event));
 
 beforeEach(() => {
-  apiMock.onGet('/notifications').reply(200, { items: [buildNotification()], next_cursor: null });
+  mockNotifications([buildNotification()]);
 });
 
 test.each([

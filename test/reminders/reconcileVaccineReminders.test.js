@@ -5,7 +5,7 @@ import { apiMock } from '../support/apiMock';
 import { buildUser } from '../support/builders/accounts';
 import { createFakeDevice } from '../support/fakes';
 import { createNotificationFakes } from '../support/fakes/notifications';
-import { mockPendingDoses } from '../support/pendingDoses';
+import { mockPendingDoses } from '../support/mockRoutes';
 
 const createReconciledDevice = async (options) => {
   const device = createFakeDevice(createNotificationFakes(options));

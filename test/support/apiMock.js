@@ -14,3 +14,9 @@ export const getRequestBodies = (method, url) =>
   apiMock.history[method]
     .filter((request) => request.url === url)
     .map(({ data }) => data && JSON.parse(data));
+
+/** A `reply` handler whose response never arrives. */
+export const createPendingResponse = () => new Promise(() => {});
+
+export const getRequestParams = (url) =>
+  apiMock.history.get.filter((request) => request.url === url).map((request) => request.params);

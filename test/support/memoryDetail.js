@@ -5,14 +5,14 @@ import { apiMock } from './apiMock';
 import { buildMemory } from './builders/memories';
 import { renderScreen } from './renderScreen';
 
-export const MEMORY_URL = '/memories/memory-1';
-export const COMMENTS_URL = `${MEMORY_URL}/comments`;
+export const MEMORY_PATH = '/memories/memory-1';
+export const COMMENTS_PATH = `${MEMORY_PATH}/comments`;
 
 export const mockComments = (comments) =>
-  apiMock.onGet(COMMENTS_URL).reply(200, { items: comments, next_cursor: null });
+  apiMock.onGet(COMMENTS_PATH).reply(200, { items: comments, next_cursor: null });
 
 export const renderMemoryDetail = async (memoryFields, comments = []) => {
-  apiMock.onGet(MEMORY_URL).reply(200, buildMemory(memoryFields));
+  apiMock.onGet(MEMORY_PATH).reply(200, buildMemory(memoryFields));
   mockComments(comments);
   const result = await renderScreen(MemoryDetailScreen, { params: { memoryId: 'memory-1' } });
   await screen.findByText(comments.at(-1)?.body ?? /No comments yet/);

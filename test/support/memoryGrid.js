@@ -9,10 +9,10 @@ export const PAGE_SIZE = 60;
 /** The height that mockLibraries.js gives to every row of a FlashList. */
 const ROW_HEIGHT = 130;
 
-export const TIMELINE_URL = '/children/child-1/memories';
+export const TIMELINE_PATH = '/children/child-1/memories';
 
 /** Serves sorted `tiles` in pages, with keyset cursors and the API's filters. */
-export const mockMemoryList = (tiles, url = TIMELINE_URL) =>
+export const mockMemoryList = (tiles, url = TIMELINE_PATH) =>
   apiMock.onGet(url).reply(({ params }) => {
     const cursorTile = params.cursor && JSON.parse(params.cursor);
     const remainingTiles = tiles.filter(
@@ -22,9 +22,6 @@ export const mockMemoryList = (tiles, url = TIMELINE_URL) =>
     const nextCursor = remainingTiles.length > PAGE_SIZE ? JSON.stringify(items.at(-1)) : null;
     return [200, { items, next_cursor: nextCursor }];
   });
-
-export const listRequestParams = (url) =>
-  apiMock.history.get.filter((request) => request.url === url).map((request) => request.params);
 
 export const listTileLabels = () =>
   screen.queryAllByTestId('memory-tile').map((tile) => tile.props.accessibilityLabel);

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import RecordAnswerScreen from '../../src/screens/recordBook/RecordAnswerScreen';
 import { useAnswerDraftStore } from '../../src/stores/answerDraftStore';
-import { mockRecordBook, RECORD_ANSWERS_PATH } from './builders/recordBook';
 import { fillField } from './interactions';
+import { mockRecordBook, RECORD_ANSWERS_PATH } from './mockRoutes';
 import { renderScreen } from './renderScreen';
 
-export const buildAnswerUrl = (revision, subpath = '') =>
+export const buildAnswerPath = (revision, subpath = '') =>
   `${RECORD_ANSWERS_PATH}/arrival-name${subpath}?expected_revision=${revision}`;
 
 export const renderAnswerScreen = async ({ answer, ...options } = {}) => {

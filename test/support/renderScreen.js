@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { renderAsync, renderHookAsync } from '@testing-library/react-native';
+import { renderAsync, renderHookAsync, waitFor } from '@testing-library/react-native';
 
 import { AppProviders } from '../../App';
 import { setAccessToken } from '../../src/api/client';
@@ -20,7 +20,7 @@ const Stack = createStackNavigator();
 const PreviousScreen = () => null;
 
 /** Sets the session of `user` (null for none) and the cached list of `children`. */
-export const arrangeSession = ({ user = buildUser(), children = [buildChild()] } = {}) => {
+const arrangeSession = ({ user = buildUser(), children = [buildChild()] } = {}) => {
   if (!user) {
     useSessionStore.setState({ status: 'signedOut' });
     return;
@@ -63,6 +63,8 @@ export const renderScreen = async (
 };
 
 export const getCurrentRouteName = () => navigationRef.getCurrentRoute().name;
+
+export const waitUntilClosed = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
 
 export const renderAppHook = async (useHook, { device = createFakeDevice(), ...session } = {}) => {
   arrangeSession(session);

@@ -2,7 +2,7 @@ import { focusManager, notifyManager, onlineManager } from '@tanstack/react-quer
 import { act, configure } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/api/queryClient';
-import { resetApp } from './killApp';
+import { resetApp } from './appLifecycle';
 
 // Timers advance only inside `act` and `waitFor`, so no animation updates a component outside them.
 jest.useFakeTimers();

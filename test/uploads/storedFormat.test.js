@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import storedRecordsV1 from '../fixtures/uploadRecords.v1.json';
 import { createFakeDevice } from '../support/fakes';
 import { listServerMemories, startFakeMemoryServer } from '../support/fakes/memoryServer';
 import {
@@ -12,19 +13,18 @@ import {
   startProcessor,
   submitDraft,
 } from '../support/uploadQueue';
-import recordsVersion1 from './fixtures/recordsVersion1.json';
 
 const UNREADABLE_KEY = 'dandle.uploads.user-1.unreadable';
 
 describe('format version 1', () => {
   beforeEach(() =>
     AsyncStorage.multiSet(
-      Object.entries(recordsVersion1).map(([key, record]) => [key, JSON.stringify(record)]),
+      Object.entries(storedRecordsV1).map(([key, record]) => [key, JSON.stringify(record)]),
     ),
   );
 
   test('opens with every field, and with the entries in queue order', async () => {
-    const [secondEntry, firstEntry, ...drafts] = Object.values(recordsVersion1);
+    const [secondEntry, firstEntry, ...drafts] = Object.values(storedRecordsV1);
 
     const queue = await openQueue(createFakeDevice());
 

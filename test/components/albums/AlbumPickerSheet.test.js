@@ -7,12 +7,12 @@ import { buildAlbum } from '../../support/builders/memories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-const ALBUMS_URL = '/children/child-1/albums';
+const ALBUMS_PATH = '/children/child-1/albums';
 
 const onSelect = jest.fn();
 
 const renderPicker = (child = buildChild()) => {
-  apiMock.onGet(ALBUMS_URL).reply(200, { items: [buildAlbum()] });
+  apiMock.onGet(ALBUMS_PATH).reply(200, { items: [buildAlbum()] });
   const props = { child, onSelect, onDismiss: jest.fn() };
   return renderScreen(() => <AlbumPickerSheet visible value="album-1" {...props} />);
 };
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('an album that a parent creates in the picker is selected', async () => {
-  apiMock.onPost(ALBUMS_URL).reply(201, buildAlbum({ id: 'album-2' }));
+  apiMock.onPost(ALBUMS_PATH).reply(201, buildAlbum({ id: 'album-2' }));
   await renderPicker();
 
   await pressButton('New album');

@@ -7,11 +7,11 @@ import { buildAlbum } from '../../support/builders/memories';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
-const ALBUMS_URL = '/children/child-1/albums';
+const ALBUMS_PATH = '/children/child-1/albums';
 const ALBUM_PARAMS = { childId: 'child-1', albumId: 'album-1' };
 
 const renderAlbums = (albums, options) => {
-  apiMock.onGet(ALBUMS_URL).reply(200, { items: albums });
+  apiMock.onGet(ALBUMS_PATH).reply(200, { items: albums });
   return renderScreen(AlbumsScreen, options);
 };
 
@@ -37,13 +37,13 @@ test('a follower cannot create an album', async () => {
 });
 
 test('a new album is saved with a trimmed title, then opens', async () => {
-  apiMock.onPost(ALBUMS_URL).reply(201, buildAlbum());
+  apiMock.onPost(ALBUMS_PATH).reply(201, buildAlbum());
   const { onNavigate } = await renderAlbums([]);
 
   await submitNewAlbum(' Days out ');
 
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('AlbumDetail', ALBUM_PARAMS));
-  expect(getRequestBodies('post', ALBUMS_URL)).toEqual([{ title: 'Days out' }]);
+  expect(getRequestBodies('post', ALBUMS_PATH)).toEqual([{ title: 'Days out' }]);
 });
 
 test.each([
@@ -58,7 +58,7 @@ test.each([
 });
 
 test('a failed save shows its cause and keeps the title', async () => {
-  apiMock.onPost(ALBUMS_URL).networkError();
+  apiMock.onPost(ALBUMS_PATH).networkError();
   await renderAlbums([]);
 
   await submitNewAlbum('Days out');

@@ -8,15 +8,13 @@ import { buildChild } from '../../support/builders/accounts';
 import { buildAlbum, buildMemory, buildNoteTile, buildTile } from '../../support/builders/memories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { listTileLabels, mockMemoryList } from '../../support/memoryGrid';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
-const ALBUM_URL = '/albums/album-1';
+const ALBUM_PATH = '/albums/album-1';
 const params = { childId: 'child-1', albumId: 'album-1' };
 
 const mockAlbums = (albums) =>
   apiMock.onGet('/children/child-1/albums').reply(200, { items: albums });
-
-const waitUntilClosed = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
 
 beforeEach(() => {
   mockAlbums([buildAlbum({ memory_count: 2 })]);
@@ -45,7 +43,7 @@ describe('Album Detail', () => {
 
   test('renames the album', async () => {
     const renamedAlbum = buildAlbum({ title: 'Adventures' });
-    apiMock.onPatch(ALBUM_URL, { title: 'Adventures' }).reply(200, renamedAlbum);
+    apiMock.onPatch(ALBUM_PATH, { title: 'Adventures' }).reply(200, renamedAlbum);
     await renderScreen(AlbumDetailScreen, { params });
     await pressButton('Album options');
     mockAlbums([renamedAlbum]);
@@ -58,7 +56,7 @@ describe('Album Detail', () => {
   });
 
   test('closes after the album is deleted', async () => {
-    apiMock.onDelete(ALBUM_URL).reply(204);
+    apiMock.onDelete(ALBUM_PATH).reply(204);
     await renderScreen(AlbumDetailScreen, { params });
 
     await pressButton('Album options');
@@ -80,14 +78,14 @@ describe('Album Detail', () => {
 
 describe('choosing a cover', () => {
   test('saves the chosen photo', async () => {
-    apiMock.onPatch(ALBUM_URL).reply(200, buildAlbum());
+    apiMock.onPatch(ALBUM_PATH).reply(200, buildAlbum());
     await renderScreen(AlbumCoverScreen, { params });
 
     await pressControl('checkbox', 'Photo, 10 May 2024');
     await pressButton('Use as cover');
 
     await waitUntilClosed();
-    expect(getRequestBodies('patch', ALBUM_URL)).toEqual([{ cover_memory_id: 'memory-1' }]);
+    expect(getRequestBodies('patch', ALBUM_PATH)).toEqual([{ cover_memory_id: 'memory-1' }]);
   });
 
   test('explains that a note cannot be the cover', async () => {

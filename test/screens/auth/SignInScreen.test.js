@@ -3,7 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import SignInScreen from '../../../src/screens/auth/SignInScreen';
 import { setPendingDestination } from '../../../src/stores/pendingDestinationStore';
 import { useSessionStore } from '../../../src/stores/sessionStore';
-import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildAuthMethods, buildSession } from '../../support/builders/auth';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
@@ -48,7 +48,7 @@ test('an incomplete email is refused without a request', async () => {
 });
 
 test('the return key does not repeat a pending request', async () => {
-  apiMock.onPost('/auth/login').reply(() => new Promise(() => {}));
+  apiMock.onPost('/auth/login').reply(createPendingResponse);
   await renderSignIn();
   await submitCredentials();
   await screen.findByRole('button', { name: 'Sign in', busy: true });

@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { applyChildChange } from '../../../src/hooks/useChildren';
 import EditChildScreen from '../../../src/screens/children/EditChildScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { chooseDate, fillField, pressButton, pressControl } from '../../support/interactions';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { getCurrentRouteName, renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const renderEditChild = (childOverrides, params) => {
   apiMock.onPatch('/children/child-1').reply(200, buildChild());
@@ -17,7 +17,7 @@ const renderEditChild = (childOverrides, params) => {
 
 const saveAndGetChanges = async () => {
   await pressButton('Save');
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
   return getRequestBodies('patch', '/children/child-1')[0];
 };
 

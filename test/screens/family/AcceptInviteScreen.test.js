@@ -8,7 +8,7 @@ import { buildInvitePreview } from '../../support/builders/sharing';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
 import { fillField, pressButton } from '../../support/interactions';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const INVITE_PATH = '/invites/K7M29QX0';
 const INVITE_TITLE = 'Sam invited you to follow Leo';
@@ -64,7 +64,7 @@ test('a confirmed decline closes the screen', async () => {
   await pressButton('Decline');
   await pressButton('Decline invite');
 
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
 });
 
 test.each([

@@ -5,6 +5,7 @@ import DeleteChildScreen from '../../../src/screens/family/DeleteChildScreen';
 import { apiMock } from '../../support/apiMock';
 import { buildCoParent, buildFollower, buildMembership } from '../../support/builders/sharing';
 import { fillField, pressButton } from '../../support/interactions';
+import { mockMemberships } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 const NAME_LABEL = 'Type “Mia” to confirm';
@@ -17,7 +18,7 @@ const GuardedScreen = (props) => (
 
 const renderDeleteChild = () => {
   const items = [buildMembership(), buildCoParent(), buildFollower()];
-  apiMock.onGet('/children/child-1/memberships').reply(200, { items });
+  mockMemberships(items);
   return renderScreen(GuardedScreen, { params: { childId: 'child-1' } });
 };
 

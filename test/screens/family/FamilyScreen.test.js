@@ -10,6 +10,7 @@ import {
   buildMembership,
 } from '../../support/builders/sharing';
 import { pressButton, pressControl } from '../../support/interactions';
+import { mockMemberships } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 const CAN_ADD_LABEL = 'Grandma can add memories';
@@ -19,7 +20,7 @@ const renderFamily = ({
   invites = [],
   ...options
 } = {}) => {
-  apiMock.onGet('/children/child-1/memberships').reply(200, { items: memberships });
+  mockMemberships(memberships);
   apiMock.onGet('/children/child-1/invites').reply(200, { items: invites });
   return renderScreen(FamilyScreen, options);
 };

@@ -4,7 +4,7 @@ import GrowthScreen from '../../../src/screens/growth/GrowthScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild, buildUser } from '../../support/builders/accounts';
 import { buildGrowthCurves, buildGrowthEntry } from '../../support/builders/health';
-import { fillField, pressButton } from '../../support/interactions';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 
 const ENTRIES_PATH = '/children/child-1/growth-entries';
@@ -42,7 +42,7 @@ test('the chart draws the percentile bands', async () => {
 test('choosing Height shows the height percentile', async () => {
   await renderGrowth();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Height' }));
+  await pressControl('radio', 'Height');
 
   expect(screen.getByText('65th percentile')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import InboxButton from '../../../src/components/inbox/InboxButton';
 import InboxScreen from '../../../src/screens/inbox/InboxScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildNotification } from '../../support/builders/sharing';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
 import { pressButton } from '../../support/interactions';
+import { mockNotifications } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 const PHOTO = {
@@ -17,7 +17,7 @@ const PHOTO = {
 };
 
 const renderInbox = (items, permissionStatus = 'granted') => {
-  apiMock.onGet('/notifications').reply(200, { items, next_cursor: null });
+  mockNotifications(items);
   const device = createFakeDevice(createNotificationFakes({ permissionStatus }));
   return renderScreen(InboxScreen, { device });
 };
@@ -85,13 +85,4 @@ test('links to the system settings when the permission is denied', async () => {
   await pressButton('Open Settings');
 
   expect(device.links.openSettings).toHaveBeenCalled();
-});
-
-test('the bell announces the unread count and opens the inbox', async () => {
-  apiMock.onGet('/notifications/unread-count').reply(200, { unread_count: 3 });
-  const { onNavigate } = await renderScreen(InboxButton);
-
-  await pressButton('Notifications, 3 unread');
-
-  expect(onNavigate).toHaveBeenCalledWith('Inbox', undefined);
 });

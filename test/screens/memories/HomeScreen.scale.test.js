@@ -7,19 +7,18 @@ import { memoryKeys } from '../../../src/hooks/useMemories';
 import HomeScreen from '../../../src/screens/memories/HomeScreen';
 import { formatDate } from '../../../src/utils/dates';
 import { formatTileLabel } from '../../../src/utils/memoryLabels';
-import { apiMock } from '../../support/apiMock';
+import { apiMock, getRequestParams } from '../../support/apiMock';
 import { buildDailyTiles, buildMemory } from '../../support/builders/memories';
 import { pressButton } from '../../support/interactions';
 import {
   buildQueuedPhoto,
-  listRequestParams,
   listTileLabels,
   mockMemoryList,
   PAGE_SIZE,
   pullToRefresh,
   scrollToRow,
   setQueueState,
-  TIMELINE_URL,
+  TIMELINE_PATH,
 } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -35,7 +34,7 @@ const DEEP_ROW_INDEX = 3000;
 
 const listRenderedTileIds = () => formatTileLabel.mock.calls.map(([tile]) => tile.id);
 
-const countTimelineRequests = () => listRequestParams(TIMELINE_URL).length;
+const countTimelineRequests = () => getRequestParams(TIMELINE_PATH).length;
 
 const cacheEveryPage = () => {
   const pages = Array.from({ length: Math.ceil(TILES.length / PAGE_SIZE) }, (_, pageIndex) => {

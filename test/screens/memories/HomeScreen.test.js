@@ -20,7 +20,7 @@ import {
   pullToRefresh,
   scrollToRow,
   setQueueState,
-  TIMELINE_URL,
+  TIMELINE_PATH,
 } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -72,7 +72,7 @@ describe('the grid', () => {
   test('loads a failed page again on request', async () => {
     const tiles = buildDailyTiles(61);
     await renderHome(tiles);
-    apiMock.onGet(TIMELINE_URL).reply(500);
+    apiMock.onGet(TIMELINE_PATH).reply(500);
     await scrollToRow(18);
     await screen.findByRole('button', { name: 'Try again' });
     mockMemoryList(tiles);
@@ -85,11 +85,16 @@ describe('the grid', () => {
 
 describe('with nothing to show', () => {
   test('a parent is invited to add the first memory', async () => {
+    await renderHome([]);
+
+    expect(screen.getByText('No memories yet. Add the first one.')).toBeOnTheScreen();
+  });
+
+  test('the add button opens Add Memory', async () => {
     const { onNavigate } = await renderHome([]);
 
     await pressButton('Add a memory');
 
-    expect(screen.getByText('No memories yet. Add the first one.')).toBeOnTheScreen();
     expect(onNavigate).toHaveBeenCalledWith('AddMemory', { childId: 'child-1' });
   });
 
@@ -100,7 +105,7 @@ describe('with nothing to show', () => {
   });
 
   test('a failed load can be tried again', async () => {
-    apiMock.onGet(TIMELINE_URL).replyOnce(500);
+    apiMock.onGet(TIMELINE_PATH).replyOnce(500);
     await renderHome([buildTile()]);
 
     await pressButton('Try again');
@@ -120,7 +125,7 @@ test.each([
 
 test('offline, the tiles stay under a banner after a failed refresh', async () => {
   await renderHome([buildTile()]);
-  apiMock.onGet(TIMELINE_URL).networkError();
+  apiMock.onGet(TIMELINE_PATH).networkError();
 
   await act(async () => onlineManager.setOnline(false));
   await pullToRefresh();
@@ -162,7 +167,7 @@ describe('a queued memory', () => {
   test('is not lost to a list response that was sent before it became ready', async () => {
     let sendOutdatedResponse;
     const outdatedResponse = new Promise((resolve) => (sendOutdatedResponse = resolve));
-    apiMock.onGet(TIMELINE_URL).replyOnce(() => outdatedResponse);
+    apiMock.onGet(TIMELINE_PATH).replyOnce(() => outdatedResponse);
     mockMemoryList([buildTile()]);
     await renderScreen(HomeScreen);
 

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../../support/apiMock';
+import { apiMock, createPendingResponse } from '../../support/apiMock';
+import { killApp } from '../../support/appLifecycle';
 import { buildTile } from '../../support/builders/memories';
 import { createFakeDevice, createFakeNetwork } from '../../support/fakes';
-import { killApp } from '../../support/killApp';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderApp } from '../../support/renderApp';
 
@@ -23,7 +23,7 @@ const runAndKillApp = async () => {
 beforeEach(runAndKillApp);
 
 test('a warm start shows the cached timeline before any request returns', async () => {
-  apiMock.onGet(/.*/).reply(() => new Promise(() => {}));
+  apiMock.onGet(/.*/).reply(createPendingResponse);
 
   await renderApp();
 

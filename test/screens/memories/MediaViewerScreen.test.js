@@ -1,11 +1,11 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { storeMemory } from '../../../src/hooks/memoryCache';
 import MediaViewerScreen from '../../../src/screens/memories/MediaViewerScreen';
 import { apiMock, TEST_API_URL } from '../../support/apiMock';
 import { buildMediaItem, buildMemory } from '../../support/builders/memories';
 import { pressButton } from '../../support/interactions';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const PHOTO = buildMediaItem({ id: 'photo-1' });
 const VIDEO = buildMediaItem({ id: 'video-1', kind: 'video', duration_s: 42 });
@@ -72,5 +72,5 @@ test('Close returns to the memory', async () => {
 
   await pressButton('Close');
 
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
 });

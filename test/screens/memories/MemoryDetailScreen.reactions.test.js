@@ -2,22 +2,22 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../../src/api/queryClient';
 import { memoryKeys } from '../../../src/hooks/useMemories';
-import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildAuthor, buildComment } from '../../support/builders/memories';
 import { fillField, pressButton } from '../../support/interactions';
 import {
-  COMMENTS_URL,
-  MEMORY_URL,
+  COMMENTS_PATH,
+  MEMORY_PATH,
   mockComments,
   renderMemoryDetail,
 } from '../../support/memoryDetail';
 import { getCurrentRouteName } from '../../support/renderScreen';
 
-const LIKE_URL = `${MEMORY_URL}/like`;
+const LIKE_PATH = `${MEMORY_PATH}/like`;
 
 describe('likes', () => {
   test('a like shows before the server answers', async () => {
-    apiMock.onPut(LIKE_URL).reply(() => new Promise(() => {}));
+    apiMock.onPut(LIKE_PATH).reply(createPendingResponse);
     await renderMemoryDetail({ like_count: 5, liker_names: ['Grandma', 'Dad', 'Alex'] });
 
     await pressButton('Like, 5 likes');
@@ -27,9 +27,9 @@ describe('likes', () => {
   });
 
   test('a failed like is rolled back, with the cause', async () => {
-    apiMock.onPut(LIKE_URL).networkError();
+    apiMock.onPut(LIKE_PATH).networkError();
     await renderMemoryDetail();
-    apiMock.onGet(MEMORY_URL).networkError();
+    apiMock.onGet(MEMORY_PATH).networkError();
 
     await pressButton('Like, 0 likes');
 
@@ -40,11 +40,11 @@ describe('likes', () => {
   test('a like and an unlike that both fail leave the memory unliked', async () => {
     let failLike;
     apiMock
-      .onPut(LIKE_URL)
+      .onPut(LIKE_PATH)
       .reply(() => new Promise((resolve) => (failLike = () => resolve([500]))));
-    apiMock.onDelete(LIKE_URL).networkError();
+    apiMock.onDelete(LIKE_PATH).networkError();
     await renderMemoryDetail();
-    apiMock.onGet(MEMORY_URL).networkError();
+    apiMock.onGet(MEMORY_PATH).networkError();
     await pressButton('Like, 0 likes');
     await pressButton('Unlike, 1 like');
 
@@ -56,7 +56,7 @@ describe('likes', () => {
 
   test('the names open the list of everyone who liked it', async () => {
     const liker = buildAuthor({ id: 'user-3', display_name: 'Uncle Theo' });
-    apiMock.onGet(`${MEMORY_URL}/likes`).reply(200, { items: [liker] });
+    apiMock.onGet(`${MEMORY_PATH}/likes`).reply(200, { items: [liker] });
     await renderMemoryDetail({ like_count: 4, liker_names: ['Grandma', 'Dad', 'Alex'] });
 
     await pressButton(/^Liked by/);
@@ -71,17 +71,26 @@ describe('comments', () => {
     await pressButton('Send comment');
   };
 
-  test('a comment is sent trimmed, shown, and cleared from the input', async () => {
-    const comment = buildComment({ body: 'Best day yet.' });
-    await renderMemoryDetail();
-    apiMock.onPost(COMMENTS_URL).reply(201, comment);
-    mockComments([comment]);
+  describe('a sent comment', () => {
+    beforeEach(async () => {
+      const comment = buildComment({ body: 'Best day yet.' });
+      await renderMemoryDetail();
+      apiMock.onPost(COMMENTS_PATH).reply(201, comment);
+      mockComments([comment]);
+      await sendComment('  Best day yet. ');
+    });
 
-    await sendComment('  Best day yet. ');
+    test('is trimmed', () => {
+      expect(getRequestBodies('post', COMMENTS_PATH)).toMatchObject([{ body: 'Best day yet.' }]);
+    });
 
-    expect(await screen.findByText('Best day yet.')).toBeOnTheScreen();
-    expect(getRequestBodies('post', COMMENTS_URL)).toMatchObject([{ body: 'Best day yet.' }]);
-    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+    test('is shown', async () => {
+      expect(await screen.findByText('Best day yet.')).toBeOnTheScreen();
+    });
+
+    test('is cleared from the input', () => {
+      expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+    });
   });
 
   test.each([
@@ -97,14 +106,14 @@ describe('comments', () => {
 
   test('a failed comment keeps its text and is sent again with the same id', async () => {
     await renderMemoryDetail();
-    apiMock.onPost(COMMENTS_URL).timeout();
+    apiMock.onPost(COMMENTS_PATH).timeout();
     await sendComment('Best day yet.');
     await screen.findByText(/That took too long/);
 
     await pressButton('Send comment');
 
     await waitFor(() => expect(apiMock.history.post).toHaveLength(2));
-    const [firstBody, secondBody] = getRequestBodies('post', COMMENTS_URL);
+    const [firstBody, secondBody] = getRequestBodies('post', COMMENTS_PATH);
     expect(secondBody).toEqual(firstBody);
   });
 
@@ -119,7 +128,7 @@ describe('comments', () => {
 
   test('every page of comments is shown', async () => {
     const firstComment = buildComment({ id: 'comment-0', body: 'First!' });
-    apiMock.onGet(COMMENTS_URL).replyOnce(200, { items: [firstComment], next_cursor: 'next' });
+    apiMock.onGet(COMMENTS_PATH).replyOnce(200, { items: [firstComment], next_cursor: 'next' });
 
     await renderMemoryDetail({}, [buildComment()]);
 

@@ -1,5 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../../src/api/queryClient';
 import { findCachedTile, refreshMemory } from '../../../src/hooks/memoryCache';
@@ -12,9 +11,9 @@ import {
   buildMemory,
   buildTile,
 } from '../../support/builders/memories';
-import { pressButton } from '../../support/interactions';
-import { MEMORY_URL, renderMemoryDetail } from '../../support/memoryDetail';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { pressButton, swipeToPage } from '../../support/interactions';
+import { MEMORY_PATH, renderMemoryDetail } from '../../support/memoryDetail';
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const TWO_ITEMS = [buildMediaItem(), buildMediaItem({ id: 'media-2' })];
 
@@ -52,15 +51,8 @@ test('credits a deleted account as a former member', async () => {
 
 test('the counter follows a swipe of the carousel', async () => {
   await renderMemoryDetail({ media: TWO_ITEMS });
-  const { width, height } = Dimensions.get('window');
 
-  await fireEventAsync.scroll(screen.getByTestId('media-carousel'), {
-    nativeEvent: {
-      contentOffset: { x: width, y: 0 },
-      contentSize: { width: 2 * width, height },
-      layoutMeasurement: { width, height },
-    },
-  });
+  await swipeToPage('media-carousel', 1);
 
   expect(screen.getByText('2 / 2')).toBeOnTheScreen();
 });
@@ -113,17 +105,17 @@ describe('deleting', () => {
   };
 
   test('closes the screen and removes the tile', async () => {
-    apiMock.onDelete(MEMORY_URL).reply(204);
+    apiMock.onDelete(MEMORY_PATH).reply(204);
 
     await deleteMemory();
 
-    await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+    await waitUntilClosed();
     expect(findCachedTile('memory-1')).toBeUndefined();
   });
 
   test('is reversed by Undo', async () => {
-    apiMock.onDelete(MEMORY_URL).reply(204);
-    apiMock.onPost(`${MEMORY_URL}/restore`).reply(200, buildMemory());
+    apiMock.onDelete(MEMORY_PATH).reply(204);
+    apiMock.onPost(`${MEMORY_PATH}/restore`).reply(200, buildMemory());
     await deleteMemory();
 
     await pressButton('Undo');
@@ -133,9 +125,9 @@ describe('deleting', () => {
   });
 
   test('offers a failed Undo again', async () => {
-    apiMock.onDelete(MEMORY_URL).reply(204);
-    apiMock.onPost(`${MEMORY_URL}/restore`).networkErrorOnce();
-    apiMock.onPost(`${MEMORY_URL}/restore`).reply(200, buildMemory());
+    apiMock.onDelete(MEMORY_PATH).reply(204);
+    apiMock.onPost(`${MEMORY_PATH}/restore`).networkErrorOnce();
+    apiMock.onPost(`${MEMORY_PATH}/restore`).reply(200, buildMemory());
     await deleteMemory();
 
     await pressButton('Undo');
@@ -145,7 +137,7 @@ describe('deleting', () => {
   });
 
   test('shows the cause of a failure and keeps the tile', async () => {
-    apiMock.onDelete(MEMORY_URL).networkError();
+    apiMock.onDelete(MEMORY_PATH).networkError();
 
     await deleteMemory();
 
@@ -156,7 +148,7 @@ describe('deleting', () => {
 
 test('a refused memory is no longer available, and its tile leaves the cache', async () => {
   await cacheTimelineTile();
-  apiMock.onGet(MEMORY_URL).reply(403);
+  apiMock.onGet(MEMORY_PATH).reply(403);
 
   await openMemory();
 
@@ -166,7 +158,7 @@ test('a refused memory is no longer available, and its tile leaves the cache', a
 
 test('an open memory disappears when a parent stops sharing it', async () => {
   await renderMemoryDetail({ story: 'A real smile.' });
-  apiMock.onGet(MEMORY_URL).reply(403);
+  apiMock.onGet(MEMORY_PATH).reply(403);
 
   await act(() => refreshMemory({ memoryId: 'memory-1', childId: 'child-1' }));
 
@@ -176,7 +168,7 @@ test('an open memory disappears when a parent stops sharing it', async () => {
 
 test('without a connection, the cached tile stands in for the memory', async () => {
   await cacheTimelineTile();
-  apiMock.onGet(MEMORY_URL).networkError();
+  apiMock.onGet(MEMORY_PATH).networkError();
 
   await openMemory();
 

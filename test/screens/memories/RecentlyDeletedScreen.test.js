@@ -8,14 +8,14 @@ import { pressButton } from '../../support/interactions';
 import { mockMemoryList } from '../../support/memoryGrid';
 import { renderScreen } from '../../support/renderScreen';
 
-const DELETED_MEMORIES_URL = '/children/child-1/deleted-memories';
+const DELETED_MEMORIES_PATH = '/children/child-1/deleted-memories';
 
 beforeEach(async () => {
   const tile = buildTile({ erases_at: addDays(new Date(), 28).toISOString() });
-  mockMemoryList([tile], DELETED_MEMORIES_URL);
+  mockMemoryList([tile], DELETED_MEMORIES_PATH);
   await renderScreen(RecentlyDeletedScreen, { params: { childId: 'child-1' } });
   await screen.findByText('10 May 2024');
-  mockMemoryList([], DELETED_MEMORIES_URL);
+  mockMemoryList([], DELETED_MEMORIES_PATH);
 });
 
 test('shows how long a memory can still be restored', () => {

@@ -1,11 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import SearchResultsScreen from '../../../src/screens/memories/SearchResultsScreen';
+import { getRequestParams } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { buildTile } from '../../support/builders/memories';
 import { pressButton } from '../../support/interactions';
-import { listRequestParams, listTileLabels, mockMemoryList } from '../../support/memoryGrid';
+import { listTileLabels, mockMemoryList } from '../../support/memoryGrid';
 import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+
+const FILTERS = {
+  child_id: ['child-1'],
+  search_text: 'duck',
+  from: '2024-01-01',
+  to: '2024-06-30',
+};
 
 const renderResults = (tiles, filters) => {
   mockMemoryList(tiles, '/memories');
@@ -15,18 +23,16 @@ const renderResults = (tiles, filters) => {
   });
 };
 
-test('requests the filters and repeats them in the header', async () => {
-  const filters = {
-    child_id: ['child-1'],
-    search_text: 'duck',
-    from: '2024-01-01',
-    to: '2024-06-30',
-  };
-
-  await renderResults([buildTile()], filters);
+test('sends the filters as query parameters', async () => {
+  await renderResults([buildTile()], FILTERS);
 
   await screen.findByLabelText('Photo, 10 May 2024');
-  expect(listRequestParams('/memories')).toEqual([filters]);
+  expect(getRequestParams('/memories')).toEqual([FILTERS]);
+});
+
+test('summarizes the filters in the header', async () => {
+  await renderResults([buildTile()], FILTERS);
+
   expect(screen.getByText('“duck” · Mia · 1 Jan 2024 – 30 Jun 2024')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import BabyBookScreen from '../../../src/screens/recordBook/BabyBookScreen';
 import { apiMock } from '../../support/apiMock';
-import {
-  buildRecordAnswer,
-  mockRecordBook,
-  RECORD_ANSWERS_PATH,
-} from '../../support/builders/recordBook';
+import { buildRecordAnswer } from '../../support/builders/recordBook';
+import { pressButton } from '../../support/interactions';
+import { mockRecordBook, RECORD_ANSWERS_PATH } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 test('shows the progress of the book and of each section', async () => {
@@ -23,7 +21,7 @@ test('opens a section', async () => {
   mockRecordBook();
   const { onNavigate } = await renderScreen(BabyBookScreen);
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: /^Arrival/ }));
+  await pressButton(/^Arrival/);
 
   expect(onNavigate).toHaveBeenCalledWith('RecordSection', {
     childId: 'child-1',
@@ -36,7 +34,7 @@ test('loads the book on retry after an error', async () => {
   mockRecordBook();
   await renderScreen(BabyBookScreen);
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('0 / 3 answered')).toBeOnTheScreen();
 });

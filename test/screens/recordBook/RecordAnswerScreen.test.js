@@ -1,20 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildUser } from '../../support/builders/accounts';
 import { buildRecordAnswer, buildRecordPhoto } from '../../support/builders/recordBook';
 import { chooseDate, pressButton } from '../../support/interactions';
 import {
-  buildAnswerUrl,
+  buildAnswerPath,
   getDrafts,
   renderAnswerScreen,
   typeAnswer,
 } from '../../support/recordAnswerScreen';
-import { getCurrentRouteName } from '../../support/renderScreen';
+import { waitUntilClosed } from '../../support/renderScreen';
 
 const PHOTO_ONLY_ANSWER = buildRecordAnswer({ text: '', photo: buildRecordPhoto() });
-
-const waitForGoBack = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
 
 const addPhoto = async () => {
   await pressButton('Add a photo');
@@ -27,15 +25,15 @@ const mockUpload = (device, status, body) =>
 
 test('saves the trimmed text and the date', async () => {
   const fields = { text: 'From a song.', answered_on: '2024-03-16' };
-  apiMock.onPut(buildAnswerUrl('none')).reply(200, buildRecordAnswer(fields));
+  apiMock.onPut(buildAnswerPath('none')).reply(200, buildRecordAnswer(fields));
   await renderAnswerScreen();
 
   await typeAnswer('  From a song. ');
   await chooseDate('Date', '2024-03-16');
   await pressButton('Save answer');
 
-  await waitForGoBack();
-  expect(getRequestBodies('put', buildAnswerUrl('none'))).toEqual([fields]);
+  await waitUntilClosed();
+  expect(getRequestBodies('put', buildAnswerPath('none'))).toEqual([fields]);
   expect(getDrafts()).toEqual([]);
 });
 
@@ -68,7 +66,7 @@ test('counts an emoji as one character', async () => {
 });
 
 test('keeps the draft and shows the cause when the server cannot be reached', async () => {
-  apiMock.onPut(buildAnswerUrl('none')).networkError();
+  apiMock.onPut(buildAnswerPath('none')).networkError();
   await renderAnswerScreen();
 
   await typeAnswer('Half written');
@@ -103,7 +101,7 @@ test('keeps text that was typed while the save was in progress', async () => {
   const response = new Promise((resolve) => {
     resolveResponse = resolve;
   });
-  apiMock.onPut(buildAnswerUrl('none')).reply(() => response);
+  apiMock.onPut(buildAnswerPath('none')).reply(() => response);
   await renderAnswerScreen();
 
   await typeAnswer('First');
@@ -111,19 +109,19 @@ test('keeps text that was typed while the save was in progress', async () => {
   await typeAnswer('First, then more');
   resolveResponse([200, buildRecordAnswer({ text: 'First' })]);
 
-  await waitForGoBack();
+  await waitUntilClosed();
   expect(getDrafts()).toMatchObject([{ text: 'First, then more', baseRevision: 'revision-1' }]);
 });
 
 test('deletes the local photo once the server has stored it', async () => {
-  apiMock.onPut(buildAnswerUrl('revision-1')).reply(200, PHOTO_ONLY_ANSWER);
+  apiMock.onPut(buildAnswerPath('revision-1')).reply(200, PHOTO_ONLY_ANSWER);
   const { device } = await renderAnswerScreen();
   mockUpload(device, 200, PHOTO_ONLY_ANSWER);
 
   await addPhoto();
   await pressButton('Save answer');
 
-  await waitForGoBack();
+  await waitUntilClosed();
   expect(device.files.documents.size).toBe(0);
   expect(getDrafts()).toEqual([]);
 });
@@ -140,8 +138,8 @@ test('keeps the local photo when its upload fails', async () => {
 });
 
 test('does not upload the photo again when only the text failed to save', async () => {
-  apiMock.onPut(buildAnswerUrl('revision-1')).networkErrorOnce();
-  apiMock.onPut(buildAnswerUrl('revision-1')).reply(200, { ...PHOTO_ONLY_ANSWER, text: 'Hello' });
+  apiMock.onPut(buildAnswerPath('revision-1')).networkErrorOnce();
+  apiMock.onPut(buildAnswerPath('revision-1')).reply(200, { ...PHOTO_ONLY_ANSWER, text: 'Hello' });
   const { device } = await renderAnswerScreen();
   mockUpload(device, 200, PHOTO_ONLY_ANSWER);
   await addPhoto();
@@ -151,7 +149,7 @@ test('does not upload the photo again when only the text failed to save', async 
 
   await pressButton('Save answer');
 
-  await waitForGoBack();
+  await waitUntilClosed();
   expect(device.uploader.sendFile).toHaveBeenCalledTimes(1);
 });
 
@@ -167,7 +165,7 @@ test('says so when the photo cannot be kept on the phone', async () => {
 
 test('removes the saved photo', async () => {
   const answer = buildRecordAnswer({ photo: buildRecordPhoto() });
-  apiMock.onPut(buildAnswerUrl('revision-1')).reply(200, { ...answer, revision: 'revision-2' });
+  apiMock.onPut(buildAnswerPath('revision-1')).reply(200, { ...answer, revision: 'revision-2' });
   apiMock.onDelete().reply(200, buildRecordAnswer({ revision: 'revision-3' }));
   await renderAnswerScreen({ answer });
 
@@ -175,8 +173,8 @@ test('removes the saved photo', async () => {
   await pressButton('Remove photo');
   await pressButton('Save answer');
 
-  await waitForGoBack();
-  expect(apiMock.history.delete).toMatchObject([{ url: buildAnswerUrl('revision-2', '/photo') }]);
+  await waitUntilClosed();
+  expect(apiMock.history.delete).toMatchObject([{ url: buildAnswerPath('revision-2', '/photo') }]);
   expect(getDrafts()).toEqual([]);
 });
 
@@ -199,6 +197,6 @@ test('deletes the answer after confirmation', async () => {
   await pressButton('Delete answer');
   await pressButton('Delete');
 
-  await waitForGoBack();
-  expect(apiMock.history.delete).toMatchObject([{ url: buildAnswerUrl('revision-1') }]);
+  await waitUntilClosed();
+  expect(apiMock.history.delete).toMatchObject([{ url: buildAnswerPath('revision-1') }]);
 });

@@ -1,14 +1,12 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import RecordSectionScreen from '../../../src/screens/recordBook/RecordSectionScreen';
 import { updateAnswerDraft } from '../../../src/stores/answerDraftStore';
 import { apiMock } from '../../support/apiMock';
-import {
-  buildRecordAnswer,
-  mockRecordBook,
-  RECORD_ANSWERS_PATH,
-} from '../../support/builders/recordBook';
+import { buildRecordAnswer } from '../../support/builders/recordBook';
 import { createFakeDevice } from '../../support/fakes';
+import { pressButton } from '../../support/interactions';
+import { mockRecordBook, RECORD_ANSWERS_PATH } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 const renderSection = () =>
@@ -28,7 +26,7 @@ test('opens a question', async () => {
   mockRecordBook();
   const { onNavigate } = await renderSection();
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: /How did you arrive/ }));
+  await pressButton(/How did you arrive/);
 
   expect(onNavigate).toHaveBeenCalledWith('RecordAnswer', {
     childId: 'child-1',

@@ -1,30 +1,15 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import ScrapbookScreen from '../../../src/screens/recordBook/ScrapbookScreen';
 import { apiMock } from '../../support/apiMock';
-import {
-  buildRecordAnswer,
-  buildRecordPhoto,
-  mockRecordBook,
-  RECORD_ANSWERS_PATH,
-} from '../../support/builders/recordBook';
+import { buildRecordAnswer, buildRecordPhoto } from '../../support/builders/recordBook';
+import { pressButton, swipeToPage } from '../../support/interactions';
+import { mockRecordBook, RECORD_ANSWERS_PATH } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
 
 const renderScrapbook = (answers) => {
   mockRecordBook(answers);
   return renderScreen(ScrapbookScreen, { params: { childId: 'child-1' } });
-};
-
-const swipeToPage = async (pageIndex) => {
-  const { width, height } = Dimensions.get('window');
-  await fireEventAsync.scroll(await screen.findByTestId('scrapbook-pages'), {
-    nativeEvent: {
-      contentOffset: { x: pageIndex * width, y: 0 },
-      contentSize: { width: 3 * width, height },
-      layoutMeasurement: { width, height },
-    },
-  });
 };
 
 const findShareButton = () => screen.findByRole('button', { name: 'Share as PDF' });
@@ -43,7 +28,7 @@ test('a swipe shows the answered question that comes first in the book', async (
     buildRecordAnswer({ question_id: 'pregnancy-news', text: 'By phone.' }),
   ]);
 
-  await swipeToPage(1);
+  await swipeToPage('scrapbook-pages', 1);
 
   expect(screen.getByText('By phone.')).toBeOnTheScreen();
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
@@ -52,9 +37,7 @@ test('a swipe shows the answered question that comes first in the book', async (
 test('an empty book leads to the first question', async () => {
   const { onNavigate } = await renderScrapbook([]);
 
-  await fireEventAsync.press(
-    await screen.findByRole('button', { name: 'Answer the first question' }),
-  );
+  await pressButton('Answer the first question');
 
   expect(onNavigate).toHaveBeenCalledWith('RecordAnswer', {
     childId: 'child-1',

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import SettingsScreen from '../../../src/screens/settings/SettingsScreen';
 import { useSessionStore } from '../../../src/stores/sessionStore';
-import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildChild, buildUser } from '../../support/builders/accounts';
 import { buildAuthMethods } from '../../support/builders/auth';
 import { createFakeDevice } from '../../support/fakes';
@@ -38,7 +38,7 @@ test.each([
   ['Comments and likes', 'notify_social'],
   ['Vaccination reminders', 'notify_vaccine'],
 ])('the %j switch turns %s off before the server answers', async (name, fieldName) => {
-  apiMock.onPatch('/me').reply(() => new Promise(() => {}));
+  apiMock.onPatch('/me').reply(createPendingResponse);
   await renderScreen(SettingsScreen);
 
   await pressControl('switch', name);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import AboutScreen from '../../../src/screens/settings/AboutScreen';
 import ChangeEmailScreen from '../../../src/screens/settings/ChangeEmailScreen';
@@ -9,9 +9,7 @@ import { useSessionStore } from '../../../src/stores/sessionStore';
 import { apiMock, getRequestBodies, TEST_API_URL } from '../../support/apiMock';
 import { buildUser } from '../../support/builders/accounts';
 import { fillField, pressButton } from '../../support/interactions';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
-
-const waitUntilClosed = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const submitPasswordChange = async () => {
   await renderScreen(ChangePasswordScreen);

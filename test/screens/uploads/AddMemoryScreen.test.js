@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import AddMemoryScreen from '../../../src/screens/uploads/AddMemoryScreen';
 import { FORM_KEYS } from '../../../src/uploads/drafts';
-import { apiMock } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { createFakeDevice } from '../../support/fakes';
 import { buildPickedPhoto, buildPickedVideo } from '../../support/fakes/media';
-import { fillField, pressButton, pressControl } from '../../support/interactions';
-import { pickFromLibrary } from '../../support/pickFromLibrary';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { fillField, pickFromLibrary, pressButton, pressControl } from '../../support/interactions';
+import { mockMemberships } from '../../support/mockRoutes';
+import { getCurrentRouteName, renderScreen, waitUntilClosed } from '../../support/renderScreen';
 import { createDraft, listEntries, openQueue } from '../../support/uploadQueue';
 
 const SAVE_LABEL = 'Save and share with Family';
@@ -19,7 +18,7 @@ const JUNE_PHOTO = buildPickedPhoto({ exifDate: '2024:06:01 09:00:00' });
 /** Returns the memories that a restart would find in the queue. */
 const saveMemory = async (device, label = SAVE_LABEL) => {
   await pressButton(label);
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
   return listEntries(await openQueue(device)).map((entry) => entry.memory);
 };
 
@@ -136,14 +135,12 @@ test.each([
 );
 
 test('names the other members who will see the memory', async () => {
-  apiMock.onGet('/children/child-1/memberships').reply(200, {
-    items: [
-      { user_id: 'user-1', display_name: 'Mum', role: 'parent' },
-      { user_id: 'user-2', display_name: 'Dad', role: 'parent' },
-      { user_id: 'user-3', display_name: 'Alex', role: 'friend' },
-      { user_id: 'user-4', display_name: 'Grandma', role: 'family' },
-    ],
-  });
+  mockMemberships([
+    { user_id: 'user-1', display_name: 'Mum', role: 'parent' },
+    { user_id: 'user-2', display_name: 'Dad', role: 'parent' },
+    { user_id: 'user-3', display_name: 'Alex', role: 'friend' },
+    { user_id: 'user-4', display_name: 'Grandma', role: 'family' },
+  ]);
 
   await renderScreen(AddMemoryScreen);
 

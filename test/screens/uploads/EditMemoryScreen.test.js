@@ -1,14 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { storeMemory } from '../../../src/hooks/memoryCache';
 import EditMemoryScreen from '../../../src/screens/uploads/EditMemoryScreen';
-import { apiMock, getRequestBodies } from '../../support/apiMock';
+import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { buildMediaItem, buildMemory } from '../../support/builders/memories';
 import { buildPickedPhoto } from '../../support/fakes/media';
-import { fillField, pressButton, pressControl } from '../../support/interactions';
-import { pickFromLibrary } from '../../support/pickFromLibrary';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { fillField, pickFromLibrary, pressButton, pressControl } from '../../support/interactions';
+import { getCurrentRouteName, renderScreen, waitUntilClosed } from '../../support/renderScreen';
 import { listEntries, openQueue } from '../../support/uploadQueue';
 
 const MEMORY_PATH = '/memories/memory-1';
@@ -35,8 +34,6 @@ const addPhoto = async (device) => {
   await pressButton('Add more');
   await pickFromLibrary(device, [buildPickedPhoto()]);
 };
-
-const waitUntilClosed = () => waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
 
 test('sends only the changed fields', async () => {
   await renderEditScreen();
@@ -162,7 +159,7 @@ describe('when another parent changes the story during the edit', () => {
 
 test('closing during a save does not offer to discard what is being sent', async () => {
   await renderEditScreen();
-  apiMock.onPatch(MEMORY_PATH).reply(() => new Promise(() => {}));
+  apiMock.onPatch(MEMORY_PATH).reply(createPendingResponse);
   await fillField('Story', 'Two leaves');
   await pressButton('Save changes');
   await screen.findByRole('button', { name: 'Save changes', busy: true });

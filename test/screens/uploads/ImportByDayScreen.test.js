@@ -3,8 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import ImportByDayScreen from '../../../src/screens/uploads/ImportByDayScreen';
 import { getToday } from '../../../src/utils/dates';
 import { buildPickedPhoto } from '../../support/fakes/media';
-import { chooseDate, pressButton } from '../../support/interactions';
-import { pickFromLibrary } from '../../support/pickFromLibrary';
+import { chooseDate, pickFromLibrary, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
 import { listEntries, openQueue } from '../../support/uploadQueue';
 

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import VaccineScheduleScreen from '../../../src/screens/vaccinations/VaccineScheduleScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
-import { pressButton } from '../../support/interactions';
-import { getCurrentRouteName, renderScreen } from '../../support/renderScreen';
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
 
 const APPLY_PATH = '/children/child-1/vaccine-doses/from-schedule';
 const ADDED_DOSE = { name: 'MenB, dose 1', due_on: '2024-05-09', note: null, is_added: true };
@@ -28,7 +28,7 @@ const renderSchedule = ({ doses = [ADDED_DOSE, PAST_DOSE, FUTURE_DOSE], device }
 
 const addDoses = async () => {
   await pressButton('Add 2 doses');
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
 };
 
 test('the schedule of the phone’s region shows its source and date', async () => {
@@ -45,7 +45,7 @@ test('only a new past dose can be ticked', async () => {
 
 test('ticked doses are sent as given', async () => {
   await renderSchedule();
-  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressControl('checkbox', 'MenB, dose 2 was given');
 
   await addDoses();
 

@@ -1,12 +1,8 @@
-import { apiMock } from '../apiMock';
-
 export const RECORD_QUESTIONS = [
   { id: 'pregnancy-news', section: 'Pregnancy', order: 1, prompt: 'How did the news come?' },
   { id: 'arrival-story', section: 'Arrival', order: 2, prompt: 'How did you arrive?' },
   { id: 'arrival-name', section: 'Arrival', order: 3, prompt: 'How did you get your name?' },
 ];
-
-export const RECORD_ANSWERS_PATH = '/children/child-1/record-answers';
 
 export const buildRecordPhoto = (id = 'photo-1') => ({
   id,
@@ -32,8 +28,3 @@ export const buildRecordEntry = (answerOverrides) => ({
   ...RECORD_QUESTIONS[2],
   answer: buildRecordAnswer(answerOverrides),
 });
-
-export const mockRecordBook = (answers = []) => {
-  apiMock.onGet('/record-questions').reply(200, { items: RECORD_QUESTIONS });
-  apiMock.onGet(RECORD_ANSWERS_PATH).reply(200, { items: answers });
-};

@@ -1,15 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildRecordAnswer } from '../../support/builders/recordBook';
 import { pressButton } from '../../support/interactions';
 import {
-  buildAnswerUrl,
+  buildAnswerPath,
   getDrafts,
   renderAnswerScreen,
   typeAnswer,
 } from '../../support/recordAnswerScreen';
-import { getCurrentRouteName } from '../../support/renderScreen';
+import { waitUntilClosed } from '../../support/renderScreen';
 
 const saveWithConflict = async (currentAnswerOverrides) => {
   const currentAnswer = buildRecordAnswer({
@@ -20,7 +20,7 @@ const saveWithConflict = async (currentAnswerOverrides) => {
     ...currentAnswerOverrides,
   });
   apiMock
-    .onPut(buildAnswerUrl('revision-1'))
+    .onPut(buildAnswerPath('revision-1'))
     .reply(409, { code: 'answer_changed', current_answer: currentAnswer });
   await renderAnswerScreen({ answer: buildRecordAnswer() });
   await typeAnswer('From a song.');
@@ -54,14 +54,14 @@ test('keeping both puts the two texts in the form, based on the current revision
 
 test('keeping the draft saves it over the current revision', async () => {
   apiMock
-    .onPut(buildAnswerUrl('revision-2'))
+    .onPut(buildAnswerPath('revision-2'))
     .reply(200, buildRecordAnswer({ text: 'From a song.' }));
   await saveWithConflict();
 
   await pressButton('Keep only mine');
 
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
-  expect(getRequestBodies('put', buildAnswerUrl('revision-2'))).toEqual([
+  await waitUntilClosed();
+  expect(getRequestBodies('put', buildAnswerPath('revision-2'))).toEqual([
     { text: 'From a song.', answered_on: null },
   ]);
 });
@@ -77,6 +77,6 @@ test('keeping the co-parent’s version discards the draft', async () => {
 test('a retry after a lost response counts as saved', async () => {
   await saveWithConflict({ text: 'From a song.', updated_by: 'user-1' });
 
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
+  await waitUntilClosed();
   expect(getDrafts()).toEqual([]);
 });
