@@ -3,9 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useSelectedChild } from '../hooks/useChildren';
 import AddChildScreen from '../screens/children/AddChildScreen';
 import ChildAccessGuard from './ChildAccessGuard';
-import { stackRoutes } from './routes';
-import { useStackOptions } from './useStackOptions';
+import { STACK_ROUTES } from './stackRoutes';
 import TabNavigator from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator();
 
@@ -27,7 +27,7 @@ const renderScreenLayout = ({ route, children }) => (
 const MainNavigator = () => (
   <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
     <Stack.Screen name="Main" component={MainScreen} />
-    {Object.entries(stackRoutes).map(([name, component]) => (
+    {Object.entries(STACK_ROUTES).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}
   </Stack.Navigator>

@@ -1,10 +1,24 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useNeedsEmailConfirmation } from '../hooks/useAccount';
-import { tabRoutes } from './routes';
+import AlbumsScreen from '../screens/albums/AlbumsScreen';
+import FamilyScreen from '../screens/family/FamilyScreen';
+import FollowingScreen from '../screens/family/FollowingScreen';
+import HomeScreen from '../screens/memories/HomeScreen';
+import BabyBookScreen from '../screens/recordBook/BabyBookScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
+
+const TAB_SCREENS = {
+  Home: HomeScreen,
+  Albums: AlbumsScreen,
+  BabyBook: BabyBookScreen,
+  Family: FamilyScreen,
+  FollowingTab: FollowingScreen,
+  Settings: SettingsScreen,
+};
 
 const TAB_OPTIONS = {
   Home: { title: 'Home', iconName: 'home-heart' },
@@ -33,7 +47,7 @@ const TabNavigator = ({ isParent }) => {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
       {(isParent ? PARENT_TABS : FOLLOWER_TABS).map((name) => (
-        <Tab.Screen key={name} name={name} component={tabRoutes[name]} />
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
     </Tab.Navigator>
   );

@@ -1,0 +1,75 @@
+import AlbumCoverScreen from '../screens/albums/AlbumCoverScreen';
+import AlbumDetailScreen from '../screens/albums/AlbumDetailScreen';
+import AlbumMemoriesScreen from '../screens/albums/AlbumMemoriesScreen';
+import AddChildScreen from '../screens/children/AddChildScreen';
+import EditChildScreen from '../screens/children/EditChildScreen';
+import ExportChildScreen from '../screens/export/ExportChildScreen';
+import AcceptInviteScreen from '../screens/family/AcceptInviteScreen';
+import DeleteChildScreen from '../screens/family/DeleteChildScreen';
+import FollowingScreen from '../screens/family/FollowingScreen';
+import InviteScreen from '../screens/family/InviteScreen';
+import GrowthScreen from '../screens/growth/GrowthScreen';
+import InboxScreen from '../screens/inbox/InboxScreen';
+import DateViewScreen from '../screens/memories/DateViewScreen';
+import MediaViewerScreen from '../screens/memories/MediaViewerScreen';
+import MemoryDetailScreen from '../screens/memories/MemoryDetailScreen';
+import RecentlyDeletedScreen from '../screens/memories/RecentlyDeletedScreen';
+import SearchResultsScreen from '../screens/memories/SearchResultsScreen';
+import SearchScreen from '../screens/memories/SearchScreen';
+import RecordAnswerScreen from '../screens/recordBook/RecordAnswerScreen';
+import RecordSectionScreen from '../screens/recordBook/RecordSectionScreen';
+import ScrapbookScreen from '../screens/recordBook/ScrapbookScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import ChangeEmailScreen from '../screens/settings/ChangeEmailScreen';
+import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
+import ConfirmEmailScreen from '../screens/settings/ConfirmEmailScreen';
+import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
+import ProfileScreen from '../screens/settings/ProfileScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import AddMemoryScreen from '../screens/uploads/AddMemoryScreen';
+import EditMemoryScreen from '../screens/uploads/EditMemoryScreen';
+import ImportByDayScreen from '../screens/uploads/ImportByDayScreen';
+import UploadsScreen from '../screens/uploads/UploadsScreen';
+import VaccinationsScreen from '../screens/vaccinations/VaccinationsScreen';
+import VaccineScheduleScreen from '../screens/vaccinations/VaccineScheduleScreen';
+
+/**
+ * The screens of the stack above the tabs, by route name. Following and Settings are here too,
+ * for a user who has no such tab.
+ */
+export const STACK_ROUTES = {
+  About: AboutScreen,
+  AcceptInvite: AcceptInviteScreen,
+  AddChild: AddChildScreen,
+  AddMemory: AddMemoryScreen,
+  AlbumCover: AlbumCoverScreen,
+  AlbumDetail: AlbumDetailScreen,
+  AlbumMemories: AlbumMemoriesScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ChangePassword: ChangePasswordScreen,
+  ConfirmEmail: ConfirmEmailScreen,
+  DateView: DateViewScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DeleteChild: DeleteChildScreen,
+  EditChild: EditChildScreen,
+  EditMemory: EditMemoryScreen,
+  ExportChild: ExportChildScreen,
+  Following: FollowingScreen,
+  Growth: GrowthScreen,
+  ImportByDay: ImportByDayScreen,
+  Inbox: InboxScreen,
+  Invite: InviteScreen,
+  MediaViewer: MediaViewerScreen,
+  MemoryDetail: MemoryDetailScreen,
+  Profile: ProfileScreen,
+  RecentlyDeleted: RecentlyDeletedScreen,
+  RecordAnswer: RecordAnswerScreen,
+  RecordSection: RecordSectionScreen,
+  Scrapbook: ScrapbookScreen,
+  Search: SearchScreen,
+  SearchResults: SearchResultsScreen,
+  Settings: SettingsScreen,
+  Uploads: UploadsScreen,
+  Vaccinations: VaccinationsScreen,
+  VaccineSchedule: VaccineScheduleScreen,
+};
