@@ -3,19 +3,19 @@ import { focusManager } from '@tanstack/react-query';
 import { getApiUrl, getAuthorizationHeader, reportApiError, REQUEST_TIMEOUT_MS } from './client';
 import { createNetworkError, createResponseError, createTimeoutError } from './errors';
 
-/** Calls `onStall` after REQUEST_TIMEOUT_MS in the foreground without a call to `restart`. */
+/** Calls `onStall` after REQUEST_TIMEOUT_MS in the foreground without a call to `restartTimer`. */
 const startStallTimer = (onStall) => {
   let timer;
-  const restart = () => {
+  const restartTimer = () => {
     clearTimeout(timer);
     // A suspended app receives no progress events while the system continues its upload.
     if (focusManager.isFocused()) timer = setTimeout(onStall, REQUEST_TIMEOUT_MS);
   };
-  const unsubscribe = focusManager.subscribe(restart);
-  restart();
+  const unsubscribe = focusManager.subscribe(restartTimer);
+  restartTimer();
   return {
-    restart,
-    stop: () => {
+    restartTimer,
+    stopTimer: () => {
       unsubscribe();
       clearTimeout(timer);
     },
@@ -25,14 +25,14 @@ const startStallTimer = (onStall) => {
 const sendWithStallTimeout = async (uploader, { signal, onProgress, ...request }) => {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const stallTimer = startStallTimer(abortRequest);
+  const { restartTimer, stopTimer } = startStallTimer(abortRequest);
   signal?.addEventListener('abort', abortRequest);
   try {
     return await uploader.sendFile({
       ...request,
       signal: controller.signal,
       onProgress: (fraction) => {
-        stallTimer.restart();
+        restartTimer();
         onProgress?.(fraction);
       },
     });
@@ -41,7 +41,7 @@ const sendWithStallTimeout = async (uploader, { signal, onProgress, ...request }
       ? createTimeoutError(`The upload made no progress for ${REQUEST_TIMEOUT_MS} ms`)
       : createNetworkError(error.message);
   } finally {
-    stallTimer.stop();
+    stopTimer();
     signal?.removeEventListener('abort', abortRequest);
   }
 };

@@ -1,3 +1,4 @@
+import { getThumbnailCacheKey } from '../utils/imageCacheKeys';
 import Avatar from './Avatar';
 import RemoteImage from './RemoteImage';
 
@@ -6,7 +7,7 @@ const ChildAvatar = ({ child, size = 44 }) =>
   child.photo ? (
     <RemoteImage
       path={child.photo.thumbnail_url}
-      cacheKey={`${child.photo.id}:thumbnail`}
+      cacheKey={getThumbnailCacheKey(child.photo)}
       style={{ width: size, height: size, borderRadius: size / 2 }}
     />
   ) : (

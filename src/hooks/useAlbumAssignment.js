@@ -1,13 +1,13 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
+import { queryClient } from '../api/queryClient';
 import { updateMemory } from '../services/memoryService';
 import { storeMemory } from './memoryCache';
 import { albumKeys } from './useAlbums';
 
 /** mutate({ [memoryId]: albumId | null }) sets the album of each memory. It is safe to repeat. */
-export const useAssignAlbumsMutation = (childId) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+export const useAssignAlbumsMutation = (childId) =>
+  useMutation({
     mutationFn: async (albumIdsByMemoryId) => {
       for (const [memoryId, albumId] of Object.entries(albumIdsByMemoryId)) {
         storeMemory(await updateMemory(memoryId, { album_id: albumId }));
@@ -15,4 +15,3 @@ export const useAssignAlbumsMutation = (childId) => {
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: albumKeys.list(childId) }),
   });
-};

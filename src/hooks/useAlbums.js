@@ -1,5 +1,6 @@
-import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 
+import { queryClient } from '../api/queryClient';
 import { createAlbum, deleteAlbum, listAlbums, updateAlbum } from '../services/albumService';
 import { childKeys } from './useChildren';
 import { memoryKeys } from './useMemories';
@@ -21,9 +22,8 @@ export const useAlbumsQuery = (childId) => useQuery(getAlbumsQueryOptions(childI
 export const useAlbumsOfChildren = (childIds) =>
   useQueries({ queries: childIds.map(getAlbumsQueryOptions) }).flatMap(({ data }) => data ?? []);
 
-const useAlbumMutation = (childId, mutationFn, updateAlbums) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+const useAlbumMutation = (childId, mutationFn, updateAlbums) =>
+  useMutation({
     mutationFn,
     onSuccess: (result) => {
       const queryKey = albumKeys.list(childId);
@@ -33,7 +33,6 @@ const useAlbumMutation = (childId, mutationFn, updateAlbums) => {
       queryClient.invalidateQueries({ queryKey: memoryKeys.details });
     },
   });
-};
 
 export const useCreateAlbumMutation = (childId) =>
   useAlbumMutation(

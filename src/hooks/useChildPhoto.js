@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { uploadFile } from '../api/uploadFile';
 import { useDevice } from '../context/DeviceContext';
-import { deleteChildPhoto } from '../services/childService';
+import { deleteChildPhoto, uploadChildPhoto } from '../services/childService';
 import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { refreshChildren } from './useChildren';
@@ -16,9 +15,7 @@ export const useSetChildPhotoMutation = () => {
 
   const mutation = useMutation({
     mutationFn: ({ childId, uri }) =>
-      uri
-        ? uploadFile(device, { method: 'PUT', path: `/children/${childId}/photo`, uri })
-        : deleteChildPhoto(childId),
+      uri ? uploadChildPhoto(device, childId, uri) : deleteChildPhoto(childId),
     onSuccess: refreshChildren,
     onError: (error, variables) =>
       showToast(`The photo wasn’t saved. ${getErrorMessage(error)}`, {

@@ -20,6 +20,9 @@ export const childrenQueryOptions = queryOptions({
 
 export const refreshChildren = () => queryClient.invalidateQueries({ queryKey: childKeys.list });
 
+export const refreshChildData = (childId) =>
+  queryClient.invalidateQueries({ queryKey: childKeys.detail(childId) });
+
 /** Adds `child` to the cached list, or replaces its earlier version. */
 export const applyChildChange = (child) =>
   queryClient.setQueryData(childKeys.list, (children = []) =>
@@ -57,7 +60,7 @@ export const useUpdateChildMutation = (childId) =>
     onSuccess: (child) => {
       applyChildChange(child);
       // Percentiles and schedules derive from the child's dates and sex.
-      queryClient.invalidateQueries({ queryKey: childKeys.detail(childId) });
+      refreshChildData(childId);
     },
   });
 
@@ -66,3 +69,7 @@ export const useDeleteChildMutation = (childId) =>
     mutationFn: (confirmationName) => deleteChild(childId, confirmationName),
     onSuccess: () => applyChildRemoval(childId),
   });
+
+/** Returns the children to whose album the user may add memories. */
+export const useWritableChildren = () =>
+  (useCachedChildren() ?? []).filter((child) => child.can_add);

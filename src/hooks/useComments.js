@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { queryClient } from '../api/queryClient';
 import { createComment, deleteComment, listComments } from '../services/commentService';
 import { storeMemory } from './memoryCache';
 import { memoryKeys } from './useMemories';
@@ -18,7 +19,7 @@ export const useCommentsQuery = (memoryId) =>
     meta: { persist: true },
   });
 
-const updateComments = (queryClient, memoryId, update) => {
+const updateComments = (memoryId, update) => {
   const queryKey = memoryKeys.comments(memoryId);
   const comments = queryClient.setQueryData(queryKey, (cached) => cached && update(cached));
   const memory = queryClient.getQueryData(memoryKeys.detail(memoryId));
@@ -28,23 +29,16 @@ const updateComments = (queryClient, memoryId, update) => {
 
 const omitComment = (comments, commentId) => comments.filter(({ id }) => id !== commentId);
 
-export const useCreateCommentMutation = (memoryId) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+export const useCreateCommentMutation = (memoryId) =>
+  useMutation({
     mutationFn: (comment) => createComment(memoryId, comment),
     onSuccess: (comment) =>
-      updateComments(queryClient, memoryId, (comments) => [
-        ...omitComment(comments, comment.id),
-        comment,
-      ]),
+      updateComments(memoryId, (comments) => [...omitComment(comments, comment.id), comment]),
   });
-};
 
-export const useDeleteCommentMutation = (memoryId) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+export const useDeleteCommentMutation = (memoryId) =>
+  useMutation({
     mutationFn: (commentId) => deleteComment(commentId),
     onSuccess: (_result, commentId) =>
-      updateComments(queryClient, memoryId, (comments) => omitComment(comments, commentId)),
+      updateComments(memoryId, (comments) => omitComment(comments, commentId)),
   });
-};

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
+import { queryClient } from '../api/queryClient';
 import {
   deleteMemory,
   eraseMemory,
@@ -47,10 +48,8 @@ export const useRestoreMemoryMutation = () => {
   return mutation;
 };
 
-export const useEraseMemoryMutation = (childId) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+export const useEraseMemoryMutation = (childId) =>
+  useMutation({
     mutationFn: (memoryId) => eraseMemory(memoryId),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: memoryKeys.deleted(childId) }),
   });
-};

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
 import { addAssetsToDraft, hasDraftContent } from '../uploads/drafts';
-import { formatRefusals, showStorageErrorToast } from '../utils/uploadMessages';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
+import { formatRefusals } from '../utils/uploadMessages';
 import { useAssetPicker } from './useAssetPicker';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { useQueueState, useUploadQueue } from './useUploadQueue';
@@ -14,10 +15,10 @@ import { useQueueState, useUploadQueue } from './useUploadQueue';
  *
  * @param {object} options
  * @param {object} options.defaults the draft's values before the first change
- * @param {(draft: object) => Promise<unknown>} options.submit submits or discards the stored draft
+ * @param {(draft: object) => Promise<unknown>} options.onSubmit submits or discards the stored draft
  * @param {() => void} options.onSaved leaves the screen
  */
-export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
+export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
   const { haptics } = useDevice();
   const queue = useUploadQueue();
   const storedDraft = useQueueState(({ drafts }) =>
@@ -29,7 +30,7 @@ export const useDraftForm = ({ formKey, defaults, submit, onSaved }) => {
   const [refusalMessage, setRefusalMessage] = useState('');
   const [itemToDelete, setItemToDelete] = useState(null);
 
-  const saveMutation = useMutation({ mutationFn: (draft) => submit(draft) });
+  const saveMutation = useMutation({ mutationFn: (draft) => onSubmit(draft) });
   // The submitted values stay on screen, unchangeable, until the screen has closed.
   const isLocked = saveMutation.isPending || saveMutation.isSuccess;
   const draft = isLocked ? saveMutation.variables : (storedDraft ?? defaults);

@@ -23,7 +23,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
   const queuedItemCount = useQueuedItemCount(memory.id);
   const formKey = FORM_KEYS.edit(memory.id);
 
-  const submit = async (draft) => {
+  const handleSubmit = async (draft) => {
     const replacedMediaId = getReplacedMediaId(memory, draft);
     const editedMemory = await sendMemoryChanges(memory, draft);
     if (draft.items.length > 0) {
@@ -43,7 +43,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
   const form = useDraftForm({
     formKey,
     defaults: { memoryId: memory.id, changes: {}, removedMediaIds: [], items: [] },
-    submit,
+    onSubmit: handleSubmit,
     onSaved,
   });
 

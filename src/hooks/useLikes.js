@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { queryClient } from '../api/queryClient';
 import { likeMemory, listLikers, unlikeMemory } from '../services/likeService';
 import { storeMemory } from './memoryCache';
 import { memoryKeys } from './useMemories';
@@ -10,7 +11,6 @@ export const useLikersQuery = (memoryId) =>
 
 /** mutate(isLiked) updates the cache at once, and rolls the change back if the request fails. */
 export const useLikeMutation = (memoryId) => {
-  const queryClient = useQueryClient();
   const queryKey = memoryKeys.detail(memoryId);
   const isLikedOnServerRef = useRef(false);
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { INVALID_FIELD_MESSAGES } from '../constants/errorMessages/account';
+import { INVALID_FIELD_MESSAGES } from '../constants/errorMessages';
 import { getErrorMessage } from '../utils/getErrorMessage';
 
 const findFieldError = (error, fieldsByErrorCode) => {

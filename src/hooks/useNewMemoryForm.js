@@ -5,7 +5,7 @@ import { getDraftErrors } from '../schemas/memoryDraftSchema';
 import { selectChild } from '../stores/selectedChildStore';
 import { isSplitDraft } from '../uploads/drafts';
 import { buildDailyTemplates, buildMemoryTemplates } from '../uploads/entryTemplates';
-import { useCachedChildren, useSelectedChild } from './useChildren';
+import { useSelectedChild, useWritableChildren } from './useChildren';
 import { useDraftForm } from './useDraftForm';
 import { useSavedMemoryToast } from './useSavedMemoryToast';
 import { useToday } from './useToday';
@@ -18,10 +18,6 @@ const EMPTY_DRAFT = {
   visibility: DEFAULT_VISIBILITY,
   isSplitByDay: false,
 };
-
-/** Returns the children to whose album the user may add memories. */
-export const useWritableChildren = () =>
-  (useCachedChildren() ?? []).filter((child) => child.can_add);
 
 /** The draft form of Add Memory and Import by day. The user must have a writable child. */
 export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) => {
@@ -38,7 +34,7 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   const listChosenChildren = (draft) =>
     writableChildren.filter(({ id }) => draft.childIds.includes(id));
 
-  const submit = async (draft) => {
+  const handleSubmit = async (draft) => {
     const children = listChosenChildren(draft);
     const buildTemplates = isSplitDraft(draft) ? buildDailyTemplates : buildMemoryTemplates;
     await queue.submitDraft(formKey, (storedDraft) => buildTemplates(storedDraft, children, today));
@@ -55,7 +51,7 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
       albumIdByChildId: { [requestedChildId]: params.albumId ?? null },
       ...defaults,
     },
-    submit,
+    onSubmit: handleSubmit,
     onSaved,
   });
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { subscribeToApiErrors } from '../api/client';
 import { useDevice } from '../context/DeviceContext';
-import { revokeSession } from '../services/userService';
+import { revokeSession } from '../services/authService';
 import { endSession, useSessionStore } from '../stores/sessionStore';
 
 /** Returns a function that signs out at once, offline too, and revokes the session if it can. */

@@ -1,5 +1,5 @@
 import OptionSheet from '../components/OptionSheet';
-import { UPLOAD_ERROR_MESSAGES } from '../constants/errorMessages/uploads';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { PHOTO_CAMERA, PHOTO_LIBRARY } from '../constants/mediaSources';
 import { useDevice } from '../context/DeviceContext';
 import { showToast } from '../stores/toastStore';
@@ -20,7 +20,7 @@ export const useSinglePhotoPicker = ({ title = 'Add a photo', onPick, onRemove }
     const [asset] = await pickAssets(mediaSource, 1);
     if (!asset) return;
     await compressImage(mediaCompressor, asset.uri).then(onPick, () =>
-      showToast(UPLOAD_ERROR_MESSAGES.compression_failed),
+      showToast(ERROR_MESSAGES.compression_failed),
     );
     // The picker's copy still holds the photo's location.
     await files.deleteFile(asset.uri);

@@ -6,7 +6,7 @@ import { recoverDrafts } from '../uploads/drafts';
 import { createEntrySender } from '../uploads/entrySender';
 import { hasFailedInOutage } from '../uploads/failures';
 import { startQueueProcessor } from '../uploads/queueProcessor';
-import { showStorageErrorToast } from '../utils/uploadMessages';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { applyMemoryChange } from './memoryCache';
 import { useIsOnline } from './useIsOnline';
 import { useQueueState, useUploadQueue } from './useUploadQueue';

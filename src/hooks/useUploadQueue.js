@@ -5,8 +5,8 @@ import { useDevice } from '../context/DeviceContext';
 import { useSessionStore } from '../stores/sessionStore';
 import { hasDraftContent } from '../uploads/drafts';
 import { getPreviewUri } from '../uploads/itemFiles';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { getUploadQueue } from '../uploads/userQueues';
-import { showStorageErrorToast } from '../utils/uploadMessages';
 
 /** Returns the signed-in user's queue. */
 export const useUploadQueue = () => {

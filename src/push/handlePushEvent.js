@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { refreshMemory } from '../hooks/memoryCache';
 import { albumKeys } from '../hooks/useAlbums';
-import { childKeys, refreshChildren } from '../hooks/useChildren';
+import { refreshChildData, refreshChildren } from '../hooks/useChildren';
 import { growthKeys } from '../hooks/useGrowth';
 import { inviteKeys } from '../hooks/useInvites';
 import { membershipKeys } from '../hooks/useMemberships';
@@ -31,7 +31,7 @@ const EVENT_HANDLERS = {
   notification: ({ device }) => [refreshNotifications(), alertNewNotifications(device)],
   // Hiding or deleting a memory or a comment also changes the inbox.
   memory: ({ childId, memoryId }) => [refreshMemory({ childId, memoryId }), refreshNotifications()],
-  child: ({ childId }) => [refreshChildren(), invalidateKey(childKeys.detail(childId))],
+  child: ({ childId }) => [refreshChildren(), refreshChildData(childId)],
   membership: ({ childId }) => [
     refreshChildren(),
     invalidateKey(membershipKeys.list(childId)),

@@ -6,8 +6,8 @@ import {
   countDaysBetween,
   formatDayAndMonth,
   formatWeekday,
+  getDateInTimeZone,
 } from '../utils/dates';
-import { getDateInTimeZone } from '../utils/timeZones';
 
 export const REMINDER_TYPE = 'vaccine_reminder';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { countCodePoints, requiredText } from '../utils/validation';
+import { countCodePoints, createRequiredTextSchema } from '../utils/validation';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 
-const displayName = requiredText({ max: 40, emptyMessage: 'Enter your name.' });
+const displayName = createRequiredTextSchema({ maxLength: 40, emptyMessage: 'Enter your name.' });
 
 const email = z
   .string()

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { requiredText } from '../utils/validation';
+import { createRequiredTextSchema } from '../utils/validation';
 
 export const albumSchema = z.object({
-  title: requiredText({ max: 60, emptyMessage: 'Give the album a name.' }),
+  title: createRequiredTextSchema({ maxLength: 60, emptyMessage: 'Give the album a name.' }),
 });

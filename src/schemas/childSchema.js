@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { requiredText } from '../utils/validation';
+import { createRequiredTextSchema } from '../utils/validation';
 
 export const childSchema = z
   .object({
-    name: requiredText({ max: 40, emptyMessage: 'Enter a name or a nickname.' }),
+    name: createRequiredTextSchema({ maxLength: 40, emptyMessage: 'Enter a name or a nickname.' }),
     isBorn: z.boolean(),
     birthDate: z.string().nullable(),
     dueDate: z.string().nullable(),

@@ -1,3 +1,3 @@
-import { optionalText } from '../utils/validation';
+import { createOptionalTextSchema } from '../utils/validation';
 
-export const commentBodySchema = optionalText({ max: 1000 });
+export const commentBodySchema = createOptionalTextSchema({ maxLength: 1000 });

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { UPLOAD_ERROR_MESSAGES } from '../constants/errorMessages/uploads';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { MAX_STORY_LENGTH } from '../constants/media';
-import { optionalText } from '../utils/validation';
+import { createOptionalTextSchema } from '../utils/validation';
 
 const memoryDraftSchema = z
   .object({
     type: z.enum(['photo', 'video', 'note']),
-    story: optionalText({ max: MAX_STORY_LENGTH }),
+    story: createOptionalTextSchema({ maxLength: MAX_STORY_LENGTH }),
     items: z.array(z.object({ capturedOn: z.string().nullish() })),
     isSplitByDay: z.boolean().optional(),
   })
@@ -17,7 +17,7 @@ const memoryDraftSchema = z
   })
   .refine(({ type, items }) => type === 'note' || items.length > 0, {
     path: ['items'],
-    error: UPLOAD_ERROR_MESSAGES.last_media_item,
+    error: ERROR_MESSAGES.last_media_item,
   })
   .refine(({ isSplitByDay, items }) => !isSplitByDay || items.every((item) => item.capturedOn), {
     path: ['items'],

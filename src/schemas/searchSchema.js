@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { addCalendarYears } from '../utils/dates';
-import { optionalText } from '../utils/validation';
+import { createOptionalTextSchema } from '../utils/validation';
 
 const MAX_RANGE_YEARS = 20;
 const MAX_SEARCH_TEXT_LENGTH = 200;
@@ -22,7 +22,7 @@ const createRangeCheck = (isValidRange) => (values) => {
 /** Parses the search form into the query parameters of GET /memories. */
 export const searchSchema = z
   .object({
-    text: optionalText({ max: MAX_SEARCH_TEXT_LENGTH }),
+    text: createOptionalTextSchema({ maxLength: MAX_SEARCH_TEXT_LENGTH }),
     childIds: z.array(z.string()),
     albumId: z.string().nullable(),
     dateMode: z.enum(['any', 'day', 'range']),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { optionalText, requiredText } from '../utils/validation';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../utils/validation';
 
 export const MAX_REMIND_DAYS = 14;
 
@@ -8,14 +8,17 @@ const DEFAULT_REMIND_DAYS = 3;
 
 export const createVaccineDoseSchema = (today) =>
   z.object({
-    name: requiredText({ max: 60, emptyMessage: 'Enter the name of the vaccine.' }),
+    name: createRequiredTextSchema({
+      maxLength: 60,
+      emptyMessage: 'Enter the name of the vaccine.',
+    }),
     due_on: z.string('Choose the date that it’s due.'),
     given_on: z
       .string()
       .refine((date) => date <= today, 'The date can’t be in the future.')
       .nullable(),
     remind_days_before: z.int().min(0).max(MAX_REMIND_DAYS),
-    note: optionalText({ max: 500 }),
+    note: createOptionalTextSchema({ maxLength: 500 }),
   });
 
 export const getDoseFormValues = (dose) => ({

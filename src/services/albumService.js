@@ -1,20 +1,20 @@
 import { apiClient } from '../api/client';
 
-/** @typedef {import('../api/schema').components['schemas']['AlbumRead']} Album */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Album[]>} */
+/** @returns {Promise<Schemas['AlbumRead'][]>} */
 export const listAlbums = async (childId) => {
   const response = await apiClient.get(`/children/${childId}/albums`);
   return response.data.items;
 };
 
-/** @returns {Promise<Album>} */
+/** @returns {Promise<Schemas['AlbumRead']>} */
 export const createAlbum = async (childId, title) => {
   const response = await apiClient.post(`/children/${childId}/albums`, { title });
   return response.data;
 };
 
-/** @returns {Promise<Album>} */
+/** @returns {Promise<Schemas['AlbumRead']>} */
 export const updateAlbum = async (albumId, changes) => {
   const response = await apiClient.patch(`/albums/${albumId}`, changes);
   return response.data;

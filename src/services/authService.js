@@ -80,3 +80,9 @@ export const confirmEmail = async (fields) => {
   const response = await apiClient.post('/me/email-confirmation/verify', fields);
   return response.data;
 };
+
+export const revokeSession = async (accessToken) => {
+  await apiClient.post('/auth/logout', undefined, {
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });
+};

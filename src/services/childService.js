@@ -1,4 +1,5 @@
 import { apiClient } from '../api/client';
+import { uploadFile } from '../api/uploadFile';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
@@ -32,6 +33,9 @@ export const deleteChild = async (childId, confirmationName) => {
     params: { confirmation_name: confirmationName },
   });
 };
+
+export const uploadChildPhoto = (device, childId, uri) =>
+  uploadFile(device, { method: 'PUT', path: `/children/${childId}/photo`, uri });
 
 export const deleteChildPhoto = async (childId) => {
   await apiClient.delete(`/children/${childId}/photo`);

@@ -1,14 +1,14 @@
 import { apiClient } from '../api/client';
 
-/** @typedef {import('../api/schema').components['schemas']['CommentRead']} Comment */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<{items: Comment[], next_cursor: string | null}>} */
+/** @returns {Promise<Schemas['Page_CommentRead_']>} */
 export const listComments = async (memoryId, cursor) => {
   const response = await apiClient.get(`/memories/${memoryId}/comments`, { params: { cursor } });
   return response.data;
 };
 
-/** @returns {Promise<Comment>} */
+/** @returns {Promise<Schemas['CommentRead']>} */
 export const createComment = async (memoryId, comment) => {
   const response = await apiClient.post(`/memories/${memoryId}/comments`, comment);
   return response.data;

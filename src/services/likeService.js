@@ -1,6 +1,8 @@
 import { apiClient } from '../api/client';
 
-/** @returns {Promise<import('../api/schema').components['schemas']['AuthorRead'][]>} */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['AuthorRead'][]>} */
 export const listLikers = async (memoryId) => {
   const response = await apiClient.get(`/memories/${memoryId}/likes`);
   return response.data.items;

@@ -1,6 +1,9 @@
+import { apiClient } from '../api/client';
 import { uploadFile } from '../api/uploadFile';
 
-/** @returns {Promise<import('../api/schema').components['schemas']['MediaItemRead']>} */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['MediaItemRead']>} */
 export const uploadMediaItem = (device, memoryId, { id, position, uri, onProgress, signal }) =>
   uploadFile(device, {
     method: 'POST',
@@ -10,3 +13,7 @@ export const uploadMediaItem = (device, memoryId, { id, position, uri, onProgres
     onProgress,
     signal,
   });
+
+export const deleteMediaItem = async (memoryId, mediaId) => {
+  await apiClient.delete(`/memories/${memoryId}/media/${mediaId}`);
+};

@@ -2,13 +2,13 @@ import { apiClient } from '../api/client';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<{items: Schemas['MemoryTile'][], next_cursor: string | null}>} */
+/** @returns {Promise<Schemas['Page_MemoryTile_']>} */
 export const listChildMemories = async (childId, params) => {
   const response = await apiClient.get(`/children/${childId}/memories`, { params });
   return response.data;
 };
 
-/** @returns {Promise<{items: Schemas['MemoryTile'][], next_cursor: string | null}>} */
+/** @returns {Promise<Schemas['Page_MemoryTile_']>} */
 export const searchMemories = async (params) => {
   const response = await apiClient.get('/memories', { params });
   return response.data;
@@ -32,7 +32,7 @@ export const listOnThisDayMemories = async (childId) => {
   return response.data.items;
 };
 
-/** @returns {Promise<{items: Schemas['DeletedMemoryTile'][], next_cursor: string | null}>} */
+/** @returns {Promise<Schemas['Page_DeletedMemoryTile_']>} */
 export const listDeletedMemories = async (childId, cursor) => {
   const response = await apiClient.get(`/children/${childId}/deleted-memories`, {
     params: { cursor },
@@ -70,8 +70,4 @@ export const restoreMemory = async (memoryId) => {
 
 export const eraseMemory = async (memoryId) => {
   await apiClient.delete(`/deleted-memories/${memoryId}`);
-};
-
-export const deleteMediaItem = async (memoryId, mediaId) => {
-  await apiClient.delete(`/memories/${memoryId}/media/${mediaId}`);
 };

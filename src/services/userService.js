@@ -20,9 +20,3 @@ export const updateCurrentUser = async (changes) => {
 export const deleteCurrentUser = async () => {
   await apiClient.delete('/me');
 };
-
-export const revokeSession = async (accessToken) => {
-  await apiClient.post('/auth/logout', undefined, {
-    headers: { Authorization: `Bearer ${accessToken}` },
-  });
-};

@@ -1,7 +1,6 @@
 import { isValid, parseISO } from 'date-fns';
-import { toZonedTime } from 'date-fns-tz';
 
-import { getToday, isCalendarDate, toCalendarDate } from '../utils/dates';
+import { getDateInTimeZone, getToday, isCalendarDate } from '../utils/dates';
 
 // A container whose clock was never set reports the QuickTime or the Unix epoch.
 const UNSET_TIMESTAMP_PATTERN = /^(1904|1970)-?01-?01/;
@@ -34,8 +33,7 @@ export const parseVideoCaptureDate = (timestamp, timeZone) => {
   }
   const instant = parseISO(timestamp);
   if (!isValid(instant)) return null;
-  const localTime = timeZone ? toZonedTime(instant, timeZone) : instant;
-  return validateCaptureDate(toCalendarDate(localTime), timeZone);
+  return validateCaptureDate(getDateInTimeZone(instant, timeZone), timeZone);
 };
 
 /** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'missing' | 'today' }} */

@@ -1,9 +1,5 @@
 import { MAX_ITEMS_PER_MEMORY } from '../constants/media';
-
-const splitIntoChunks = (items, chunkSize) =>
-  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
+import { splitIntoChunks } from '../utils/arrays';
 
 /** @returns {string[]} the distinct capture dates of `items`, newest first */
 export const listCaptureDates = (items) =>

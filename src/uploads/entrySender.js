@@ -1,5 +1,6 @@
-import { uploadMediaItem } from '../services/mediaService';
-import { createMemory, deleteMediaItem, getMemory } from '../services/memoryService';
+import { deleteMediaItem, uploadMediaItem } from '../services/mediaService';
+import { createMemory, getMemory } from '../services/memoryService';
+import { getFullSizeCacheKey, getThumbnailCacheKey } from '../utils/imageCacheKeys';
 import { compressItem } from './compressItem';
 import { attributeToItem } from './failures';
 
@@ -36,7 +37,7 @@ const getNextPosition = (memory) => Math.max(-1, ...memory.media.map((item) => i
 /** Lets the server's tile replace the queued one without a download. A failure only costs that. */
 const seedImageCache = (files, item) => {
   const path = item.kind === 'image' ? item.compressedPath : item.posterPath;
-  const cacheKeys = path ? [`${item.id}:thumbnail`, `${item.id}:full`] : [];
+  const cacheKeys = path ? [getThumbnailCacheKey(item), getFullSizeCacheKey(item)] : [];
   return Promise.allSettled(
     cacheKeys.map((cacheKey) => files.copyToImageCache(files.getDocumentUri(path), cacheKey)),
   );

@@ -1,5 +1,6 @@
 import { VISIBILITIES } from '../constants/visibility';
-import { deleteMediaItem, updateMemory } from '../services/memoryService';
+import { deleteMediaItem } from '../services/mediaService';
+import { updateMemory } from '../services/memoryService';
 
 /** The server's items that the draft neither removes nor, once submitted, has itself added. */
 export const listKeptMedia = (memory, { removedMediaIds, items }) => {

@@ -3,12 +3,12 @@ import {
   addCalendarYears,
   countDaysBetween,
   countMonthsBetween,
+  DAYS_PER_WEEK,
   getMonthEnd,
   getMonthStart,
   MONTHS_PER_YEAR,
 } from './dates';
 
-const DAYS_PER_WEEK = 7;
 const PREGNANCY_DAYS = 280;
 const MAX_PREGNANCY_WEEK = 42;
 const MAX_AGE_IN_DAYS = 13;

@@ -4,6 +4,9 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 
 export const formatMemoryCount = (count) => formatCount(count, 'memory', 'memories');
 
+export const formatUnsentMemoryCount = (count) =>
+  formatCount(count, 'unsent memory', 'unsent memories');
+
 /** Names the first two of totalCount people: 'Dad', 'Dad and Nan', 'Dad, Nan and 2 others'. */
 export const formatNameList = (names, totalCount = names.length) => {
   const shownNames = names.slice(0, 2);

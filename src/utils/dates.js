@@ -14,6 +14,7 @@ import {
 } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
+export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
@@ -21,7 +22,7 @@ const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Returns the start of a calendar date, or of a month, as a Date in the device's time zone. */
@@ -34,10 +35,13 @@ export const toCalendarDate = (localDate) => format(localDate, CALENDAR_DATE_FOR
  * @param {string | null} timeZone The phone's IANA zone, where it has one. Hermes keeps Date in
  * the previous zone until the app restarts.
  */
-export const getToday = (timeZone) =>
-  timeZone
-    ? formatInTimeZone(new Date(), timeZone, CALENDAR_DATE_FORMAT)
-    : toCalendarDate(new Date());
+export const getDateInTimeZone = (instant, timeZone) =>
+  timeZone ? formatInTimeZone(instant, timeZone, CALENDAR_DATE_FORMAT) : toCalendarDate(instant);
+
+export const getToday = (timeZone) => getDateInTimeZone(new Date(), timeZone);
+
+/** Returns the calendar date of an ISO 8601 timestamp in the device's time zone. */
+export const getDateOfTimestamp = (timestamp) => toCalendarDate(parseISO(timestamp));
 
 export const isCalendarDate = (text) => CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
 
@@ -122,9 +126,12 @@ export const formatRelativeTime = (timestamp, now = new Date()) => {
   return formatCompactDate(toCalendarDate(instant), toCalendarDate(now));
 };
 
+/** '09:00' */
+export const formatTime = (instant, timeZone) => formatInTimeZone(instant, timeZone, 'HH:mm');
+
 /** '0:42' */
-export const formatDuration = (durationSeconds) => {
-  const totalSeconds = Math.round(durationSeconds);
+export const formatDuration = (durationS) => {
+  const totalSeconds = Math.round(durationS);
   const seconds = String(totalSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
   return `${Math.floor(totalSeconds / SECONDS_PER_MINUTE)}:${seconds}`;
 };

@@ -1,27 +1,18 @@
+import { groupByKey, splitIntoChunks } from './arrays';
 import { getMonthOf } from './dates';
 
 export const GRID_COLUMN_COUNT = 3;
 
-const groupByMonth = (tiles) => {
-  const tilesByMonth = new Map();
-  for (const tile of tiles) {
-    const month = getMonthOf(tile.taken_on);
-    if (!tilesByMonth.has(month)) tilesByMonth.set(month, []);
-    tilesByMonth.get(month).push(tile);
-  }
-  return [...tilesByMonth];
-};
-
 // A row is keyed by its position in the group, so a new memory leaves the other rows' keys intact.
 const buildTileRows = (groupKey, tiles) =>
-  Array.from({ length: Math.ceil(tiles.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => ({
+  splitIntoChunks(tiles, GRID_COLUMN_COUNT).map((rowTiles, rowIndex) => ({
     type: rowIndex === 0 && tiles.length >= GRID_COLUMN_COUNT ? 'featured' : 'tiles',
     key: `${groupKey}:${rowIndex}`,
-    tiles: tiles.slice(rowIndex * GRID_COLUMN_COUNT, (rowIndex + 1) * GRID_COLUMN_COUNT),
+    tiles: rowTiles,
   }));
 
 const buildMonthRows = (tiles) =>
-  groupByMonth(tiles).flatMap(([month, monthTiles]) => [
+  groupByKey(tiles, (tile) => getMonthOf(tile.taken_on)).flatMap(([month, monthTiles]) => [
     { type: 'month', key: month, month, tiles: [] },
     ...buildTileRows(month, monthTiles),
   ]);

@@ -1,4 +1,4 @@
-import { countDaysBetween } from './dates';
+import { countDaysBetween, DAYS_PER_WEEK, MONTHS_PER_YEAR } from './dates';
 
 const DAYS_PER_MONTH = 30.4375;
 const MAX_AGE_INTERVAL_COUNT = 4;
@@ -12,9 +12,9 @@ const createAgeSteps = (unit, unitDays, unitCounts) =>
   unitCounts.map((unitCount) => ({ unit, unitCount, days: unitCount * unitDays }));
 
 const AGE_STEPS = [
-  ...createAgeSteps('wk', 7, [1, 2]),
+  ...createAgeSteps('wk', DAYS_PER_WEEK, [1, 2]),
   ...createAgeSteps('mo', DAYS_PER_MONTH, [1, 2, 3, 6]),
-  ...createAgeSteps('yr', 12 * DAYS_PER_MONTH, [1, 2, 4, 10, 50]),
+  ...createAgeSteps('yr', MONTHS_PER_YEAR * DAYS_PER_MONTH, [1, 2, 4, 10, 50]),
 ];
 
 const buildAgeTicks = (maxAgeDays) => {
@@ -34,12 +34,14 @@ const buildCurvePoint = (ageDays, getValue) => ({
 /** Cuts the curve at maxAgeDays, interpolating its last point so that it reaches the edge. */
 const clipCurve = (curve, maxAgeDays) => {
   const visibleCurve = curve.filter(({ ageDays }) => ageDays <= maxAgeDays);
-  const before = visibleCurve.at(-1);
-  const after = curve[visibleCurve.length];
-  if (!before || !after) return visibleCurve;
+  const previousPoint = visibleCurve.at(-1);
+  const nextPoint = curve[visibleCurve.length];
+  if (!previousPoint || !nextPoint) return visibleCurve;
 
-  const fraction = (maxAgeDays - before.ageDays) / (after.ageDays - before.ageDays);
-  const interpolateValue = (key) => before[key] + fraction * (after[key] - before[key]);
+  const fraction =
+    (maxAgeDays - previousPoint.ageDays) / (nextPoint.ageDays - previousPoint.ageDays);
+  const interpolateValue = (key) =>
+    previousPoint[key] + fraction * (nextPoint[key] - previousPoint[key]);
   return [...visibleCurve, buildCurvePoint(maxAgeDays, interpolateValue)];
 };
 

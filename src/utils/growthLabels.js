@@ -2,11 +2,13 @@ import { GROWTH_INDICATORS } from '../constants/growthIndicators';
 import { formatCount } from './counts';
 import {
   countMonthsBetween,
+  DAYS_PER_WEEK,
   formatCompactDate,
   formatMonth,
   formatMonthName,
   getMonthOf,
   getMonthStart,
+  MONTHS_PER_YEAR,
 } from './dates';
 import { formatParts } from './units';
 
@@ -53,7 +55,8 @@ const formatPreviousDate = (previousDate, latestDate, today) => {
   if (countMonthsBetween(previousDate, latestDate) < 1) {
     return formatCompactDate(previousDate, today);
   }
-  const isWithinYear = countMonthsBetween(getMonthStart(getMonthOf(previousDate)), today) < 12;
+  const isWithinYear =
+    countMonthsBetween(getMonthStart(getMonthOf(previousDate)), today) < MONTHS_PER_YEAR;
   return isWithinYear ? formatMonthName(previousDate) : formatMonth(previousDate);
 };
 
@@ -69,7 +72,7 @@ export const formatChange = ({ entries: [latest, previous], indicator, unitSyste
 };
 
 export const formatCorrectedAgeNote = (childName, correctionDays) => {
-  const weeksEarly = formatCount(Math.round(correctionDays / 7), 'week');
+  const weeksEarly = formatCount(Math.round(correctionDays / DAYS_PER_WEEK), 'week');
   return (
     `${childName} arrived ${weeksEarly} early, so percentiles count from the due date ` +
     'until the second birthday.'

@@ -1,6 +1,4 @@
-import { parseISO } from 'date-fns';
-
-import { formatDayAndMonth, toCalendarDate } from './dates';
+import { formatDayAndMonth, getDateOfTimestamp } from './dates';
 
 const LINK_PATTERN = /\/invite\/([0-9a-z]{4}-?[0-9a-z]{4})/i;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
@@ -20,7 +18,7 @@ export const normalizeInviteCode = (text) =>
 export const formatInviteCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 
 export const formatInviteExpiry = (invite) =>
-  formatDayAndMonth(toCalendarDate(parseISO(invite.expires_at)));
+  formatDayAndMonth(getDateOfTimestamp(invite.expires_at));
 
 export const buildInviteShareContent = (invite, child) => ({
   title: `${child.name}’s album on Dandle`,

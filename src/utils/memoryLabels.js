@@ -1,12 +1,10 @@
-import { parseISO } from 'date-fns';
-
 import { formatCount, formatMemoryCount, formatNameList } from './counts';
 import {
   countDaysBetween,
   countMonthsBetween,
   formatDate,
+  getDateOfTimestamp,
   MONTHS_PER_YEAR,
-  toCalendarDate,
 } from './dates';
 
 const TYPE_LABELS = { photo: 'Photo', video: 'Video', note: 'Note' };
@@ -65,6 +63,6 @@ export const formatMediaLabel = (media, index) =>
 
 /** '28 days left' */
 export const formatTimeUntilErased = (deletedTile, today) => {
-  const dayCount = countDaysBetween(today, toCalendarDate(parseISO(deletedTile.erases_at)));
+  const dayCount = countDaysBetween(today, getDateOfTimestamp(deletedTile.erases_at));
   return dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Last day';
 };

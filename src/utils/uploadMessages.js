@@ -1,9 +1,5 @@
-import { PHONE_STORAGE_ERROR_MESSAGE } from '../constants/errorMessages/uploads';
 import { VISIBILITIES } from '../constants/visibility';
-import { showToast } from '../stores/toastStore';
 import { formatCount } from './counts';
-
-export const showStorageErrorToast = () => showToast(PHONE_STORAGE_ERROR_MESSAGE);
 
 /** '3 photos', '1 video' or '3 photos and 1 video' */
 export const formatItemCounts = (items) => {

@@ -1,13 +1,17 @@
 import { formatAgeSinceBirth, isBornBy } from './ages';
+import { groupByKey } from './arrays';
 import { formatCount } from './counts';
 import {
   addCalendarMonths,
   countDaysBetween,
   countMonthsBetween,
+  DAYS_PER_WEEK,
   formatCompactDate,
   formatRelativeDate,
+  formatTime,
+  getDateInTimeZone,
+  MONTHS_PER_YEAR,
 } from './dates';
-import { getDateInTimeZone, getTimeInTimeZone } from './timeZones';
 
 const MAX_AGE_IN_WEEKS = 16;
 const MAX_AGE_IN_MONTHS = 23;
@@ -17,7 +21,7 @@ const NEXT_DOSE_STATUS_ORDER = ['due', 'overdue', 'upcoming'];
 const formatDoseAge = (child, dueOn) => {
   if (!isBornBy(child, dueOn)) return child.birth_date ? 'Before birth' : 'Planned';
 
-  const weekCount = Math.floor(countDaysBetween(child.birth_date, dueOn) / 7);
+  const weekCount = Math.floor(countDaysBetween(child.birth_date, dueOn) / DAYS_PER_WEEK);
   if (weekCount === 0) return 'At birth';
 
   const monthCount = countMonthsBetween(child.birth_date, dueOn);
@@ -25,21 +29,18 @@ const formatDoseAge = (child, dueOn) => {
   if (weekCount <= MAX_AGE_IN_WEEKS && dueOn !== monthAnniversary) {
     return formatCount(weekCount, 'week');
   }
-  const isAgeInYears = monthCount === 12 || monthCount > MAX_AGE_IN_MONTHS;
+  const isAgeInYears = monthCount === MONTHS_PER_YEAR || monthCount > MAX_AGE_IN_MONTHS;
   return isAgeInYears
     ? formatAgeSinceBirth(child.birth_date, monthAnniversary)
     : formatCount(monthCount, 'month');
 };
 
 /** Groups doses, which are ordered by due_on, by the child's age on that date. */
-export const groupDosesByAge = (doses, child) => {
-  const dosesByAge = new Map();
-  for (const dose of doses) {
-    const age = formatDoseAge(child, dose.due_on);
-    dosesByAge.set(age, [...(dosesByAge.get(age) ?? []), dose]);
-  }
-  return Array.from(dosesByAge, ([age, ageDoses]) => ({ age, doses: ageDoses }));
-};
+export const groupDosesByAge = (doses, child) =>
+  groupByKey(doses, (dose) => formatDoseAge(child, dose.due_on)).map(([age, ageDoses]) => ({
+    age,
+    doses: ageDoses,
+  }));
 
 const isGiven = (dose) => dose.status === 'given';
 
@@ -82,7 +83,7 @@ export const formatReminderTime = ({ fireTime, dueOn, timeZone, now = new Date()
   const today = getDateInTimeZone(now, timeZone);
   const fireDay = getDateInTimeZone(fireTime, timeZone);
   const day = fireDay === dueOn ? '' : ` ${formatDateInSentence(fireDay, today)}`;
-  return `Reminder${day} at ${getTimeInTimeZone(fireTime, timeZone)}`;
+  return `Reminder${day} at ${formatTime(fireTime, timeZone)}`;
 };
 
 /** '1 due tomorrow', '2 overdue', 'Next on 14 September' or 'All given'. */

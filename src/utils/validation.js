@@ -5,16 +5,16 @@ import { formatCount } from './counts';
 /** Counts as the server does. `String.length` counts UTF-16 units, so an emoji would count twice. */
 export const countCodePoints = (text) => [...text].length;
 
-/** A zod schema for trimmed text of at most `max` code points. Whitespace alone parses to ''. */
-export const optionalText = ({ max }) =>
+/** A zod schema for trimmed text of at most `maxLength` code points. Whitespace alone parses to ''. */
+export const createOptionalTextSchema = ({ maxLength }) =>
   z
     .string()
     .trim()
     .refine(
-      (text) => countCodePoints(text) <= max,
-      `Use ${formatCount(max, 'character')} or fewer.`,
+      (text) => countCodePoints(text) <= maxLength,
+      `Use ${formatCount(maxLength, 'character')} or fewer.`,
     );
 
-/** As `optionalText`, but empty text fails with `emptyMessage`. */
-export const requiredText = ({ max, emptyMessage }) =>
-  optionalText({ max }).refine((text) => text !== '', emptyMessage);
+/** As `createOptionalTextSchema`, but empty text fails with `emptyMessage`. */
+export const createRequiredTextSchema = ({ maxLength, emptyMessage }) =>
+  createOptionalTextSchema({ maxLength }).refine((text) => text !== '', emptyMessage);

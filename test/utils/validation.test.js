@@ -1,6 +1,6 @@
-import { optionalText, requiredText } from '../../src/utils/validation';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../../src/utils/validation';
 
-const nameSchema = requiredText({ max: 3, emptyMessage: 'Enter a name.' });
+const nameSchema = createRequiredTextSchema({ maxLength: 3, emptyMessage: 'Enter a name.' });
 
 const getMessages = (text) => nameSchema.safeParse(text).error.issues.map(({ message }) => message);
 
@@ -21,5 +21,5 @@ test.each(['', '   ', '\u00A0\u3000'])('required text %j is empty', (text) => {
 });
 
 test('optional text of only whitespace parses to an empty string', () => {
-  expect(optionalText({ max: 3 }).parse(' \n ')).toBe('');
+  expect(createOptionalTextSchema({ maxLength: 3 }).parse(' \n ')).toBe('');
 });

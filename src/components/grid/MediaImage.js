@@ -1,7 +1,8 @@
+import { getFullSizeCacheKey, getThumbnailCacheKey } from '../../utils/imageCacheKeys';
 import RemoteImage from '../RemoteImage';
 
 const getSourceProps = (media, isFullSize) => {
-  const thumbnailKey = `${media.id}:thumbnail`;
+  const thumbnailKey = getThumbnailCacheKey(media);
   if (!media.thumbnail_url) {
     // A queued file is the original, which iOS would otherwise decode and cache at its full size.
     return { source: media.local_uri, cachePolicy: 'none', enforceEarlyResizing: true };
@@ -9,7 +10,7 @@ const getSourceProps = (media, isFullSize) => {
   if (isFullSize && media.kind === 'image') {
     return {
       path: media.url,
-      cacheKey: `${media.id}:full`,
+      cacheKey: getFullSizeCacheKey(media),
       placeholderPath: media.thumbnail_url,
       placeholderCacheKey: thumbnailKey,
     };

@@ -21,7 +21,7 @@ const PercentileBands = ({ chart, plot, width, height }) => {
   const getLine = (key) => chart.curve.map((point) => `${getX(point.ageDays)},${getY(point[key])}`);
   const getBand = (lowerKey, upperKey) => [...getLine(upperKey), ...getLine(lowerKey).reverse()];
   const isCurveAtEdge = lastPoint.ageDays === chart.maxAgeDays;
-  const hasRoomForLabels = getY(lastPoint.p3) - getY(lastPoint.p50) >= CHART_FONT_SIZE;
+  const hasLabelSpace = getY(lastPoint.p3) - getY(lastPoint.p50) >= CHART_FONT_SIZE;
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill} testID="percentile-bands">
@@ -36,7 +36,7 @@ const PercentileBands = ({ chart, plot, width, height }) => {
         opacity={0.7}
       />
       {isCurveAtEdge &&
-        hasRoomForLabels &&
+        hasLabelSpace &&
         LABELLED_PERCENTILES.map((percentile) => (
           <Text
             key={percentile}

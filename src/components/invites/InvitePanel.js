@@ -5,9 +5,9 @@ import Card from '../Card';
 import StepHeading from '../StepHeading';
 
 /** The card that frames each state of Accept Invite. */
-const InvitePanel = ({ children, ...introProps }) => (
+const InvitePanel = ({ children, ...headingProps }) => (
   <Card style={styles.card}>
-    <StepHeading illustration="invite" {...introProps} />
+    <StepHeading illustration="invite" {...headingProps} />
     {children}
   </Card>
 );

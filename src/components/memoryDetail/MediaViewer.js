@@ -24,7 +24,7 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const galleryRef = useRef(null);
-  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
   const [galleryIndex, setGalleryIndex] = useState(initialIndex);
   const { saveToPhone, isSaving } = useSaveToPhone();
 
@@ -48,7 +48,7 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
       contentFit="contain"
       allowDownscaling={false}
       label={formatMediaLabel(media, index)}
-      style={fitContainer(item.width / item.height, stageSize)}
+      style={fitContainer(item.width / item.height, viewportSize)}
     />
   );
 
@@ -73,7 +73,10 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
           />
         )}
       </View>
-      <View style={styles.stage} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
+      <View
+        style={styles.viewport}
+        onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
+      >
         <Gallery
           ref={galleryRef}
           data={media}
@@ -128,7 +131,7 @@ const createStyles = ({ colors }) =>
       padding: SPACING.sm,
     },
     spinner: { width: MIN_TOUCH_SIZE },
-    stage: { flex: 1 },
+    viewport: { flex: 1 },
   });
 
 export default MediaViewer;

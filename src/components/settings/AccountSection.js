@@ -4,7 +4,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSignOut } from '../../hooks/useSession';
 import { useUnsentMemoryCount } from '../../hooks/useUploadQueue';
 import { useCurrentUser } from '../../hooks/useUser';
-import { formatCount } from '../../utils/counts';
+import { formatUnsentMemoryCount } from '../../utils/counts';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import ListCard from '../ListCard';
@@ -64,7 +64,7 @@ const AccountSection = () => {
         {unsentCount > 0 && (
           <Notice
             icon="cloud-upload-outline"
-            message={`${formatCount(unsentCount, 'unsent memory', 'unsent memories')} will wait on this phone until you’re back.`}
+            message={`${formatUnsentMemoryCount(unsentCount)} will wait on this phone until you’re back.`}
           />
         )}
       </ConfirmSheet>

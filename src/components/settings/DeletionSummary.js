@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useUnsentMemoryCount } from '../../hooks/useUploadQueue';
-import { formatCount } from '../../utils/counts';
+import { formatUnsentMemoryCount } from '../../utils/counts';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
@@ -19,7 +19,7 @@ const DeletionSummary = () => {
         <Notice
           tone="warning"
           icon="cloud-alert"
-          message={`${formatCount(unsentCount, 'unsent memory', 'unsent memories')} on this phone will be lost.`}
+          message={`${formatUnsentMemoryCount(unsentCount)} on this phone will be lost.`}
           actionLabel="See uploads"
           onAction={() => navigation.navigate('Uploads')}
         />

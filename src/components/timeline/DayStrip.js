@@ -52,8 +52,8 @@ const DayStrip = ({ childId, selectedDate, onSelect }) => {
   const selectedOffset = SPACING.lg + dates.indexOf(selectedDate) * (DAY_WIDTH + SPACING.sm);
 
   useEffect(() => {
-    const centredOffset = selectedOffset - (width - DAY_WIDTH) / 2;
-    const x = Math.max(Math.min(centredOffset, contentWidth - width), 0);
+    const centeredOffset = selectedOffset - (width - DAY_WIDTH) / 2;
+    const x = Math.max(Math.min(centeredOffset, contentWidth - width), 0);
     scrollViewRef.current.scrollTo({ x, animated: false });
   }, [selectedOffset, contentWidth, width]);
 

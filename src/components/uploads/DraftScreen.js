@@ -1,5 +1,5 @@
 import { ApiError } from '../../api/errors';
-import { PHONE_STORAGE_ERROR_MESSAGE } from '../../constants/errorMessages/uploads';
+import { PHONE_STORAGE_ERROR_MESSAGE } from '../../constants/errorMessages';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';

@@ -1,4 +1,4 @@
-import { useWritableChildren } from '../../hooks/useNewMemoryForm';
+import { useWritableChildren } from '../../hooks/useChildren';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
 import QueueBoundary from './QueueBoundary';

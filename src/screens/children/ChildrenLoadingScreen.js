@@ -24,7 +24,7 @@ const ChildrenLoadingScreen = () => {
   }
 
   return (
-    <Screen showHeader={false} background="gradient" contentStyle={styles.centred}>
+    <Screen showHeader={false} background="gradient" contentStyle={styles.centered}>
       <LogoDisc />
       <ActivityIndicator aria-label="Opening your album" />
     </Screen>
@@ -32,7 +32,7 @@ const ChildrenLoadingScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  centred: { justifyContent: 'center' },
+  centered: { justifyContent: 'center' },
 });
 
 export default ChildrenLoadingScreen;
