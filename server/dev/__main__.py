@@ -58,8 +58,9 @@ def print_summary(settings: DevSettings) -> None:
 
 
 def main() -> None:
-    # The reloaded server process reads its settings from the environment.
-    os.environ.setdefault("PUBLIC_URL", f"http://{find_network_address()}:{API_PORT}")
+    if "public_url" not in DevSettings().model_fields_set:
+        # The reloaded server process reads its settings from the environment.
+        os.environ["PUBLIC_URL"] = f"http://{find_network_address()}:{API_PORT}"
     settings = DevSettings()
     prepare_database(settings)
     print_summary(settings)
