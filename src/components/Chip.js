@@ -7,7 +7,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A small pill. With a boolean `selected` it is a checkbox; without one, a button. */
-const Chip = ({ label, icon, left, selected, style, ...touchableProps }) => {
+const Chip = ({ label, left, selected, ...touchableProps }) => {
   const styles = useThemedStyles(createStyles);
   const color = selected ? 'onPrimary' : 'text';
 
@@ -16,10 +16,10 @@ const Chip = ({ label, icon, left, selected, style, ...touchableProps }) => {
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={label}
-      style={[styles.chip, left && styles.withLeft, selected && styles.selected, style]}
+      style={[styles.chip, left && styles.withLeft, selected && styles.selected]}
       {...touchableProps}
     >
-      {icon ? <Icon name={icon} size={18} color={color} /> : left}
+      {left}
       <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../constants/theme';
 
 /** A thin bar filled to `progress`, from 0 to 1. */
-const ProgressBar = ({ progress, label, tone = 'accent', style }) => {
+const ProgressBar = ({ progress, label, tone = 'accent' }) => {
   const { foreground, background } = useTheme().tones[tone];
   const percentage = Math.round(progress * 100);
 
@@ -16,7 +16,7 @@ const ProgressBar = ({ progress, label, tone = 'accent', style }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: background }, style]}
+      style={[styles.track, { backgroundColor: background }]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: foreground }]} />
     </View>

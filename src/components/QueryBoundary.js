@@ -9,17 +9,11 @@ import UnavailableState from './UnavailableState';
  * Cached data outlasts a failed refetch, except a 403, which means that access has ended.
  * With `isSection`, a short window gets an error notice, whose button fits below the other content.
  */
-const QueryBoundary = ({
-  query,
-  skeleton = <ListSkeleton />,
-  unavailableMessage,
-  isSection = false,
-  children,
-}) => {
+const QueryBoundary = ({ query, skeleton = <ListSkeleton />, isSection = false, children }) => {
   const ErrorView = useIsShortWindow() && isSection ? QueryErrorNotice : ErrorState;
 
   if (query.error?.status === 403) {
-    return <UnavailableState message={unavailableMessage} />;
+    return <UnavailableState />;
   }
   if (query.data !== undefined) {
     return children(query.data);

@@ -27,14 +27,13 @@ const refreshSignedUrls = () =>
 /**
  * An image at a signed `path`, cached on disk by `cacheKey` because the path changes every hour.
  * A failed load refetches the active queries, which brings a new `path` if this one has expired.
- * The placeholder (a signed `placeholderPath` or a local `placeholderUri`) shows until then.
+ * The image at `placeholderPath` shows until then.
  */
 const RemoteImage = ({
   path,
   cacheKey,
   placeholderPath,
   placeholderCacheKey,
-  placeholderUri = placeholderPath && resolveMediaUrl(placeholderPath),
   label,
   contentFit = 'cover',
   style,
@@ -48,7 +47,10 @@ const RemoteImage = ({
   // A new path or a new connection makes a new attempt.
   const attemptKey = `${isOnline && !isReconnecting}:${path}`;
   const hasFailed = failedAttemptKey === attemptKey;
-  const placeholder = placeholderUri && { uri: placeholderUri, cacheKey: placeholderCacheKey };
+  const placeholder = placeholderPath && {
+    uri: resolveMediaUrl(placeholderPath),
+    cacheKey: placeholderCacheKey,
+  };
 
   const handleError = () => {
     setFailedAttemptKey(attemptKey);

@@ -6,11 +6,11 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** A radio group of two to four short `options`, each `{ value, label }`. */
-const SegmentedControl = ({ label, options, value, onChange, style }) => {
+const SegmentedControl = ({ label, options, value, onChange }) => {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

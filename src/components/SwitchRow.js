@@ -9,7 +9,7 @@ const THUMB_TRAVEL = 18;
 const TOGGLE_DURATION_MS = 150;
 
 /** A `ListRow` that is one switch: a press anywhere on it toggles `value`. */
-const SwitchRow = ({ value, onValueChange, disabled, compact, label, style, ...rowProps }) => {
+const SwitchRow = ({ value, onValueChange, compact, label, style, ...rowProps }) => {
   const styles = useThemedStyles(createStyles);
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
@@ -22,12 +22,11 @@ const SwitchRow = ({ value, onValueChange, disabled, compact, label, style, ...r
       role="switch"
       aria-checked={value}
       label={label ?? rowProps.title}
-      disabled={disabled}
       onPress={() => onValueChange(!value)}
       titleVariant={compact ? 'bodySmall' : 'bodyStrong'}
       style={[compact && styles.compact, style]}
       right={
-        <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+        <View style={[styles.track, value && styles.trackOn]}>
           <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       }
@@ -46,7 +45,6 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.outlineStrong,
     },
     trackOn: { backgroundColor: colors.primary },
-    disabled: { opacity: 0.45 },
     thumb: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: colors.surface },
   });
 

@@ -11,7 +11,7 @@ import { useDisclosure } from './useDisclosure';
  * Lets the user take or choose one photo. `onPick` receives `{ uri, width, height }` of a resized
  * copy in the cache directory. `onRemove` adds a Remove option. Render `photoPickerSheets`.
  */
-export const useSinglePhotoPicker = ({ title = 'Add a photo', onPick, onRemove }) => {
+export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
   const { files, mediaCompressor } = useDevice();
   const { pickAssets, permissionSheet } = useAssetPicker();
   const sourceSheet = useDisclosure();

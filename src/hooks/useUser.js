@@ -6,7 +6,7 @@ import { useDevice } from '../context/DeviceContext';
 import { getCurrentUser, updateCurrentUser } from '../services/userService';
 import { updateSessionUser, useSessionStore } from '../stores/sessionStore';
 
-export const userKeys = { current: ['me'] };
+const userKeys = { current: ['me'] };
 
 export const refreshCurrentUser = () =>
   queryClient.invalidateQueries({ queryKey: userKeys.current });

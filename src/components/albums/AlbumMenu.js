@@ -3,16 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeleteAlbumMutation, useUpdateAlbumMutation } from '../../hooks/useAlbums';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import ConfirmSheet from '../ConfirmSheet';
-import OptionSheet from '../OptionSheet';
-import RoundIconButton from '../RoundIconButton';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import MenuButton from '../MenuButton';
 import AlbumTitleSheet from './AlbumTitleSheet';
 
 /** A parent's "more" button for an album. */
 const AlbumMenu = ({ album }) => {
   const navigation = useNavigation();
-  const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const updateMutation = useUpdateAlbumMutation(album.child_id, album.id);
@@ -48,13 +45,7 @@ const AlbumMenu = ({ album }) => {
 
   return (
     <>
-      <RoundIconButton icon="dots-horizontal" label="Album options" onPress={menu.open} />
-      <OptionSheet
-        visible={menu.visible}
-        onDismiss={menu.close}
-        title="This album"
-        options={options}
-      />
+      <MenuButton label="Album options" title="This album" options={options} />
       <AlbumTitleSheet
         visible={renameSheet.visible}
         onDismiss={renameSheet.close}
@@ -63,15 +54,14 @@ const AlbumMenu = ({ album }) => {
         album={album}
         mutation={updateMutation}
       />
-      <ConfirmSheet
+      <MutationConfirmSheet
+        mutation={deleteMutation}
         visible={deleteSheet.visible}
         onDismiss={deleteSheet.close}
         title={`Delete “${album.title}”?`}
         message="Only the album goes. Its memories stay on the timeline."
         confirmLabel="Delete"
-        loading={deleteMutation.isPending}
-        error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
-        onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: handleDeleted })}
+        onSuccess={handleDeleted}
       />
     </>
   );

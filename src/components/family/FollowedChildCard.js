@@ -48,7 +48,8 @@ const FollowedChildCard = ({ child }) => {
       </View>
       <MutationConfirmSheet
         mutation={leaveMutation}
-        disclosure={confirmation}
+        visible={confirmation.visible}
+        onDismiss={confirmation.close}
         title={`Unfollow ${child.name}?`}
         message={`You’ll no longer see ${child.name}’s memories or hear about new ones. You’ll need a new invite to follow again.`}
         confirmLabel="Stop following"

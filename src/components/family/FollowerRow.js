@@ -73,7 +73,12 @@ const FollowerRow = ({ child, membership }) => {
         value={role}
         onSelect={(value) => handleChange({ role: value })}
       />
-      <RemoveMemberSheet child={child} membership={membership} disclosure={removal} />
+      <RemoveMemberSheet
+        child={child}
+        membership={membership}
+        visible={removal.visible}
+        onDismiss={removal.close}
+      />
     </View>
   );
 };

@@ -43,7 +43,8 @@ const LeaveChildButton = ({ child, isLastParent }) => {
       ) : (
         <MutationConfirmSheet
           mutation={leaveMutation}
-          disclosure={sheet}
+          visible={sheet.visible}
+          onDismiss={sheet.close}
           title={`Leave ${child.name}’s album?`}
           message="You’ll lose access to every memory and the baby book, including what you added. You’ll need a new invite to come back."
           confirmLabel="Leave"

@@ -2,14 +2,14 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 import ConfirmSheet from '../ConfirmSheet';
 
 /** A `ConfirmSheet` that runs `mutation`, shows its progress and error, and closes on success. */
-const MutationConfirmSheet = ({ mutation, disclosure, onSuccess, ...sheetProps }) => {
+const MutationConfirmSheet = ({ mutation, variables, onSuccess, onDismiss, ...sheetProps }) => {
   const handleSuccess = () => {
-    disclosure.close();
-    onSuccess();
+    onDismiss();
+    onSuccess?.();
   };
 
   const handleDismiss = () => {
-    disclosure.close();
+    onDismiss();
     if (mutation.isError) {
       mutation.reset();
     }
@@ -17,9 +17,8 @@ const MutationConfirmSheet = ({ mutation, disclosure, onSuccess, ...sheetProps }
 
   return (
     <ConfirmSheet
-      visible={disclosure.visible}
       onDismiss={handleDismiss}
-      onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
+      onConfirm={() => mutation.mutate(variables, { onSuccess: handleSuccess })}
       loading={mutation.isPending}
       error={mutation.error && getErrorMessage(mutation.error)}
       {...sheetProps}

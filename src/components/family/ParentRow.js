@@ -4,13 +4,11 @@ import { SPACING } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
-import OptionSheet from '../OptionSheet';
-import RoundIconButton from '../RoundIconButton';
+import MenuButton from '../MenuButton';
 import RemoveMemberSheet from './RemoveMemberSheet';
 
 /** A parent of `child`. Another parent can remove them, unless they created the child. */
 const ParentRow = ({ child, membership }) => {
-  const menu = useDisclosure();
   const removal = useDisclosure();
   const name = membership.display_name;
   const avatar = <Avatar name={name} />;
@@ -22,6 +20,13 @@ const ParentRow = ({ child, membership }) => {
     return <ListRow left={avatar} title={name} subtitle="Parent · started the album" />;
   }
 
+  const removeOption = {
+    label: `Remove ${name}`,
+    icon: 'account-remove-outline',
+    destructive: true,
+    onPress: removal.open,
+  };
+
   return (
     <>
       <ListRow
@@ -29,31 +34,23 @@ const ParentRow = ({ child, membership }) => {
         title={name}
         subtitle="Parent"
         right={
-          <RoundIconButton
+          <MenuButton
             variant="plain"
             color="textSecondary"
-            icon="dots-horizontal"
             label={`Options for ${name}`}
-            onPress={menu.open}
+            title={name}
+            subtitle={`Sees and manages everything in ${child.name}’s album.`}
+            options={[removeOption]}
             style={styles.menuButton}
           />
         }
       />
-      <OptionSheet
-        visible={menu.visible}
-        onDismiss={menu.close}
-        title={name}
-        subtitle={`Sees and manages everything in ${child.name}’s album.`}
-        options={[
-          {
-            label: `Remove ${name}`,
-            icon: 'account-remove-outline',
-            destructive: true,
-            onPress: removal.open,
-          },
-        ]}
+      <RemoveMemberSheet
+        child={child}
+        membership={membership}
+        visible={removal.visible}
+        onDismiss={removal.close}
       />
-      <RemoveMemberSheet child={child} membership={membership} disclosure={removal} />
     </>
   );
 };

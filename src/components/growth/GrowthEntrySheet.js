@@ -12,13 +12,12 @@ import {
   pickGrowthChanges,
 } from '../../schemas/growthEntrySchema';
 import { formatDate } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatEntryMeasurements } from '../../utils/growthLabels';
 import Button from '../Button';
-import ConfirmSheet from '../ConfirmSheet';
-import ErrorNotice from '../ErrorNotice';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import FormDateField from '../FormDateField';
 import FormSheet from '../FormSheet';
+import SubmitButton from '../SubmitButton';
 import MeasurementFields from './MeasurementFields';
 
 /** Edits entry, or adds a measurement when entry is undefined. */
@@ -74,21 +73,20 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
           minimumDate={child.birth_date}
           maximumDate={today}
         />
-        <ErrorNotice error={saveMutation.error} />
-        <Button label="Save" loading={saveMutation.isPending} onPress={handleSave} />
+        <SubmitButton label="Save" mutation={saveMutation} onPress={handleSave} />
         {entry && (
           <Button variant="dangerText" label="Delete measurement" onPress={deletePrompt.open} />
         )}
       </FormSheet>
       {entry && (
-        <ConfirmSheet
+        <MutationConfirmSheet
+          mutation={deleteMutation}
+          variables={entry.id}
           visible={deletePrompt.visible}
           title="Delete this measurement?"
           message={`${formatEntryMeasurements(entry, unitSystem)} from ${formatDate(entry.measured_on)} will be removed from the charts for good.`}
           confirmLabel="Delete"
-          loading={deleteMutation.isPending}
-          error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
-          onConfirm={() => deleteMutation.mutate(entry.id, { onSuccess: onDismiss })}
+          onSuccess={onDismiss}
           onDismiss={deletePrompt.close}
         />
       )}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useNewNotificationIds } from '../../hooks/useNewNotificationIds';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import EmptyState from '../EmptyState';
-import PagedListFooter from '../grid/PagedListFooter';
+import PagedList from '../PagedList';
 import NotificationPermissionNotice from './NotificationPermissionNotice';
 import NotificationRow from './NotificationRow';
 
@@ -13,19 +12,12 @@ import NotificationRow from './NotificationRow';
 const NotificationList = ({ query }) => {
   const navigation = useNavigation();
   const newIds = useNewNotificationIds(query.data);
-  const refreshProps = usePullToRefresh(query.refetch);
 
   const handleMemoryPress = ({ id }) => navigation.navigate('MemoryDetail', { memoryId: id });
 
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
-
   return (
-    <FlatList
-      data={query.data}
+    <PagedList
+      query={query}
       renderItem={({ item }) => (
         <NotificationRow
           notification={item}
@@ -33,7 +25,6 @@ const NotificationList = ({ query }) => {
           onMemoryPress={handleMemoryPress}
         />
       )}
-      onEndReached={handleEndReached}
       ListHeaderComponent={
         <NotificationPermissionNotice
           reason="Hear about new memories, comments and likes without opening Dandle."
@@ -47,15 +38,7 @@ const NotificationList = ({ query }) => {
           message="New memories, comments and likes will appear here."
         />
       }
-      ListFooterComponent={
-        <PagedListFooter
-          isLoading={query.isFetchingNextPage}
-          error={query.isFetchNextPageError ? query.error : null}
-          onRetry={query.fetchNextPage}
-        />
-      }
       contentContainerStyle={styles.content}
-      {...refreshProps}
     />
   );
 };

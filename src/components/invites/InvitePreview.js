@@ -15,8 +15,8 @@ import { useOpenTimeline } from '../../hooks/useOpenTimeline';
 import Button from '../Button';
 import Card from '../Card';
 import ErrorNotice from '../ErrorNotice';
-import Skeleton from '../Skeleton';
 import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import Skeleton from '../Skeleton';
 import InviteError from './InviteError';
 import InvitePanel from './InvitePanel';
 
@@ -75,7 +75,8 @@ const InvitePreview = ({ code, onChangeCode }) => {
       <Button variant="secondary" label="Decline" onPress={declineConfirmation.open} />
       <MutationConfirmSheet
         mutation={declineMutation}
-        disclosure={declineConfirmation}
+        visible={declineConfirmation.visible}
+        onDismiss={declineConfirmation.close}
         title="Decline this invite?"
         message={`It will stop working. If you change your mind, ask ${inviterName} for a new one.`}
         confirmLabel="Decline invite"

@@ -4,9 +4,9 @@ import { useRevokeInviteMutation } from '../../hooks/useInvites';
 import { showToast } from '../../stores/toastStore';
 import { formatInviteCode, formatInviteExpiry } from '../../utils/invites';
 import Button from '../Button';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import InviteCard from './InviteCard';
 
 /** An invite that nobody has used yet. It opens a sheet to share it again or revoke it. */
@@ -37,7 +37,8 @@ const OpenInviteRow = ({ child, invite }) => {
       </Sheet>
       <MutationConfirmSheet
         mutation={revokeMutation}
-        disclosure={revocation}
+        visible={revocation.visible}
+        onDismiss={revocation.close}
         title="Revoke this invite?"
         message={`The code ${formattedCode} and its link will stop working.`}
         confirmLabel="Revoke"

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useCommentsQuery, useDeleteCommentMutation } from '../../hooks/useComments';
 import { formatRelativeTime } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatAuthorName } from '../../utils/memoryLabels';
 import AppText from '../AppText';
-import ConfirmSheet from '../ConfirmSheet';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import QueryErrorNotice from '../QueryErrorNotice';
 import RoundIconButton from '../RoundIconButton';
 import Skeleton from '../Skeleton';
@@ -52,17 +51,16 @@ const CommentRow = ({ comment, onDeletePress }) => {
 };
 
 const DeleteCommentSheet = ({ comment, onDismiss }) => {
-  const { mutate, isPending, error } = useDeleteCommentMutation(comment.memory_id);
+  const deleteMutation = useDeleteCommentMutation(comment.memory_id);
 
   return (
-    <ConfirmSheet
+    <MutationConfirmSheet
+      mutation={deleteMutation}
+      variables={comment.id}
       visible
       title="Delete this comment?"
       message={`“${comment.body}” will be removed for everyone.`}
       confirmLabel="Delete comment"
-      loading={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={() => mutate(comment.id, { onSuccess: onDismiss })}
       onDismiss={onDismiss}
     />
   );

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDeleteMemoryMutation, useRestoreMemoryMutation } from '../../hooks/useDeletedMemories';
 import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import ConfirmSheet from '../ConfirmSheet';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 
 const DeleteMemorySheet = ({ memory, child, onDismiss }) => {
   const navigation = useNavigation();
@@ -17,18 +16,16 @@ const DeleteMemorySheet = ({ memory, child, onDismiss }) => {
     });
   };
 
-  const { mutate, isPending, error } = useDeleteMemoryMutation(memory, handleDeleted);
+  const deleteMutation = useDeleteMemoryMutation(memory, handleDeleted);
   const restorer = child.role === 'parent' ? 'You' : 'A parent';
 
   return (
-    <ConfirmSheet
+    <MutationConfirmSheet
+      mutation={deleteMutation}
       visible
       title="Delete this memory?"
       message={`It will disappear for everyone, with its likes and comments. ${restorer} can bring it back from Recently deleted for 30 days.`}
       confirmLabel="Delete"
-      loading={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={mutate}
       onDismiss={onDismiss}
     />
   );

@@ -3,14 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSaveToPhone } from '../../hooks/useSaveToPhone';
 import { showToast } from '../../stores/toastStore';
-import OptionSheet from '../OptionSheet';
-import RoundIconButton from '../RoundIconButton';
+import MenuButton from '../MenuButton';
 import DeleteMemorySheet from './DeleteMemorySheet';
 
 /** The "more" button of a memory. Renders nothing when the user has no action on it. */
 const MemoryMenu = ({ memory, child }) => {
   const navigation = useNavigation();
-  const menu = useDisclosure();
   const deleteSheet = useDisclosure();
   const { saveToPhone, isSaving } = useSaveToPhone();
 
@@ -40,16 +38,9 @@ const MemoryMenu = ({ memory, child }) => {
     },
   ].filter(Boolean);
 
-  if (options.length === 0) return null;
   return (
     <>
-      <RoundIconButton icon="dots-horizontal" label="More options" onPress={menu.open} />
-      <OptionSheet
-        visible={menu.visible}
-        onDismiss={menu.close}
-        title="This memory"
-        options={options}
-      />
+      <MenuButton label="More options" title="This memory" options={options} />
       {deleteSheet.visible && (
         <DeleteMemorySheet memory={memory} child={child} onDismiss={deleteSheet.close} />
       )}

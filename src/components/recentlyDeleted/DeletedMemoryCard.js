@@ -4,12 +4,11 @@ import { SPACING } from '../../constants/theme';
 import { useEraseMemoryMutation, useRestoreMemoryMutation } from '../../hooks/useDeletedMemories';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatDate } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatTileLabel, formatTimeUntilErased } from '../../utils/memoryLabels';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import ConfirmSheet from '../ConfirmSheet';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import MemoryThumbnail from '../grid/MemoryThumbnail';
 
 const THUMBNAIL_SIZE = 88;
@@ -50,14 +49,13 @@ const DeletedMemoryCard = ({ tile, today }) => {
           />
         </View>
       </View>
-      <ConfirmSheet
+      <MutationConfirmSheet
+        mutation={eraseMutation}
+        variables={tile.id}
         visible={eraseSheet.visible}
         title="Erase this memory for good?"
         message={`The memory from ${formatDate(tile.taken_on)} will be erased with its likes and comments. This can’t be undone.`}
         confirmLabel="Erase for good"
-        loading={eraseMutation.isPending}
-        error={eraseMutation.error && getErrorMessage(eraseMutation.error)}
-        onConfirm={() => eraseMutation.mutate(tile.id)}
         onDismiss={eraseSheet.close}
       />
     </Card>

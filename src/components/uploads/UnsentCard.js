@@ -11,8 +11,7 @@ import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 import IconTile from '../IconTile';
-import OptionSheet from '../OptionSheet';
-import RoundIconButton from '../RoundIconButton';
+import MenuButton from '../MenuButton';
 import DiscardSheet from './DiscardSheet';
 import ItemThumbnail from './ItemThumbnail';
 
@@ -31,7 +30,6 @@ const UnsentCard = ({
 }) => {
   const { clipboard } = useDevice();
   const { saveToPhone } = useSaveToPhone();
-  const menu = useDisclosure();
   const discardSheet = useDisclosure();
   const subtitle = [childName, formatItemCounts(items) || story].filter(Boolean).join(' · ');
 
@@ -72,16 +70,15 @@ const UnsentCard = ({
           )}
           <Badge {...badge} style={styles.badge} />
         </View>
-        <RoundIconButton
+        <MenuButton
           variant="plain"
-          icon="dots-horizontal"
           label={`Options for ${title}`}
-          onPress={menu.open}
+          title={title}
+          options={options}
           style={styles.menuButton}
         />
       </View>
       {children}
-      <OptionSheet visible={menu.visible} onDismiss={menu.close} title={title} options={options} />
       <DiscardSheet
         visible={discardSheet.visible}
         onDismiss={discardSheet.close}

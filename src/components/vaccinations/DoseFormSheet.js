@@ -7,11 +7,10 @@ import { useToday } from '../../hooks/useToday';
 import { useSaveDoseMutation } from '../../hooks/useVaccinations';
 import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
 import { createVaccineDoseSchema, getDoseFormValues } from '../../schemas/vaccineDoseSchema';
-import Button from '../Button';
-import ErrorNotice from '../ErrorNotice';
 import FormDateField from '../FormDateField';
 import FormSheet from '../FormSheet';
 import FormTextField from '../FormTextField';
+import SubmitButton from '../SubmitButton';
 import RemindDaysField from './RemindDaysField';
 
 /** Edits dose, or adds one when dose is undefined. */
@@ -19,7 +18,7 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const promptForPermission = useReminderPermissionPrompt();
-  const mutation = useSaveDoseMutation(childId);
+  const saveMutation = useSaveDoseMutation(childId);
   const {
     control,
     handleSubmit,
@@ -38,7 +37,10 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
   // An edit sends only the changed fields, so that it keeps a co-parent's change to the others.
   const handleSave = handleSubmit((values) => {
     const fields = Object.entries(values).filter(([name]) => !dose || dirtyFields[name]);
-    mutation.mutate({ id: dose?.id, ...Object.fromEntries(fields) }, { onSuccess: handleSaved });
+    saveMutation.mutate(
+      { id: dose?.id, ...Object.fromEntries(fields) },
+      { onSuccess: handleSaved },
+    );
   });
 
   return (
@@ -70,8 +72,7 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
         multiline
         inputStyle={styles.noteInput}
       />
-      <ErrorNotice error={mutation.error} />
-      <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
+      <SubmitButton label="Save" mutation={saveMutation} onPress={handleSave} />
     </FormSheet>
   );
 };

@@ -3,7 +3,7 @@ import { useDeleteDoseMutation, useSaveDoseMutation } from '../../hooks/useVacci
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatDoseDate } from '../../utils/vaccineDoses';
-import ConfirmSheet from '../ConfirmSheet';
+import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import OptionSheet from '../OptionSheet';
 import DoseFormSheet from './DoseFormSheet';
 import MarkGivenSheet from './MarkGivenSheet';
@@ -45,17 +45,16 @@ const DoseMenuSheet = ({ dose, onOpenSheet, onUndo, onDismiss }) => {
 };
 
 const DeleteDoseSheet = ({ dose, onDismiss }) => {
-  const mutation = useDeleteDoseMutation(dose.child_id);
+  const deleteMutation = useDeleteDoseMutation(dose.child_id);
 
   return (
-    <ConfirmSheet
+    <MutationConfirmSheet
+      mutation={deleteMutation}
+      variables={dose.id}
       visible
       title="Delete this dose?"
       message={`${dose.name} will be removed for good, along with its dates, note and reminder.`}
       confirmLabel="Delete dose"
-      loading={mutation.isPending}
-      error={mutation.error && getErrorMessage(mutation.error)}
-      onConfirm={() => mutation.mutate(dose.id, { onSuccess: onDismiss })}
       onDismiss={onDismiss}
     />
   );

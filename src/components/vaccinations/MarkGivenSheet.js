@@ -4,16 +4,15 @@ import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
 import { useSaveDoseMutation } from '../../hooks/useVaccinations';
 import { showToast } from '../../stores/toastStore';
-import Button from '../Button';
 import DateField from '../DateField';
-import ErrorNotice from '../ErrorNotice';
 import Sheet from '../Sheet';
+import SubmitButton from '../SubmitButton';
 
 const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const [givenOn, setGivenOn] = useState(today);
-  const mutation = useSaveDoseMutation(dose.child_id);
+  const saveMutation = useSaveDoseMutation(dose.child_id);
 
   const handleSaved = () => {
     haptics.playSuccess();
@@ -22,13 +21,12 @@ const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
   };
 
   const handleSave = () =>
-    mutation.mutate({ id: dose.id, given_on: givenOn }, { onSuccess: handleSaved });
+    saveMutation.mutate({ id: dose.id, given_on: givenOn }, { onSuccess: handleSaved });
 
   return (
     <Sheet visible title="Mark as given" subtitle={dose.name} onDismiss={onDismiss}>
       <DateField label="Given on" value={givenOn} maximumDate={today} onChange={setGivenOn} />
-      <ErrorNotice error={mutation.error} />
-      <Button label="Save" loading={mutation.isPending} onPress={handleSave} />
+      <SubmitButton label="Save" mutation={saveMutation} onPress={handleSave} />
     </Sheet>
   );
 };

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import ErrorNotice from '../../components/ErrorNotice';
 import MemoryGrid from '../../components/grid/MemoryGrid';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import TimelineEmptyState from '../../components/timeline/TimelineEmptyState';
 import { useDevice } from '../../context/DeviceContext';
 import { useAssignAlbumsMutation } from '../../hooks/useAlbumAssignment';
@@ -50,8 +49,7 @@ const AlbumMemoriesScreen = ({ navigation, route }) => {
           {`${formatMemoryCount(movedCount)} will move here from another album.`}
         </AppText>
       )}
-      <ErrorNotice error={assignMutation.error} />
-      <Button label="Save album" loading={assignMutation.isPending} onPress={handleSave} />
+      <SubmitButton label="Save album" mutation={assignMutation} onPress={handleSave} />
     </>
   );
 

@@ -1,12 +1,12 @@
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import ExportContents from '../../components/export/ExportContents';
-import ListSkeleton from '../../components/ListSkeleton';
-import StepHeading from '../../components/StepHeading';
 import MutationConfirmSheet from '../../components/family/MutationConfirmSheet';
+import ListSkeleton from '../../components/ListSkeleton';
 import Notice from '../../components/Notice';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import StepHeading from '../../components/StepHeading';
 import { useDevice } from '../../context/DeviceContext';
 import { useChild } from '../../hooks/useChildren';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -75,7 +75,8 @@ const ExportChildScreen = ({ route }) => {
       </QueryBoundary>
       <MutationConfirmSheet
         mutation={copyMutation}
-        disclosure={copyConfirmation}
+        visible={copyConfirmation.visible}
+        onDismiss={copyConfirmation.close}
         destructive={false}
         title="Download on a computer"
         message={`Open the link on your computer within 10 minutes. Until then, anyone who has it can download ${child.name}’s whole album, so send it only to yourself.`}

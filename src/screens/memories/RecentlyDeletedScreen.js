@@ -1,15 +1,14 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import EmptyState from '../../components/EmptyState';
-import PagedListFooter from '../../components/grid/PagedListFooter';
 import ListSkeleton from '../../components/ListSkeleton';
 import Notice from '../../components/Notice';
+import PagedList from '../../components/PagedList';
 import QueryBoundary from '../../components/QueryBoundary';
 import DeletedMemoryCard from '../../components/recentlyDeleted/DeletedMemoryCard';
 import Screen from '../../components/Screen';
 import { SPACING } from '../../constants/theme';
 import { useDeletedMemoriesQuery } from '../../hooks/useDeletedMemories';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useToday } from '../../hooks/useToday';
 
 const RETENTION_MESSAGE =
@@ -17,30 +16,16 @@ const RETENTION_MESSAGE =
 
 const DeletedMemoryList = ({ query }) => {
   const today = useToday();
-  const refreshProps = usePullToRefresh(query.refetch);
-
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  };
 
   if (query.data.length === 0) {
     return <EmptyState illustration="trash" title="Nothing deleted" message={RETENTION_MESSAGE} />;
   }
   return (
-    <FlatList
-      data={query.data}
+    <PagedList
+      query={query}
       renderItem={({ item }) => <DeletedMemoryCard tile={item} today={today} />}
-      onEndReached={handleEndReached}
       ListHeaderComponent={<Notice icon="history" message={RETENTION_MESSAGE} />}
-      ListFooterComponent={
-        <PagedListFooter
-          isLoading={query.isFetchingNextPage}
-          error={query.isFetchNextPageError ? query.error : null}
-          onRetry={query.fetchNextPage}
-        />
-      }
       contentContainerStyle={styles.content}
-      {...refreshProps}
     />
   );
 };

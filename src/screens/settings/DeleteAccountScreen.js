@@ -1,6 +1,5 @@
 import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import ErrorNotice from '../../components/ErrorNotice';
+import MutationConfirmSheet from '../../components/family/MutationConfirmSheet';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import DeletionSummary from '../../components/settings/DeletionSummary';
@@ -35,18 +34,15 @@ const DeleteAccountScreen = () => {
           )
         }
       </QueryBoundary>
-      <ConfirmSheet
+      <MutationConfirmSheet
+        mutation={deleteMutation}
         visible={confirmation.visible && canDelete}
         onDismiss={confirmation.close}
         title="Delete your account?"
         message="You’ll lose your sign-in, your place in every album, and anything on this phone that hasn’t been sent. This can’t be undone."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
-        loading={deleteMutation.isPending}
-        onConfirm={deleteMutation.mutate}
-      >
-        <ErrorNotice error={deleteMutation.error} />
-      </ConfirmSheet>
+      />
     </Screen>
   );
 };
