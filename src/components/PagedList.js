@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import PagedListFooter from './grid/PagedListFooter';
+import PagedListFooter from './PagedListFooter';
 
 /** A `FlatList` of an infinite `query` whose data is flat. It refreshes and loads further pages. */
 const PagedList = ({ query, ...listProps }) => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import PickerPermissionSheet from '../components/uploads/PickerPermissionSheet';
+import PickerPermissionSheet from '../components/PickerPermissionSheet';
 import { MAX_VIDEO_DURATION_S } from '../constants/media';
 import { useDevice } from '../context/DeviceContext';
 import { showToast } from '../stores/toastStore';

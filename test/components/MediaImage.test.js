@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import MediaImage from '../../src/components/grid/MediaImage';
+import MediaImage from '../../src/components/media/MediaImage';
 import { renderScreen } from '../support/renderScreen';
 
 test('a queued original is decoded at the size of its view', async () => {

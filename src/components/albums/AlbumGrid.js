@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { formatMemoryCount } from '../../utils/counts';
 import AppText from '../AppText';
 import Card from '../Card';
-import MemoryThumbnail from '../grid/MemoryThumbnail';
+import MemoryThumbnail from '../media/MemoryThumbnail';
 import Skeleton from '../Skeleton';
 
 const SKELETON_CARD_COUNT = 4;

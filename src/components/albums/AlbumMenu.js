@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeleteAlbumMutation, useUpdateAlbumMutation } from '../../hooks/useAlbums';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { showToast } from '../../stores/toastStore';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import MenuButton from '../MenuButton';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import AlbumTitleSheet from './AlbumTitleSheet';
 
 /** A parent's "more" button for an album. */

@@ -39,7 +39,7 @@ const SexStep = ({ control }) => (
 );
 
 const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
-  <View style={styles.centred}>
+  <View style={styles.centered}>
     <ChildPhotoButton
       child={{ name, photo: null }}
       localUri={photoUri}
@@ -52,7 +52,7 @@ const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
 );
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 0.7, justifyContent: 'center', gap: SPACING.xl },
+  centered: { flexGrow: 0.7, justifyContent: 'center', gap: SPACING.xl },
 });
 
 /** The steps of Add Child, each with the form fields that must be valid before the next. */

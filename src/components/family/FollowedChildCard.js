@@ -12,7 +12,7 @@ import Button from '../Button';
 import Card from '../Card';
 import ChildAvatar from '../ChildAvatar';
 import ListRow from '../ListRow';
-import MutationConfirmSheet from './MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 
 const FollowedChildCard = ({ child }) => {
   const today = useToday();

@@ -5,8 +5,8 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLeaveChildMutation } from '../../hooks/useMemberships';
 import { showToast } from '../../stores/toastStore';
 import Button from '../Button';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import OptionSheet from '../OptionSheet';
-import MutationConfirmSheet from './MutationConfirmSheet';
 
 /** Lets a parent leave `child`. The last parent is offered the two alternatives instead. */
 const LeaveChildButton = ({ child, isLastParent }) => {

@@ -1,6 +1,6 @@
 import { useRemoveMemberMutation } from '../../hooks/useMemberships';
 import { showToast } from '../../stores/toastStore';
-import MutationConfirmSheet from './MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 
 const RemoveMemberSheet = ({ child, membership, visible, onDismiss }) => {
   const removeMutation = useRemoveMemberMutation(child.id, membership.id);

@@ -8,10 +8,10 @@ import { useNearbyPageQuery } from '../../hooks/useMemoryList';
 import { useToday } from '../../hooks/useToday';
 import { formatAgeInMonth } from '../../utils/ages';
 import { buildGridRows, GRID_COLUMN_COUNT } from '../../utils/gridRows';
+import PagedListFooter from '../PagedListFooter';
 import GridRow from './GridRow';
 import MemoryTile from './MemoryTile';
 import MonthHeader from './MonthHeader';
-import PagedListFooter from './PagedListFooter';
 import StickyHeaderBackground from './StickyHeaderBackground';
 
 // A page is fetched when it comes within this many rows of the first visible row.

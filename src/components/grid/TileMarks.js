@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { formatDuration } from '../../utils/dates';
-import MediaPill from './MediaPill';
+import MediaPill from '../media/MediaPill';
 
 const MARK_INSET = 6;
 

@@ -5,9 +5,9 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useRetryUpload, useUploadProgress } from '../../hooks/useUploadQueue';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import MediaPill from '../media/MediaPill';
 import ProgressBar from '../ProgressBar';
 import Touchable from '../Touchable';
-import MediaPill from './MediaPill';
 
 const PENDING_MARKS = [{ icon: 'clock-outline', text: 'Pending' }];
 

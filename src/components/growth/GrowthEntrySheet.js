@@ -14,9 +14,9 @@ import {
 import { formatDate } from '../../utils/dates';
 import { formatEntryMeasurements } from '../../utils/growthLabels';
 import Button from '../Button';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import FormDateField from '../FormDateField';
 import FormSheet from '../FormSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import SubmitButton from '../SubmitButton';
 import MeasurementFields from './MeasurementFields';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useNewNotificationIds } from '../../hooks/useNewNotificationIds';
 import EmptyState from '../EmptyState';
+import NotificationPermissionNotice from '../NotificationPermissionNotice';
 import PagedList from '../PagedList';
-import NotificationPermissionNotice from './NotificationPermissionNotice';
 import NotificationRow from './NotificationRow';
 
 /** The loaded pages of `useNotificationsQuery`. Showing them marks them as read. */

@@ -6,7 +6,7 @@ import { describeNotification } from '../../utils/notificationText';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
-import MemoryThumbnail from '../grid/MemoryThumbnail';
+import MemoryThumbnail from '../media/MemoryThumbnail';
 import Touchable from '../Touchable';
 
 const AVATAR_SIZE = 44;

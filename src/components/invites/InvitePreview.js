@@ -15,7 +15,7 @@ import { useOpenTimeline } from '../../hooks/useOpenTimeline';
 import Button from '../Button';
 import Card from '../Card';
 import ErrorNotice from '../ErrorNotice';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import Skeleton from '../Skeleton';
 import InviteError from './InviteError';
 import InvitePanel from './InvitePanel';

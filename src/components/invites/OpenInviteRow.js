@@ -4,8 +4,8 @@ import { useRevokeInviteMutation } from '../../hooks/useInvites';
 import { showToast } from '../../stores/toastStore';
 import { formatInviteCode, formatInviteExpiry } from '../../utils/invites';
 import Button from '../Button';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import ListRow from '../ListRow';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import Sheet from '../Sheet';
 import InviteCard from './InviteCard';
 

@@ -6,7 +6,7 @@ import { useCommentsQuery, useDeleteCommentMutation } from '../../hooks/useComme
 import { formatRelativeTime } from '../../utils/dates';
 import { formatAuthorName } from '../../utils/memoryLabels';
 import AppText from '../AppText';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import QueryErrorNotice from '../QueryErrorNotice';
 import RoundIconButton from '../RoundIconButton';
 import Skeleton from '../Skeleton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDeleteMemoryMutation, useRestoreMemoryMutation } from '../../hooks/useDeletedMemories';
 import { showToast } from '../../stores/toastStore';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 
 const DeleteMemorySheet = ({ memory, child, onDismiss }) => {
   const navigation = useNavigation();

@@ -5,9 +5,9 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatDuration } from '../../utils/dates';
 import { formatMediaLabel } from '../../utils/memoryLabels';
-import MediaImage from '../grid/MediaImage';
-import MediaPill from '../grid/MediaPill';
 import Icon from '../Icon';
+import MediaImage from '../media/MediaImage';
+import MediaPill from '../media/MediaPill';
 import Touchable from '../Touchable';
 import { HERO_OVERLAP } from './heroLayout';
 

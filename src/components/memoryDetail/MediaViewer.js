@@ -10,7 +10,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatDate } from '../../utils/dates';
 import { formatMediaLabel } from '../../utils/memoryLabels';
 import AppText from '../AppText';
-import MediaImage from '../grid/MediaImage';
+import MediaImage from '../media/MediaImage';
 import RoundIconButton from '../RoundIconButton';
 import ViewerVideo from './ViewerVideo';
 

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { formatDate } from '../../utils/dates';
 import AppText from '../AppText';
-import MediaImage from '../grid/MediaImage';
+import MediaImage from '../media/MediaImage';
 import QueryErrorNotice from '../QueryErrorNotice';
 import Skeleton from '../Skeleton';
 import DetailCard from './DetailCard';

@@ -8,8 +8,8 @@ import { formatTileLabel, formatTimeUntilErased } from '../../utils/memoryLabels
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
-import MemoryThumbnail from '../grid/MemoryThumbnail';
+import MemoryThumbnail from '../media/MemoryThumbnail';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 
 const THUMBNAIL_SIZE = 88;
 

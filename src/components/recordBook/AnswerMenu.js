@@ -1,8 +1,8 @@
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDeleteAnswerMutation } from '../../hooks/useRecordBook';
 import ConfirmSheet from '../ConfirmSheet';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
 import MenuButton from '../MenuButton';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 
 /** The header button that discards the draft or deletes the saved `answer`, after confirmation. */
 const AnswerMenu = ({ answer, hasDraft, onDiscard, onDeleted }) => {

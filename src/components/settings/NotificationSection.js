@@ -1,6 +1,6 @@
 import { useUserSetting } from '../../hooks/useAccount';
-import NotificationPermissionNotice from '../inbox/NotificationPermissionNotice';
 import ListCard from '../ListCard';
+import NotificationPermissionNotice from '../NotificationPermissionNotice';
 import SectionTitle from '../SectionTitle';
 import SwitchRow from '../SwitchRow';
 

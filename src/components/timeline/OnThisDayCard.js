@@ -7,7 +7,7 @@ import { formatAgePhrase } from '../../utils/ages';
 import { formatAnniversary, formatTileLabel } from '../../utils/memoryLabels';
 import AppText from '../AppText';
 import Card from '../Card';
-import MemoryThumbnail from '../grid/MemoryThumbnail';
+import MemoryThumbnail from '../media/MemoryThumbnail';
 import RoundIconButton from '../RoundIconButton';
 import Touchable from '../Touchable';
 

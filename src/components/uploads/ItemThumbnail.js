@@ -6,9 +6,9 @@ import { useDevice } from '../../context/DeviceContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { getPreviewUri } from '../../uploads/itemFiles';
 import { formatDuration } from '../../utils/dates';
-import MediaImage from '../grid/MediaImage';
-import MediaPill from '../grid/MediaPill';
 import Icon from '../Icon';
+import MediaImage from '../media/MediaImage';
+import MediaPill from '../media/MediaPill';
 
 /** A still of a local item or of a server's media item, over an icon that shows if it cannot load. */
 const ItemThumbnail = ({ item, showDuration = true, style }) => {

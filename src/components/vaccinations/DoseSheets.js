@@ -3,7 +3,7 @@ import { useDeleteDoseMutation, useSaveDoseMutation } from '../../hooks/useVacci
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatDoseDate } from '../../utils/vaccineDoses';
-import MutationConfirmSheet from '../family/MutationConfirmSheet';
+import MutationConfirmSheet from '../MutationConfirmSheet';
 import OptionSheet from '../OptionSheet';
 import DoseFormSheet from './DoseFormSheet';
 import MarkGivenSheet from './MarkGivenSheet';

@@ -1,7 +1,7 @@
 import { useCurrentUser, useUpdateUserMutation } from '../../hooks/useUser';
 import ErrorNotice from '../ErrorNotice';
-import NotificationPermissionNotice from '../inbox/NotificationPermissionNotice';
 import Notice from '../Notice';
+import NotificationPermissionNotice from '../NotificationPermissionNotice';
 
 /** Explains why this phone shows no reminders, if that is the case. */
 const ReminderNotice = () => {

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { queryClient } from '../../api/queryClient';
 import ChildSwitcherButton from '../../components/ChildSwitcherButton';
 import GrowthSummaryCard from '../../components/growth/GrowthSummaryCard';
 import ListCard from '../../components/ListCard';
@@ -14,7 +13,7 @@ import SectionTitle from '../../components/SectionTitle';
 import VaccinationSummaryCard from '../../components/vaccinations/VaccinationSummaryCard';
 import { SPACING } from '../../constants/theme';
 import { useHasAnswerDraft } from '../../hooks/useAnswerDraft';
-import { childKeys, useSelectedChild } from '../../hooks/useChildren';
+import { refreshChildData, useSelectedChild } from '../../hooks/useChildren';
 import { useRecordBookQuery } from '../../hooks/useRecordBook';
 import { getSectionEntries, getSectionNames } from '../../utils/recordBook';
 
@@ -24,8 +23,7 @@ const BabyBookScreen = ({ navigation }) => {
   const recordBookQuery = useRecordBookQuery(childId);
   const hasDraft = useHasAnswerDraft(childId);
 
-  const handleRefresh = () =>
-    queryClient.invalidateQueries({ queryKey: childKeys.detail(childId) });
+  const handleRefresh = () => refreshChildData(childId);
 
   const renderSection = (section, entries) => (
     <SectionRow

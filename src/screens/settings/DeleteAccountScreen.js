@@ -1,5 +1,5 @@
 import Button from '../../components/Button';
-import MutationConfirmSheet from '../../components/family/MutationConfirmSheet';
+import MutationConfirmSheet from '../../components/MutationConfirmSheet';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import DeletionSummary from '../../components/settings/DeletionSummary';

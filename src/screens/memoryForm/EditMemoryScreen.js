@@ -1,9 +1,9 @@
 import ListSkeleton from '../../components/ListSkeleton';
+import EditMemoryForm from '../../components/memoryForm/EditMemoryForm';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import UnavailableState from '../../components/UnavailableState';
-import EditMemoryForm from '../../components/uploads/EditMemoryForm';
 import QueueBoundary from '../../components/uploads/QueueBoundary';
 import { RADIUS } from '../../constants/theme';
 import { useChild } from '../../hooks/useChildren';

@@ -1,8 +1,8 @@
 import EmptyState from '../../components/EmptyState';
-import DraftNotices from '../../components/uploads/DraftNotices';
-import ImportReview from '../../components/uploads/ImportReview';
-import NewMemoryBoundary from '../../components/uploads/NewMemoryBoundary';
-import NewMemoryScreenFrame from '../../components/uploads/NewMemoryScreenFrame';
+import DraftNotices from '../../components/memoryForm/DraftNotices';
+import ImportReview from '../../components/memoryForm/ImportReview';
+import NewMemoryBoundary from '../../components/memoryForm/NewMemoryBoundary';
+import NewMemoryScreenFrame from '../../components/memoryForm/NewMemoryScreenFrame';
 import { MAX_ITEMS_PER_IMPORT } from '../../constants/media';
 import { MEDIA_LIBRARY } from '../../constants/mediaSources';
 import { useNewMemoryForm } from '../../hooks/useNewMemoryForm';

@@ -1,5 +1,5 @@
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import ConfirmSheet from '../ConfirmSheet';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import ConfirmSheet from './ConfirmSheet';
 
 /** A `ConfirmSheet` that runs `mutation`, shows its progress and error, and closes on success. */
 const MutationConfirmSheet = ({ mutation, variables, onSuccess, onDismiss, ...sheetProps }) => {

@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
-import ItemThumbnail from './ItemThumbnail';
+import ItemThumbnail from '../uploads/ItemThumbnail';
 
 /** The thumbnail of the item at `index`, with a remove button. `onDatePress` makes it a button too. */
 const ItemTile = ({ item, index, onRemove, onDatePress, style }) => {

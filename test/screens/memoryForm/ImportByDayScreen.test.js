@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import ImportByDayScreen from '../../../src/screens/uploads/ImportByDayScreen';
+import ImportByDayScreen from '../../../src/screens/memoryForm/ImportByDayScreen';
 import { getToday } from '../../../src/utils/dates';
 import { buildPickedPhoto } from '../../support/fakes/media';
 import { chooseDate, pickFromLibrary, pressButton } from '../../support/interactions';

@@ -1,6 +1,6 @@
 import { useDisclosure } from '../../hooks/useDisclosure';
 import Notice from '../Notice';
-import DiscardSheet from './DiscardSheet';
+import DiscardSheet from '../uploads/DiscardSheet';
 
 /** Says that the form was restored from a draft, and why any picked item was left out. */
 const DraftNotices = ({ form }) => {

@@ -1,5 +1,5 @@
-import PermissionDenied from '../PermissionDenied';
-import Sheet from '../Sheet';
+import PermissionDenied from './PermissionDenied';
+import Sheet from './Sheet';
 
 const PROMPTS = {
   camera: {

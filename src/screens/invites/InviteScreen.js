@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import Button from '../../components/Button';
 import ChildAvatar from '../../components/ChildAvatar';
-import ListCard from '../../components/ListCard';
-import ListRow from '../../components/ListRow';
-import StepHeading from '../../components/StepHeading';
-import NotificationPermissionNotice from '../../components/inbox/NotificationPermissionNotice';
 import InviteCard from '../../components/invites/InviteCard';
 import RolePicker from '../../components/invites/RolePicker';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import NotificationPermissionNotice from '../../components/NotificationPermissionNotice';
 import Screen from '../../components/Screen';
+import StepHeading from '../../components/StepHeading';
 import SubmitButton from '../../components/SubmitButton';
 import { useDevice } from '../../context/DeviceContext';
 import { useCachedChildren, useChild } from '../../hooks/useChildren';

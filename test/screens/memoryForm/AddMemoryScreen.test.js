@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import AddMemoryScreen from '../../../src/screens/uploads/AddMemoryScreen';
+import AddMemoryScreen from '../../../src/screens/memoryForm/AddMemoryScreen';
 import { FORM_KEYS } from '../../../src/uploads/drafts';
 import { buildChild } from '../../support/builders/accounts';
 import { createFakeDevice } from '../../support/fakes';

@@ -1,6 +1,6 @@
-import { useDevice } from '../../context/DeviceContext';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import Notice from '../Notice';
+import { useDevice } from '../context/DeviceContext';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import Notice from './Notice';
 
 const DEFAULT_DENIED_MESSAGE =
   'Notifications are off in your phone’s settings. The bell on Home still shows what’s new.';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import ChildAccessGuard from '../../../src/navigation/ChildAccessGuard';
-import DeleteChildScreen from '../../../src/screens/family/DeleteChildScreen';
+import DeleteChildScreen from '../../../src/screens/children/DeleteChildScreen';
 import { apiMock } from '../../support/apiMock';
 import { buildCoParent, buildFollower, buildMembership } from '../../support/builders/sharing';
 import { fillField, pressButton } from '../../support/interactions';

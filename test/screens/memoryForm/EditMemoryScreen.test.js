@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { storeMemory } from '../../../src/hooks/memoryCache';
-import EditMemoryScreen from '../../../src/screens/uploads/EditMemoryScreen';
+import EditMemoryScreen from '../../../src/screens/memoryForm/EditMemoryScreen';
 import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { buildMediaItem, buildMemory } from '../../support/builders/memories';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import DeletionWarning from '../../components/family/DeletionWarning';
+import DeletionWarning from '../../components/children/DeletionWarning';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import QueryBoundary from '../../components/QueryBoundary';

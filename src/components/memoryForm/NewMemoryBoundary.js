@@ -1,7 +1,7 @@
 import { useWritableChildren } from '../../hooks/useChildren';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
-import QueueBoundary from './QueueBoundary';
+import QueueBoundary from '../uploads/QueueBoundary';
 
 /** Renders its screen once the conditions of `useNewMemoryForm` hold. */
 const NewMemoryBoundary = ({ title, children }) =>

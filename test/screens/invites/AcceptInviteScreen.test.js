@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import AcceptInviteScreen from '../../../src/screens/family/AcceptInviteScreen';
+import AcceptInviteScreen from '../../../src/screens/invites/AcceptInviteScreen';
 import { useSelectedChildStore } from '../../../src/stores/selectedChildStore';
 import { apiMock } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';

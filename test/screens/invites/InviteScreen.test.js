@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import InviteScreen from '../../../src/screens/family/InviteScreen';
+import InviteScreen from '../../../src/screens/invites/InviteScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildChild } from '../../support/builders/accounts';
 import { buildInvite } from '../../support/builders/sharing';
