@@ -4,6 +4,7 @@ import { AppRegistry, Linking } from 'react-native';
 import { SESSION_STORAGE_KEY } from '../src/stores/sessionStore';
 import { apiMock } from './support/apiMock';
 import { buildChild, buildUser } from './support/builders/accounts';
+import { buildSession } from './support/builders/auth';
 import { buildTile } from './support/builders/memories';
 import { buildInvitePreview } from './support/builders/sharing';
 import { fillField, pressButton } from './support/interactions';
@@ -30,17 +31,23 @@ beforeEach(() => {
 
 const findPhotoTile = () => screen.findByRole('button', { name: /^Photo, / });
 
-test('a stored session opens Home and hides the splash screen', async () => {
+test('a stored session opens Home', async () => {
   await renderAsync(<Root />);
 
   expect(await findPhotoTile()).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('the splash screen hides once the app is ready', async () => {
+  await renderAsync(<Root />);
+  await findPhotoTile();
+
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
 test('a first start reaches Home through sign-in', async () => {
   keychain.clear();
-  apiMock.onPost('/auth/login').reply(200, { access_token: 'new-token', user: buildUser() });
+  apiMock.onPost('/auth/login').reply(200, buildSession());
   await renderAsync(<Root />);
 
   await fillField('Email', 'mum@example.com');

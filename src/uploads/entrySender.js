@@ -34,7 +34,7 @@ const isItemSent = (item, memory) =>
 
 const getNextPosition = (memory) => Math.max(-1, ...memory.media.map((item) => item.position)) + 1;
 
-/** Lets the server's tile replace the queued one without a download. A failure only costs that. */
+/** Lets the server's tile replace the queued one without a download. Errors are ignored. */
 const seedImageCache = (files, item) => {
   const path = item.kind === 'image' ? item.compressedPath : item.posterPath;
   const cacheKeys = path ? [getThumbnailCacheKey(item), getFullSizeCacheKey(item)] : [];

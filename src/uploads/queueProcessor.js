@@ -30,7 +30,7 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
 
   const handleFailure = async (entry, error) => {
     const isPermanent = isPermanentFailure(error);
-    // The system suspends encoders and sockets in the background, which is no fault of the entry.
+    // The system suspends encoders and sockets in the background, so that failure uses no attempt.
     const isInterrupted = error.status === 401 || (!isPermanent && !isForeground());
     if (isInterrupted) return scheduleRetry(entry.id, RETRY_BASE_DELAY_MS);
 

@@ -14,7 +14,7 @@ const MAX_PREGNANCY_WEEK = 42;
 const MAX_AGE_IN_DAYS = 13;
 const MAX_AGE_IN_MONTHS = 23;
 
-// Completed weeks, as a midwife counts them. Without a due date, the birth counts as full term.
+// Completed weeks of gestation. Without a due date, the birth counts as full term.
 const getPregnancyWeek = (child, date) => {
   const daysUntilDue = countDaysBetween(date, child.due_date ?? child.birth_date);
   const week = Math.floor((PREGNANCY_DAYS - daysUntilDue) / DAYS_PER_WEEK);

@@ -1,6 +1,9 @@
 // The native modules that the phone's adapters need at start-up, where jest-expo has no usable mock.
 import { NativeModules } from 'react-native';
 
+// jest-expo imitates Expo Go, in which notifications and background tasks are unsupported.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 export const keychain = new Map();
 export const hideSplashScreen = jest.fn();
 export const registerBackgroundTask = jest.fn();
@@ -25,7 +28,7 @@ Object.assign(globalThis.expo.modules, {
     getPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
   },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
-  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
+  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners: jest.fn() },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => keychain.set(key, value),

@@ -19,7 +19,7 @@ const FIRST_SOURCES_BY_TYPE = {
 };
 const FURTHER_SOURCES = [MEDIA_LIBRARY, PHOTO_CAMERA, VIDEO_CAMERA];
 
-/** With more items than this, smaller tiles keep the story within reach. */
+/** With more items than this, smaller tiles keep the story field on screen. */
 const MAX_LARGE_TILE_COUNT = 2;
 
 /** The photos and videos of one memory. `itemCount` also counts those that are still uploading. */

@@ -18,7 +18,7 @@ const MONDAY = 1;
 const MAX_WEEK_COUNT = 6;
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-// Every month is as tall as the longest, so the arrows stay under the finger between taps.
+// Every month is as tall as the longest, so the arrow buttons do not move between months.
 const CALENDAR_THEME = {
   'stylesheet.calendar.main': {
     container: {},
