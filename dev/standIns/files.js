@@ -5,7 +5,9 @@ const openDocuments = () => caches.open('dandle-documents');
 
 export const readBlob = async (uri) => {
   const response = await fetch(uri);
-  if (!response.ok) throw new Error(`Reading a file failed with status=${response.status}`);
+  if (!response.ok) {
+    throw new Error(`Reading a file failed with status=${response.status}`);
+  }
   return response.blob();
 };
 
@@ -39,7 +41,9 @@ export const files = {
 
   deleteFile: async (uri) => {
     const [relativePath] = [...documentUris].find(([, documentUri]) => documentUri === uri) ?? [];
-    if (!relativePath) return;
+    if (!relativePath) {
+      return;
+    }
     documentUris.delete(relativePath);
     await (await openDocuments()).delete(`/${relativePath}`);
   },

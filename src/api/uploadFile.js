@@ -9,7 +9,9 @@ const startStallTimer = (onStall) => {
   const restartTimer = () => {
     clearTimeout(timer);
     // A suspended app receives no progress events while the system continues its upload.
-    if (focusManager.isFocused()) timer = setTimeout(onStall, REQUEST_TIMEOUT_MS);
+    if (focusManager.isFocused()) {
+      timer = setTimeout(onStall, REQUEST_TIMEOUT_MS);
+    }
   };
   const unsubscribe = focusManager.subscribe(restartTimer);
   restartTimer();
@@ -67,7 +69,9 @@ export const uploadFile = async (device, { path, fields = {}, ...request }) => {
     headers: { Authorization: authorizationHeader },
     fields,
   });
-  if (status >= 200 && status < 300) return parseBody(body);
+  if (status >= 200 && status < 300) {
+    return parseBody(body);
+  }
 
   const error = createResponseError(status, parseBody(body));
   reportApiError(error, authorizationHeader);

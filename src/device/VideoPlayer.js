@@ -7,7 +7,9 @@ const VideoPlayer = ({ uri, isActive, onError, style, accessibilityLabel }) => {
   const player = useVideoPlayer(uri);
 
   useEventListener(player, 'statusChange', ({ status, error }) => {
-    if (status === 'error') onError?.(error);
+    if (status === 'error') {
+      onError?.(error);
+    }
   });
 
   useEffect(() => {

@@ -25,7 +25,9 @@ export const files = {
 
   deleteFile: async (uri) => {
     const file = new File(uri);
-    if (file.exists) file.delete();
+    if (file.exists) {
+      file.delete();
+    }
   },
 
   /** @param {string} extension includes the dot */

@@ -7,7 +7,9 @@ configure({ reachabilityShouldRun: () => false });
 
 // iOS does not report a change that happens while the app is in the background.
 AppState.addEventListener('change', (appState) => {
-  if (appState === 'active') refresh();
+  if (appState === 'active') {
+    refresh();
+  }
 });
 
 export const network = {

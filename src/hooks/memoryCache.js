@@ -7,14 +7,18 @@ import { memoryKeys } from './useMemories';
 
 const updateLists = (queryKeyPrefix, updatePages) => {
   for (const [queryKey, pages] of queryClient.getQueriesData({ queryKey: queryKeyPrefix })) {
-    if (pages) queryClient.setQueryData(queryKey, updatePages(pages, queryKey.at(-1)));
+    if (pages) {
+      queryClient.setQueryData(queryKey, updatePages(pages, queryKey.at(-1)));
+    }
   }
 };
 
 // A response that is already in flight can predate the change, and would undo it.
 const restartListFetches = async (childId) => {
   const queryKey = memoryKeys.lists(childId);
-  if (queryClient.isFetching({ queryKey }) === 0) return;
+  if (queryClient.isFetching({ queryKey }) === 0) {
+    return;
+  }
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 };
@@ -36,7 +40,9 @@ export const findCachedTile = (memoryId) =>
 /** Writes a MemoryRead to its detail query and to its tile in every cached list. */
 export const storeMemory = (memory) => {
   queryClient.setQueryData(memoryKeys.detail(memory.id), memory);
-  if (memory.upload_state !== 'ready') return;
+  if (memory.upload_state !== 'ready') {
+    return;
+  }
 
   const tile = toTile(memory);
   updateLists(memoryKeys.lists(memory.child_id), (pages, filters) =>

@@ -16,7 +16,9 @@ export const useAudience = (children) => {
   });
 
   return (visibility) => {
-    if (queries.some((query) => query.data === undefined)) return undefined;
+    if (queries.some((query) => query.data === undefined)) {
+      return undefined;
+    }
     const namesByUserId = new Map(
       queries
         .flatMap((query) => query.data)

@@ -8,7 +8,9 @@ import { memoryKeys } from './useMemories';
 // The newest comment is on the last page, and a reply is shown after it.
 const listAllComments = async (memoryId, cursor) => {
   const page = await listComments(memoryId, cursor);
-  if (page.next_cursor === null) return page.items;
+  if (page.next_cursor === null) {
+    return page.items;
+  }
   return [...page.items, ...(await listAllComments(memoryId, page.next_cursor))];
 };
 
@@ -23,7 +25,9 @@ const updateComments = (memoryId, update) => {
   const queryKey = memoryKeys.comments(memoryId);
   const comments = queryClient.setQueryData(queryKey, (cached) => cached && update(cached));
   const memory = queryClient.getQueryData(memoryKeys.detail(memoryId));
-  if (memory && comments) storeMemory({ ...memory, comment_count: comments.length });
+  if (memory && comments) {
+    storeMemory({ ...memory, comment_count: comments.length });
+  }
   queryClient.invalidateQueries({ queryKey });
 };
 

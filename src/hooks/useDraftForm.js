@@ -53,12 +53,16 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
     queue.saveDraft(formKey, { ...defaults, ...queue.findDraft(formKey), ...values });
 
   const updateDraft = (values) => {
-    if (!isLocked) writeDraft(values).catch(showStorageErrorToast);
+    if (!isLocked) {
+      writeDraft(values).catch(showStorageErrorToast);
+    }
   };
 
   /** Adds items from `mediaSource` until the draft holds `maxItemCount`. */
   const pickItems = async (mediaSource, maxItemCount) => {
-    if (isLocked || pickProgress !== null) return;
+    if (isLocked || pickProgress !== null) {
+      return;
+    }
     setPickProgress(0);
     try {
       const pendingPick = { maxItemCount, isFromCamera: mediaSource.source === 'camera' };
@@ -69,12 +73,16 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
     } catch {
       showStorageErrorToast();
     }
-    if (queue.findDraft(formKey)) updateDraft({ pendingPick: null });
+    if (queue.findDraft(formKey)) {
+      updateDraft({ pendingPick: null });
+    }
     setPickProgress(null);
   };
 
   const removeItems = (items) => {
-    if (!isLocked) queue.removeDraftItems(formKey, items).catch(showStorageErrorToast);
+    if (!isLocked) {
+      queue.removeDraftItems(formKey, items).catch(showStorageErrorToast);
+    }
   };
 
   /** Asks first for a camera item, because the photo library has no copy of it. */

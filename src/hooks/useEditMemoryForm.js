@@ -61,7 +61,9 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
 
   const changeField = (name, value) => {
     const changes = { ...draft.changes, [name]: value };
-    if (value === memory[name]) delete changes[name];
+    if (value === memory[name]) {
+      delete changes[name];
+    }
     const baseStory = 'story' in draft.changes ? draft.baseStory : memory.story;
     form.updateDraft({ changes, baseStory });
   };

@@ -16,7 +16,9 @@ export const useLikeMutation = (memoryId) => {
 
   const storeIsLiked = (isLiked) => {
     const memory = queryClient.getQueryData(queryKey);
-    if (!memory || memory.is_liked === isLiked) return;
+    if (!memory || memory.is_liked === isLiked) {
+      return;
+    }
     const likeCount = memory.like_count + (isLiked ? 1 : -1);
     storeMemory({ ...memory, is_liked: isLiked, like_count: likeCount });
   };
@@ -29,7 +31,9 @@ export const useLikeMutation = (memoryId) => {
     scope: { id: `like:${memoryId}` },
     mutationFn: (isLiked) => (isLiked ? likeMemory(memoryId) : unlikeMemory(memoryId)),
     onMutate: async (isLiked) => {
-      if (isOnlyMutation()) isLikedOnServerRef.current = !isLiked;
+      if (isOnlyMutation()) {
+        isLikedOnServerRef.current = !isLiked;
+      }
       await queryClient.cancelQueries({ queryKey, exact: true });
       storeIsLiked(isLiked);
     },
@@ -37,7 +41,9 @@ export const useLikeMutation = (memoryId) => {
       isLikedOnServerRef.current = isLiked;
     },
     onSettled: () => {
-      if (!isOnlyMutation()) return;
+      if (!isOnlyMutation()) {
+        return;
+      }
       storeIsLiked(isLikedOnServerRef.current);
       queryClient.invalidateQueries({ queryKey });
     },

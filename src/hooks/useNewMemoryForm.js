@@ -38,7 +38,9 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
     const children = listChosenChildren(draft);
     const buildTemplates = isSplitDraft(draft) ? buildDailyTemplates : buildMemoryTemplates;
     await queue.submitDraft(formKey, (storedDraft) => buildTemplates(storedDraft, children, today));
-    if (!draft.childIds.includes(selectedChild.id)) selectChild(children[0].id);
+    if (!draft.childIds.includes(selectedChild.id)) {
+      selectChild(children[0].id);
+    }
     showSavedToast(buildTemplates(draft, children, today).map(({ memory }) => memory));
   };
 
@@ -58,12 +60,16 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   const chosenChildren = listChosenChildren(form.draft);
   const errors = getDraftErrors(form.draft);
   // A restored draft can name a child to whom the user has since lost access.
-  if (chosenChildren.length === 0) errors.childIds = 'Choose whose album this goes in.';
+  if (chosenChildren.length === 0) {
+    errors.childIds = 'Choose whose album this goes in.';
+  }
   const isParent = chosenChildren.every((child) => child.role === 'parent');
 
   const validateAndSubmit = () => {
     setHasTriedSaving(true);
-    if (Object.keys(errors).length === 0) form.submitDraft();
+    if (Object.keys(errors).length === 0) {
+      form.submitDraft();
+    }
   };
 
   return {

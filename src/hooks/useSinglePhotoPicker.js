@@ -18,7 +18,9 @@ export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
 
   const pickPhoto = async (mediaSource) => {
     const [asset] = await pickAssets(mediaSource, 1);
-    if (!asset) return;
+    if (!asset) {
+      return;
+    }
     await compressImage(mediaCompressor, asset.uri).then(onPick, () =>
       showToast(ERROR_MESSAGES.compression_failed),
     );

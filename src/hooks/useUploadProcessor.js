@@ -31,7 +31,9 @@ export const useUploadProcessor = () => {
   }, [device, queue]);
 
   useEffect(() => {
-    if (!isOpen || !isOnline) return undefined;
+    if (!isOpen || !isOnline) {
+      return undefined;
+    }
     return startQueueProcessor({
       queue,
       sendEntry: createEntrySender({ device, queue, onSent: applyMemoryChange }),
@@ -43,7 +45,9 @@ export const useUploadProcessor = () => {
   useEffect(
     () =>
       device.pushService.onReceive(({ type }) => {
-        if (type === 'resync') retryAfterOutage(queue).catch(showStorageErrorToast);
+        if (type === 'resync') {
+          retryAfterOutage(queue).catch(showStorageErrorToast);
+        }
       }),
     [device, queue],
   );

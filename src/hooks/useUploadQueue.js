@@ -17,7 +17,9 @@ export const useUploadQueue = () => {
 export const useQueueState = (selector) => useStore(useUploadQueue().store, selector);
 
 export const getUploadState = (entry, activeEntryId) => {
-  if (entry.failure) return 'failed';
+  if (entry.failure) {
+    return 'failed';
+  }
   return entry.id === activeEntryId ? 'uploading' : 'pending';
 };
 

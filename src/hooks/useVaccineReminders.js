@@ -19,7 +19,9 @@ export const useVaccineReminders = () => {
   const { status: permissionStatus } = useNotificationPermission();
 
   useEffect(() => {
-    if (permissionStatus) reconcileVaccineReminders(device);
+    if (permissionStatus) {
+      reconcileVaccineReminders(device);
+    }
   }, [device, permissionStatus, user?.notify_vaccine, user?.time_zone, children, today]);
 
   useEffect(() => {
@@ -44,6 +46,8 @@ export const useReminderPermissionPrompt = () => {
   const user = useCurrentUser();
   const { status, requestPermission } = useNotificationPermission();
   return () => {
-    if (user.notify_vaccine && status === 'undetermined') requestPermission();
+    if (user.notify_vaccine && status === 'undetermined') {
+      requestPermission();
+    }
   };
 };

@@ -31,8 +31,12 @@ const findFireTime = (dose, now, timeZone) => {
 
 const formatDueDay = (dueOn, fireDay) => {
   const dayCount = countDaysBetween(fireDay, dueOn);
-  if (dayCount === 0) return 'today';
-  if (dayCount === 1) return 'tomorrow';
+  if (dayCount === 0) {
+    return 'today';
+  }
+  if (dayCount === 1) {
+    return 'tomorrow';
+  }
   return `on ${formatWeekday(dueOn)} ${formatDayAndMonth(dueOn)}`;
 };
 

@@ -33,7 +33,9 @@ const isSameReminder = (first, second) =>
 
 const runReconciliation = async ({ notifications, locale }) => {
   const doses = (await areRemindersEnabled(notifications)) ? await loadPendingDoses() : [];
-  if (!doses) return;
+  if (!doses) {
+    return;
+  }
 
   const scheduledReminders = (await notifications.getScheduledNotifications()).filter(
     ({ data }) => data.type === REMINDER_TYPE,

@@ -99,14 +99,18 @@ export const createGrowthEntrySchema = ({ unitSystem, birthDate, today }) =>
         addIssue(name, range[unitSystem]);
       }
     }
-    if (entry.measured_on > today) addIssue('measured_on', 'The date can’t be in the future.');
+    if (entry.measured_on > today) {
+      addIssue('measured_on', 'The date can’t be in the future.');
+    }
     if (entry.measured_on < birthDate) {
       addIssue('measured_on', `The date can’t be before the birth, ${formatDate(birthDate)}.`);
     }
   });
 
 const convertToFormNumbers = ({ weight_kg, height_cm }, unitSystem) => {
-  if (unitSystem === 'metric') return { weight: weight_kg, height: height_cm };
+  if (unitSystem === 'metric') {
+    return { weight: weight_kg, height: height_cm };
+  }
   const { pounds, ounces } = weight_kg ? convertKgToPounds(weight_kg) : {};
   return { weight: pounds, ounces, height: height_cm && convertCmToInches(height_cm) };
 };

@@ -27,18 +27,24 @@ export const parsePhotoCaptureDate = (exifDate, timeZone) =>
  * @returns {string | null} null for a missing, unset, malformed or future date
  */
 export const parseVideoCaptureDate = (timestamp, timeZone) => {
-  if (UNSET_TIMESTAMP_PATTERN.test(timestamp)) return null;
+  if (UNSET_TIMESTAMP_PATTERN.test(timestamp)) {
+    return null;
+  }
   if (!UTC_SUFFIX_PATTERN.test(timestamp)) {
     return validateCaptureDate(readLeadingDate(timestamp), timeZone);
   }
   const instant = parseISO(timestamp);
-  if (!isValid(instant)) return null;
+  if (!isValid(instant)) {
+    return null;
+  }
   return validateCaptureDate(getDateInTimeZone(instant, timeZone), timeZone);
 };
 
 /** @returns {{ date: string, source: 'user' | 'image' | 'video' | 'missing' | 'today' }} */
 export const resolveTakenOn = ({ takenOn, items }, today) => {
-  if (takenOn) return { date: takenOn, source: 'user' };
+  if (takenOn) {
+    return { date: takenOn, source: 'user' };
+  }
   const datedItem = items.find((item) => item.capturedOn);
   return datedItem
     ? { date: datedItem.capturedOn, source: datedItem.kind }

@@ -13,9 +13,13 @@ export const hasDraftContent = ({ items, story = '', changes = {}, removedMediaI
 export const isSplitDraft = (draft) => draft.isSplitByDay && draft.items.length > 0;
 
 const getRefusalReason = (asset, freeItemCount) => {
-  if (asset.kind === null) return 'unsupported';
+  if (asset.kind === null) {
+    return 'unsupported';
+  }
   // A camera that stops at the limit overshoots it by a few frames.
-  if (Math.round(asset.durationMs / 1000) > MAX_VIDEO_DURATION_S) return 'tooLong';
+  if (Math.round(asset.durationMs / 1000) > MAX_VIDEO_DURATION_S) {
+    return 'tooLong';
+  }
   return freeItemCount > 0 ? null : 'overLimit';
 };
 
@@ -32,7 +36,9 @@ export const addAssetsToDraft = async (
   for (const [index, asset] of assets.entries()) {
     onProgress?.(index / assets.length);
     // The user can discard the draft during any await.
-    if (!queue.findDraft(formKey)) break;
+    if (!queue.findDraft(formKey)) {
+      break;
+    }
     const reason = getRefusalReason(asset, maxItemCount - queue.findDraft(formKey).items.length);
     if (reason) {
       refusalReasons.push(reason);
@@ -40,7 +46,9 @@ export const addAssetsToDraft = async (
     }
     const item = { ...(await queue.itemFiles.storeAsset(asset)), isFromCamera };
     const draft = queue.findDraft(formKey);
-    if (draft) await queue.saveDraft(formKey, { items: [...draft.items, item] });
+    if (draft) {
+      await queue.saveDraft(formKey, { items: [...draft.items, item] });
+    }
   }
   return refusalReasons;
 };

@@ -9,18 +9,24 @@ const COMPRESSION_FRACTIONS = { image: 0.1, video: 0.5 };
 
 // React Native's AbortSignal has no throwIfAborted.
 const throwIfAborted = (signal) => {
-  if (signal.aborted) throw new Error('The upload attempt was aborted');
+  if (signal.aborted) {
+    throw new Error('The upload attempt was aborted');
+  }
 };
 
 /** Returns the server's row, which lists the items that an earlier attempt stored. */
 const createOrGetMemory = async (entry, signal) => {
-  if (entry.action === 'append') return getMemory(entry.memory.id);
+  if (entry.action === 'append') {
+    return getMemory(entry.memory.id);
+  }
   const body = { ...entry.memory, media_count: entry.items.length };
   try {
     return await createMemory(body);
   } catch (error) {
     // Deleting an album keeps its memories, including those that are still queued.
-    if (error.code !== 'album_unavailable') throw error;
+    if (error.code !== 'album_unavailable') {
+      throw error;
+    }
     throwIfAborted(signal);
     return createMemory({ ...body, album_id: null });
   }
@@ -57,7 +63,9 @@ export const createEntrySender = ({ device, queue, onSent }) => {
   /** Keeps the compressed file, so that a retry does not encode a video again. */
   const storeCompressedFile = async (entry, item, { signal, onProgress }) => {
     const uri = await compressItem(device, item, onProgress);
-    if (signal.aborted) await device.files.deleteFile(uri);
+    if (signal.aborted) {
+      await device.files.deleteFile(uri);
+    }
     throwIfAborted(signal);
     const compressedPath = await queue.itemFiles.storeFile(uri, item.kind);
     await updateItem(entry, item, { compressedPath });

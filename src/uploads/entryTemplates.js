@@ -4,7 +4,9 @@ import { resolveTakenOn } from './captureDate';
 import { groupItemsByDay } from './dayGroups';
 
 const getMemoryType = (items) => {
-  if (items.length === 0) return 'note';
+  if (items.length === 0) {
+    return 'note';
+  }
   return items[0].kind === 'video' ? 'video' : 'photo';
 };
 

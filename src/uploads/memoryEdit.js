@@ -32,7 +32,9 @@ export const hasStoryConflict = (memory, { changes, baseStory }) =>
 export const sendMemoryChanges = async (memory, draft) => {
   const replacedMediaId = getReplacedMediaId(memory, draft);
   const mediaIds = draft.removedMediaIds.filter((mediaId) => mediaId !== replacedMediaId);
-  if (mediaIds.length === 0 && Object.keys(draft.changes).length === 0) return memory;
+  if (mediaIds.length === 0 && Object.keys(draft.changes).length === 0) {
+    return memory;
+  }
 
   for (const mediaId of mediaIds) {
     await deleteMediaItem(memory.id, mediaId);

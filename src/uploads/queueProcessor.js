@@ -32,7 +32,9 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
     const isPermanent = isPermanentFailure(error);
     // The system suspends encoders and sockets in the background, so that failure uses no attempt.
     const isInterrupted = error.status === 401 || (!isPermanent && !isForeground());
-    if (isInterrupted) return scheduleRetry(entry.id, RETRY_BASE_DELAY_MS);
+    if (isInterrupted) {
+      return scheduleRetry(entry.id, RETRY_BASE_DELAY_MS);
+    }
 
     const attemptCount = (attemptCounts.get(entry.id) ?? 0) + 1;
     if (!isPermanent && attemptCount < MAX_ATTEMPT_COUNT) {
@@ -46,36 +48,50 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
 
   const attemptEntry = async (entry, signal) => {
     const onProgress = (fraction) => {
-      if (!signal.aborted) store.setState({ activeProgress: Math.round(fraction * 100) / 100 });
+      if (!signal.aborted) {
+        store.setState({ activeProgress: Math.round(fraction * 100) / 100 });
+      }
     };
     try {
       await sendEntry(entry, { signal, onProgress });
       await queue.removeEntry(entry.id);
       store.setState(({ sentEntryCount }) => ({ sentEntryCount: sentEntryCount + 1 }));
     } catch (error) {
-      if (!signal.aborted) await handleFailure(entry, error);
+      if (!signal.aborted) {
+        await handleFailure(entry, error);
+      }
     }
   };
 
   const processNextEntry = async () => {
-    if (isStopped || activeAttempt) return;
+    if (isStopped || activeAttempt) {
+      return;
+    }
     const { entries, sentEntryCount } = store.getState();
     const pendingEntries = entries.filter((entry) => !entry.failure);
-    if (pendingEntries.length === 0 && sentEntryCount > 0) store.setState({ sentEntryCount: 0 });
+    if (pendingEntries.length === 0 && sentEntryCount > 0) {
+      store.setState({ sentEntryCount: 0 });
+    }
     const entry = pendingEntries.find(({ id }) => !retryTimers.has(id));
-    if (!entry) return;
+    if (!entry) {
+      return;
+    }
 
     activeAttempt = { entryId: entry.id, controller: new AbortController() };
     store.setState({ activeEntryId: entry.id, activeProgress: 0 });
     await attemptEntry(entry, activeAttempt.controller.signal);
     activeAttempt = null;
     // This change notifies handleQueueChange, which starts the next entry.
-    if (!isStopped) store.setState({ activeEntryId: null, activeProgress: 0 });
+    if (!isStopped) {
+      store.setState({ activeEntryId: null, activeProgress: 0 });
+    }
   };
 
   const handleQueueChange = ({ entries }) => {
     const isActiveEntryQueued = entries.some((entry) => entry.id === activeAttempt?.entryId);
-    if (!isActiveEntryQueued) activeAttempt?.controller.abort();
+    if (!isActiveEntryQueued) {
+      activeAttempt?.controller.abort();
+    }
     processNextEntry();
   };
 

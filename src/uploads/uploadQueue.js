@@ -52,7 +52,9 @@ export const createUploadQueue = (device, userId) => {
   /** Sets `isOpen` or `openError`. The draft and entry functions require `isOpen`. */
   const open = () =>
     runExclusively(async () => {
-      if (store.getState().isOpen) return;
+      if (store.getState().isOpen) {
+        return;
+      }
       await loadRecords().catch((openError) => store.setState({ openError }));
     });
 
@@ -62,7 +64,9 @@ export const createUploadQueue = (device, userId) => {
     store.setState(({ drafts }) => ({ drafts: [...omitById(drafts, draft.id), draft] }));
     return runExclusively(async () => {
       const latestDraft = findDraft(formKey);
-      if (latestDraft) await writeRecords(userId, [{ draft: latestDraft }]);
+      if (latestDraft) {
+        await writeRecords(userId, [{ draft: latestDraft }]);
+      }
     });
   };
 
@@ -71,13 +75,17 @@ export const createUploadQueue = (device, userId) => {
     const items = findDraft(formKey).items.filter((item) => !removedIds.has(item.id));
     await saveDraft(formKey, { items });
     // A submission that was already in progress has taken these files over.
-    if (findDraft(formKey)) await itemFiles.deleteItems(removedItems);
+    if (findDraft(formKey)) {
+      await itemFiles.deleteItems(removedItems);
+    }
   };
 
   const discardDraft = (formKey) =>
     runExclusively(async () => {
       const draft = findDraft(formKey);
-      if (!draft) return;
+      if (!draft) {
+        return;
+      }
       await removeRecord(userId, draft.id);
       store.setState(({ drafts }) => ({ drafts: omitById(drafts, draft.id) }));
       await itemFiles.deleteItems(draft.items);
@@ -109,7 +117,9 @@ export const createUploadQueue = (device, userId) => {
   const submitDraft = (formKey, buildTemplates) =>
     runExclusively(async () => {
       const draft = findDraft(formKey);
-      if (!draft) return 0;
+      if (!draft) {
+        return 0;
+      }
       const newEntries = await createEntries(draft, buildTemplates(draft));
       await writeRecords(
         userId,
@@ -126,7 +136,9 @@ export const createUploadQueue = (device, userId) => {
   const updateEntry = (entryId, getChanges) =>
     runExclusively(async () => {
       const entry = findEntry(entryId);
-      if (!entry) return;
+      if (!entry) {
+        return;
+      }
       const updatedEntry = { ...entry, ...getChanges(entry) };
       // The state changes first, so that a failure is shown even when the disk is full.
       store.setState(({ entries }) => ({
@@ -138,7 +150,9 @@ export const createUploadQueue = (device, userId) => {
   const removeEntry = (entryId) =>
     runExclusively(async () => {
       const entry = findEntry(entryId);
-      if (!entry) return;
+      if (!entry) {
+        return;
+      }
       await removeRecord(userId, entryId);
       store.setState(({ entries }) => ({ entries: omitById(entries, entryId) }));
       await itemFiles.deleteItems(entry.items);

@@ -5,9 +5,13 @@ import { createUploadQueue } from './uploadQueue';
 const queuesByDevice = new WeakMap();
 
 export const getUploadQueue = (device, userId) => {
-  if (!queuesByDevice.has(device)) queuesByDevice.set(device, new Map());
+  if (!queuesByDevice.has(device)) {
+    queuesByDevice.set(device, new Map());
+  }
   const queuesByUserId = queuesByDevice.get(device);
-  if (!queuesByUserId.has(userId)) queuesByUserId.set(userId, createUploadQueue(device, userId));
+  if (!queuesByUserId.has(userId)) {
+    queuesByUserId.set(userId, createUploadQueue(device, userId));
+  }
   return queuesByUserId.get(userId);
 };
 

@@ -35,11 +35,21 @@ export const isBornBy = (child, date) => Boolean(child.birth_date) && child.birt
 export const formatAgeSinceBirth = (birthDate, date) => {
   const dayCount = countDaysBetween(birthDate, date);
   const monthCount = countMonthsBetween(birthDate, date);
-  if (dayCount === 0) return 'Newborn';
-  if (dayCount <= MAX_AGE_IN_DAYS) return formatCount(dayCount, 'day');
-  if (monthCount < 2) return formatCount(Math.floor(dayCount / DAYS_PER_WEEK), 'week');
-  if (monthCount < MONTHS_PER_YEAR) return formatCount(monthCount, 'month');
-  if (monthCount % MONTHS_PER_YEAR > 0) return formatYearsAndMonths(monthCount);
+  if (dayCount === 0) {
+    return 'Newborn';
+  }
+  if (dayCount <= MAX_AGE_IN_DAYS) {
+    return formatCount(dayCount, 'day');
+  }
+  if (monthCount < 2) {
+    return formatCount(Math.floor(dayCount / DAYS_PER_WEEK), 'week');
+  }
+  if (monthCount < MONTHS_PER_YEAR) {
+    return formatCount(monthCount, 'month');
+  }
+  if (monthCount % MONTHS_PER_YEAR > 0) {
+    return formatYearsAndMonths(monthCount);
+  }
 
   const lastBirthday = addCalendarYears(birthDate, monthCount / MONTHS_PER_YEAR);
   const weekCount = Math.floor(countDaysBetween(lastBirthday, date) / DAYS_PER_WEEK);
@@ -71,7 +81,9 @@ export const formatAgeInMonth = (child, month, today) => {
   }
 
   const monthCount = countMonthsBetween(child.birth_date, getMonthEnd(month));
-  if (monthCount === 0) return 'Newborn';
+  if (monthCount === 0) {
+    return 'Newborn';
+  }
   const age =
     monthCount <= MAX_AGE_IN_MONTHS
       ? formatCount(monthCount, 'month')

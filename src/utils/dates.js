@@ -119,10 +119,18 @@ export const formatRelativeDate = (date, today) =>
 export const formatRelativeTime = (timestamp, now = new Date()) => {
   const instant = parseISO(timestamp);
   const minuteCount = differenceInMinutes(now, instant);
-  if (minuteCount < 1) return 'now';
-  if (minuteCount < MINUTES_PER_HOUR) return `${minuteCount} min`;
-  if (minuteCount < MINUTES_PER_DAY) return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h`;
-  if (minuteCount < MINUTES_PER_WEEK) return `${Math.floor(minuteCount / MINUTES_PER_DAY)} d`;
+  if (minuteCount < 1) {
+    return 'now';
+  }
+  if (minuteCount < MINUTES_PER_HOUR) {
+    return `${minuteCount} min`;
+  }
+  if (minuteCount < MINUTES_PER_DAY) {
+    return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h`;
+  }
+  if (minuteCount < MINUTES_PER_WEEK) {
+    return `${Math.floor(minuteCount / MINUTES_PER_DAY)} d`;
+  }
   return formatCompactDate(toCalendarDate(instant), toCalendarDate(now));
 };
 

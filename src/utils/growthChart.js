@@ -36,7 +36,9 @@ const clipCurve = (curve, maxAgeDays) => {
   const visibleCurve = curve.filter(({ ageDays }) => ageDays <= maxAgeDays);
   const previousPoint = visibleCurve.at(-1);
   const nextPoint = curve[visibleCurve.length];
-  if (!previousPoint || !nextPoint) return visibleCurve;
+  if (!previousPoint || !nextPoint) {
+    return visibleCurve;
+  }
 
   const fraction =
     (maxAgeDays - previousPoint.ageDays) / (nextPoint.ageDays - previousPoint.ageDays);

@@ -21,8 +21,12 @@ export const formatOrdinal = (number) => {
 
 /** '62nd', 'Below 1st' or 'Above 99th'. */
 export const formatPercentile = (percentile) => {
-  if (percentile < 1) return 'Below 1st';
-  if (percentile > 99) return 'Above 99th';
+  if (percentile < 1) {
+    return 'Below 1st';
+  }
+  if (percentile > 99) {
+    return 'Above 99th';
+  }
   return formatOrdinal(Math.round(percentile));
 };
 
@@ -38,7 +42,9 @@ export const formatEntryPercentiles = (entry) => {
   const percentiles = Object.values(GROWTH_INDICATORS)
     .map(({ percentileField }) => entry[percentileField])
     .filter((percentile) => percentile !== null);
-  if (percentiles.length === 0) return null;
+  if (percentiles.length === 0) {
+    return null;
+  }
   return `${percentiles.map(formatPercentile).join(' · ')} percentile`;
 };
 
@@ -62,12 +68,16 @@ const formatPreviousDate = (previousDate, latestDate, today) => {
 
 /** 'Up 1.1 kg since November'. entries are newest first, and all have the indicator's value. */
 export const formatChange = ({ entries: [latest, previous], indicator, unitSystem, today }) => {
-  if (!previous) return `Measured on ${formatCompactDate(latest.measured_on, today)}`;
+  if (!previous) {
+    return `Measured on ${formatCompactDate(latest.measured_on, today)}`;
+  }
 
   const change = latest[indicator.field] - previous[indicator.field];
   const parts = indicator.getParts(Math.abs(change), unitSystem);
   const since = `since ${formatPreviousDate(previous.measured_on, latest.measured_on, today)}`;
-  if (parts[0].amount === 0) return `No change ${since}`;
+  if (parts[0].amount === 0) {
+    return `No change ${since}`;
+  }
   return `${change > 0 ? 'Up' : 'Down'} ${formatParts(parts)} ${since}`;
 };
 

@@ -30,7 +30,9 @@ export const formatTileLabel = (tile, childName) =>
 
 /** display_name is null once the author's account is deleted. */
 export const formatAuthorName = (author) => {
-  if (author.display_name === null) return 'Former member';
+  if (author.display_name === null) {
+    return 'Former member';
+  }
   return author.is_former_member ? `${author.display_name} (former member)` : author.display_name;
 };
 

@@ -6,9 +6,15 @@ export const getSearchedChildren = (children, childIds) =>
   childIds.length === 0 ? children : children.filter((child) => childIds.includes(child.id));
 
 const formatDateBounds = ({ from, to }) => {
-  if (from && from === to) return formatDate(from);
-  if (from && to) return `${formatShortDate(from)} – ${formatShortDate(to)}`;
-  if (from) return `From ${formatShortDate(from)}`;
+  if (from && from === to) {
+    return formatDate(from);
+  }
+  if (from && to) {
+    return `${formatShortDate(from)} – ${formatShortDate(to)}`;
+  }
+  if (from) {
+    return `From ${formatShortDate(from)}`;
+  }
   return to && `Until ${formatShortDate(to)}`;
 };
 

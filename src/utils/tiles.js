@@ -36,7 +36,9 @@ export const toTile = (memory) => ({
  * which is where the API will sort it, so it does not move when it becomes ready.
  */
 export const mergeQueuedTiles = (tiles, queuedTiles) => {
-  if (queuedTiles.length === 0) return tiles;
+  if (queuedTiles.length === 0) {
+    return tiles;
+  }
   const readyIds = new Set(tiles.map((tile) => tile.id));
   const unsentTiles = queuedTiles.filter((tile) => !readyIds.has(tile.id)).sort(compareTiles);
   return [...unsentTiles, ...tiles].sort((first, second) =>

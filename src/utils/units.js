@@ -23,11 +23,15 @@ export const convertCmToInches = (heightCm) => roundToDecimals(heightCm / CM_PER
 
 /** Returns [{ amount: 7, unit: 'lb' }, { amount: 8, unit: 'oz' }], without zero amounts. */
 export const getWeightParts = (weightKg, unitSystem) => {
-  if (unitSystem === 'metric') return [{ amount: roundToDecimals(weightKg, 3), unit: 'kg' }];
+  if (unitSystem === 'metric') {
+    return [{ amount: roundToDecimals(weightKg, 3), unit: 'kg' }];
+  }
   const { pounds, ounces } = convertKgToPounds(weightKg);
   const poundPart = { amount: pounds, unit: 'lb' };
   const ouncePart = { amount: ounces, unit: 'oz' };
-  if (pounds === 0) return [ouncePart];
+  if (pounds === 0) {
+    return [ouncePart];
+  }
   return ounces === 0 ? [poundPart] : [poundPart, ouncePart];
 };
 

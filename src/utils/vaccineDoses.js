@@ -19,10 +19,14 @@ const NEXT_DOSE_STATUS_ORDER = ['due', 'overdue', 'upcoming'];
 
 /** Formats an age as schedules do: '8 weeks', '2 months', '1 year', '18 months'. */
 const formatDoseAge = (child, dueOn) => {
-  if (!isBornBy(child, dueOn)) return child.birth_date ? 'Before birth' : 'Planned';
+  if (!isBornBy(child, dueOn)) {
+    return child.birth_date ? 'Before birth' : 'Planned';
+  }
 
   const weekCount = Math.floor(countDaysBetween(child.birth_date, dueOn) / DAYS_PER_WEEK);
-  if (weekCount === 0) return 'At birth';
+  if (weekCount === 0) {
+    return 'At birth';
+  }
 
   const monthCount = countMonthsBetween(child.birth_date, dueOn);
   const monthAnniversary = addCalendarMonths(child.birth_date, monthCount);
@@ -69,8 +73,12 @@ const formatDateInSentence = (date, today) =>
     : formatCompactDate(date, today);
 
 export const formatDoseDate = (dose, today) => {
-  if (dose.status === 'given') return `Given ${formatDateInSentence(dose.given_on, today)}`;
-  if (dose.status === 'overdue') return `Was due ${formatDateInSentence(dose.due_on, today)}`;
+  if (dose.status === 'given') {
+    return `Given ${formatDateInSentence(dose.given_on, today)}`;
+  }
+  if (dose.status === 'overdue') {
+    return `Was due ${formatDateInSentence(dose.due_on, today)}`;
+  }
   return formatRelativeDate(dose.due_on, today);
 };
 
@@ -79,7 +87,9 @@ export const formatRemindDays = (dayCount) =>
 
 /** 'Reminder at 09:00' on the due date, otherwise with its day. Null once it has fired. */
 export const formatReminderTime = ({ fireTime, dueOn, timeZone, now = new Date() }) => {
-  if (fireTime === undefined || fireTime <= now.getTime()) return null;
+  if (fireTime === undefined || fireTime <= now.getTime()) {
+    return null;
+  }
   const today = getDateInTimeZone(now, timeZone);
   const fireDay = getDateInTimeZone(fireTime, timeZone);
   const day = fireDay === dueOn ? '' : ` ${formatDateInSentence(fireDay, today)}`;
@@ -88,13 +98,21 @@ export const formatReminderTime = ({ fireTime, dueOn, timeZone, now = new Date()
 
 /** '1 due tomorrow', '2 overdue', 'Next on 14 September' or 'All given'. */
 export const formatDoseSummary = (doses, today) => {
-  if (doses.length === 0) return 'Doses and reminders';
+  if (doses.length === 0) {
+    return 'Doses and reminders';
+  }
   const nextDose = findNextDose(doses);
-  if (!nextDose) return 'All given';
-  if (nextDose.status === 'upcoming') return `Next on ${formatCompactDate(nextDose.due_on, today)}`;
+  if (!nextDose) {
+    return 'All given';
+  }
+  if (nextDose.status === 'upcoming') {
+    return `Next on ${formatCompactDate(nextDose.due_on, today)}`;
+  }
 
   const matchingDoses = doses.filter(({ status }) => status === nextDose.status);
-  if (nextDose.status === 'overdue') return `${matchingDoses.length} overdue`;
+  if (nextDose.status === 'overdue') {
+    return `${matchingDoses.length} overdue`;
+  }
   const isSameDay = matchingDoses.every(({ due_on }) => due_on === nextDose.due_on);
   const dueDay = isSameDay ? formatDateInSentence(nextDose.due_on, today) : 'soon';
   return `${matchingDoses.length} due ${dueDay}`;

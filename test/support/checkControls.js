@@ -24,7 +24,9 @@ const describeControl = (control) =>
 afterEach(() => {
   // An import would register the library's cleanup first, and so unmount the tree before this hook.
   const { screen } = require('@testing-library/react-native');
-  if (screen.isDetached || screen.toJSON() === null) return;
+  if (screen.isDetached || screen.toJSON() === null) {
+    return;
+  }
 
   const controls = screen.UNSAFE_root.findAll(isInaccessibleControl);
   expect(controls.map(describeControl)).toEqual([]);

@@ -17,6 +17,8 @@ module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
   }
 
   handleTestEvent(event) {
-    if (event.name === 'test_done') setTimeZone(this.initialTimeZone);
+    if (event.name === 'test_done') {
+      setTimeZone(this.initialTimeZone);
+    }
   }
 };

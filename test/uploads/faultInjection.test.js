@@ -42,7 +42,9 @@ const injectFaults = ({ device, server, seed }) => {
     drawCount += 1;
     const fraction =
       createHash('sha256').update(`${seed}:${drawCount}`).digest().readUInt32BE() / 2 ** 32;
-    if (fraction < KILL_PROBABILITY) await new Promise(() => faults.onKill());
+    if (fraction < KILL_PROBABILITY) {
+      await new Promise(() => faults.onKill());
+    }
     if (fraction > 1 - FAILURE_PROBABILITY) {
       faults.failureCount += 1;
       throw new Error('Injected failure');
@@ -74,8 +76,12 @@ const createSimulatedUser = () => {
   return async (queue) => {
     for (const memory of MEMORIES) {
       const hasDraft = queue.findDraft(FORM_KEYS.add)?.story === memory.story;
-      if (!hasDraft && submittedMemories.has(memory)) continue;
-      if (!hasDraft) await createDraft(queue, { story: memory.story });
+      if (!hasDraft && submittedMemories.has(memory)) {
+        continue;
+      }
+      if (!hasDraft) {
+        await createDraft(queue, { story: memory.story });
+      }
       const assets = memory.assets.slice(queue.findDraft(FORM_KEYS.add).items.length);
       await addAssetsToDraft(queue, FORM_KEYS.add, { assets, maxItemCount: 20 });
       submittedMemories.add(memory);
@@ -101,7 +107,9 @@ const runApp = ({ device, faults, saveMemories }) =>
       while (isRunning && listEntries(queue).length > 0) {
         await jest.advanceTimersByTimeAsync(60_000);
         const failedEntry = listEntries(queue).find((entry) => entry.failure);
-        if (isRunning && failedEntry) await queue.retryEntry(failedEntry.id).catch(() => {});
+        if (isRunning && failedEntry) {
+          await queue.retryEntry(failedEntry.id).catch(() => {});
+        }
       }
     };
     faults.onKill = () => endRun(false);
@@ -114,7 +122,9 @@ const runApp = ({ device, faults, saveMemories }) =>
 const runUntilQueueIsEmpty = async (device, faults) => {
   const saveMemories = createSimulatedUser();
   for (let startCount = 0; startCount < MAX_START_COUNT; startCount += 1) {
-    if (await runApp({ device, faults, saveMemories })) return;
+    if (await runApp({ device, faults, saveMemories })) {
+      return;
+    }
     await jest.advanceTimersByTimeAsync(60_000);
   }
   throw new Error(`The queue is not empty after ${MAX_START_COUNT} starts`);

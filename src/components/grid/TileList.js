@@ -58,13 +58,17 @@ const TileList = ({
   const handleLayout = () => containerRef.current.measureInWindow((_x, y) => setScreenOffset(y));
 
   const handleViewableItemsChanged = useCallback(({ viewableItems }) => {
-    if (viewableItems.length > 0) setVisibleRowIndex(viewableItems[0].index);
+    if (viewableItems.length > 0) {
+      setVisibleRowIndex(viewableItems[0].index);
+    }
   }, []);
 
   const renderHeader = (month, isSticky) => {
     const age = child && formatAgeInMonth(child, month, today);
     const header = <MonthHeader month={month} age={age} onPress={onMonthPress} />;
-    if (!isSticky) return header;
+    if (!isSticky) {
+      return header;
+    }
     return <StickyHeaderBackground screenOffset={screenOffset}>{header}</StickyHeaderBackground>;
   };
 
@@ -88,8 +92,12 @@ const TileList = ({
 
   // The banner is a row because the sticky header would cover a ListHeaderComponent that loads late.
   const renderRow = ({ item: row, target }) => {
-    if (row.type === 'banner') return banner;
-    if (row.type === 'month') return renderHeader(row.month, target === 'StickyHeader');
+    if (row.type === 'banner') {
+      return banner;
+    }
+    if (row.type === 'month') {
+      return renderHeader(row.month, target === 'StickyHeader');
+    }
     return renderTiles(row);
   };
 

@@ -42,7 +42,9 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
 
   // An edit revalidates only its own field, but it can resolve another field's error too.
   useEffect(() => {
-    if (isSubmitted) trigger();
+    if (isSubmitted) {
+      trigger();
+    }
   }, [isSubmitted, trigger, values]);
 
   const handleSaved = () => {

@@ -9,7 +9,9 @@ import Icon from '../Icon';
 const MediaPill = ({ marks, style }) => {
   const styles = useThemedStyles(createStyles);
 
-  if (marks.length === 0) return null;
+  if (marks.length === 0) {
+    return null;
+  }
   return (
     <View style={[styles.pill, style]}>
       {marks.map(({ icon, text }) => (

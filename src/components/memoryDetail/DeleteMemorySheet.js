@@ -9,7 +9,9 @@ const DeleteMemorySheet = ({ memory, child, onDismiss }) => {
   const restoreMutation = useRestoreMemoryMutation();
 
   const handleDeleted = () => {
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     showToast('Memory deleted', {
       actionLabel: 'Undo',
       onAction: () => restoreMutation.mutate(memory.id),

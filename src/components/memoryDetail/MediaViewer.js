@@ -38,7 +38,9 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
   };
 
   const handleSwipe = (direction) => {
-    if (direction === 'down') onClose();
+    if (direction === 'down') {
+      onClose();
+    }
   };
 
   const renderImage = (item, index) => (

@@ -12,8 +12,12 @@ import NoteHero from './NoteHero';
 const PlaceholderHero = ({ tile }) => {
   const size = useHeroSize();
 
-  if (!tile) return <Skeleton {...size} radius={0} />;
-  if (!tile.cover_media) return <NoteHero story={tile.story_excerpt} />;
+  if (!tile) {
+    return <Skeleton {...size} radius={0} />;
+  }
+  if (!tile.cover_media) {
+    return <NoteHero story={tile.story_excerpt} />;
+  }
   return <MediaImage media={tile.cover_media} isFullSize style={size} />;
 };
 

@@ -14,7 +14,9 @@ const MemoryMenu = ({ memory, child }) => {
 
   const handleSavePress = () => {
     showToast('Saving to your phone…');
-    if (!isSaving) saveToPhone(memory.media);
+    if (!isSaving) {
+      saveToPhone(memory.media);
+    }
   };
 
   const options = [

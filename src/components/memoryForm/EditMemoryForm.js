@@ -20,7 +20,9 @@ const EditMemoryForm = ({ title, memory, child, onSaved }) => {
   const { values, errors, removedMedia, changeField } = form;
 
   const handleSave = () => {
-    if (Object.keys(errors).length > 0) return;
+    if (Object.keys(errors).length > 0) {
+      return;
+    }
     if (removedMedia.length > 0) {
       removalSheet.open();
     } else {

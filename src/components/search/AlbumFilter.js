@@ -20,7 +20,9 @@ const AlbumFilter = ({ searchedChildren, albumId, onChange }) => {
     return { ...option, description: `${name} · ${option.description}` };
   });
 
-  if (albums.length === 0) return null;
+  if (albums.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionTitle>Album</SectionTitle>

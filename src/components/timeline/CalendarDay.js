@@ -7,7 +7,9 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const getTextColor = ({ isSelected, hasMemories }) => {
-  if (isSelected) return 'onPrimary';
+  if (isSelected) {
+    return 'onPrimary';
+  }
   return hasMemories ? 'onAccentContainer' : 'textSecondary';
 };
 

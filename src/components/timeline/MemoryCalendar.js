@@ -48,7 +48,9 @@ const getMarkedDates = (dayCounts, selectedDate) => {
   const markedDates = Object.fromEntries(
     dayCounts.map((count) => [count.day, { memoryCount: count.memory_count }]),
   );
-  if (!selectedDate) return markedDates;
+  if (!selectedDate) {
+    return markedDates;
+  }
   return { ...markedDates, [selectedDate]: { ...markedDates[selectedDate], isSelected: true } };
 };
 

@@ -8,9 +8,12 @@ import UnsentCard from './UnsentCard';
 const DRAFT_BADGE = { label: 'Draft', tone: 'note', icon: 'pencil-outline' };
 
 const getForm = ({ formKey, memoryId }) => {
-  if (formKey === FORM_KEYS.add) return { title: 'New memory', routeName: 'AddMemory' };
-  if (formKey === FORM_KEYS.import)
+  if (formKey === FORM_KEYS.add) {
+    return { title: 'New memory', routeName: 'AddMemory' };
+  }
+  if (formKey === FORM_KEYS.import) {
     return { title: 'Camera roll import', routeName: 'ImportByDay' };
+  }
   return { title: 'Changes to a memory', routeName: 'EditMemory', params: { memoryId } };
 };
 

@@ -13,7 +13,9 @@ import ConfirmSheet from '../ConfirmSheet';
 import ItemThumbnail from './ItemThumbnail';
 
 const getFailureMessage = ({ action, childName, failure }) => {
-  if (failure.code !== 'forbidden') return getErrorMessage(failure);
+  if (failure.code !== 'forbidden') {
+    return getErrorMessage(failure);
+  }
   return action === 'create'
     ? `You can no longer add to ${childName}’s album.`
     : 'This memory was deleted, or you can no longer change it.';

@@ -15,7 +15,9 @@ const QueueBoundary = ({ title, children }) => {
     queue.open();
   }, [queue]);
 
-  if (isOpen) return children;
+  if (isOpen) {
+    return children;
+  }
   return (
     <Screen title={title}>
       {openError ? <ErrorState error={openError} onRetry={queue.open} /> : <ListSkeleton />}

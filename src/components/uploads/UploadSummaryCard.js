@@ -10,7 +10,9 @@ import ProgressBar from '../ProgressBar';
 /** The state of the whole upload queue in one line. It renders nothing while the queue is empty. */
 const UploadSummaryCard = ({ onPress, style }) => {
   const summary = useUploadSummary();
-  if (!summary) return null;
+  if (!summary) {
+    return null;
+  }
 
   return (
     <Card label={summary.title} onPress={onPress} style={[styles.card, style]}>

@@ -63,7 +63,9 @@ const DeleteDoseSheet = ({ dose, onDismiss }) => {
 /** Shows sheet, which is null or `{ name: 'menu' | 'form' | 'markGiven' | 'delete', dose }`. */
 const DoseSheets = ({ childId, sheet, onChange }) => {
   const undoMutation = useSaveDoseMutation(childId);
-  if (!sheet) return null;
+  if (!sheet) {
+    return null;
+  }
 
   const { dose } = sheet;
   const sheetProps = { dose, onDismiss: () => onChange(null) };

@@ -62,7 +62,9 @@ const AlbumDetailScreen = ({ navigation, route }) => {
   const albumsQuery = useAlbumsQuery(childId);
   const album = albumsQuery.data?.find(({ id }) => id === albumId);
 
-  if (album) return <AlbumDetail album={album} navigation={navigation} />;
+  if (album) {
+    return <AlbumDetail album={album} navigation={navigation} />;
+  }
   return (
     <Screen scroll={false} title="Album">
       <QueryBoundary query={albumsQuery} skeleton={<MemoryGridSkeleton />}>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
+import ErrorState from '../../components/ErrorState';
 import MemoryDetail from '../../components/memoryDetail/MemoryDetail';
 import MemoryDetailPlaceholder from '../../components/memoryDetail/MemoryDetailPlaceholder';
 import OverlayHeader from '../../components/memoryDetail/OverlayHeader';
-import ErrorState from '../../components/ErrorState';
 import Screen from '../../components/Screen';
 import UnavailableState from '../../components/UnavailableState';
 import { applyMemoryRemoval, findCachedTile } from '../../hooks/memoryCache';
@@ -18,7 +18,9 @@ const MemoryDetailScreen = ({ route }) => {
   const isForbidden = error?.status === 403;
 
   useEffect(() => {
-    if (isForbidden && cachedCopy) applyMemoryRemoval(cachedCopy);
+    if (isForbidden && cachedCopy) {
+      applyMemoryRemoval(cachedCopy);
+    }
   }, [isForbidden, cachedCopy]);
 
   if (isForbidden || (error && !cachedCopy)) {

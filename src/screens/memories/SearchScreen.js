@@ -46,7 +46,9 @@ const SearchScreen = ({ navigation }) => {
   });
 
   const handleSearch = () => {
-    if (filters) navigation.navigate('SearchResults', { filters });
+    if (filters) {
+      navigation.navigate('SearchResults', { filters });
+    }
   };
 
   return (

@@ -23,8 +23,12 @@ const createFakeFiles = () => {
   const documents = new Map();
   const getRelativePath = (uri) => uri.replace(DOCUMENT_ROOT, '');
   const readContent = (uri) => {
-    if (!uri.startsWith(DOCUMENT_ROOT)) return uri;
-    if (!documents.has(getRelativePath(uri))) throw new Error(`No file at uri=${uri}`);
+    if (!uri.startsWith(DOCUMENT_ROOT)) {
+      return uri;
+    }
+    if (!documents.has(getRelativePath(uri))) {
+      throw new Error(`No file at uri=${uri}`);
+    }
     return documents.get(getRelativePath(uri));
   };
   const writeDocument = async (uri, relativePath) => {

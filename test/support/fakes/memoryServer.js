@@ -3,7 +3,9 @@ import { apiMock } from '../apiMock';
 const getMemoryId = (url) => /\/memories\/([^/]+)/.exec(url)[1];
 
 const updateUploadState = (memory) => {
-  if (memory.media.length >= memory.media_count) memory.upload_state = 'ready';
+  if (memory.media.length >= memory.media_count) {
+    memory.upload_state = 'ready';
+  }
 };
 
 /**
@@ -26,14 +28,18 @@ export const startFakeMemoryServer = (device) => {
   };
 
   const addItem = (memory, item) => {
-    if (!memory.media.some(({ id }) => id === item.id)) memory.media.push(item);
+    if (!memory.media.some(({ id }) => id === item.id)) {
+      memory.media.push(item);
+    }
     updateUploadState(memory);
     return [201, item];
   };
 
   const deleteItem = (memory, mediaId) => {
     const remainingMedia = memory.media.filter(({ id }) => id !== mediaId);
-    if (remainingMedia.length === 0) return [409, { code: 'last_media_item' }];
+    if (remainingMedia.length === 0) {
+      return [409, { code: 'last_media_item' }];
+    }
     memory.media = remainingMedia;
     return [204];
   };
