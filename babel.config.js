@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Leaves Paper's unused components out of the release bundles.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+module.exports = { presets: ['babel-preset-expo'] };
