@@ -38,6 +38,7 @@ module.exports = defineConfig([
     'src/api/schema.d.ts',
   ]),
   expoConfig,
+  { rules: { curly: 'error' } },
   restrictImports(
     ['App.js', 'index.js', 'src/**'],
     [AXIOS_IMPORTS, DEV_IMPORTS, NATIVE_MODULE_IMPORTS],

@@ -14,8 +14,12 @@ export const DAMAGED_VIDEO = {
 export const fillNewMemory = async (page, { files, story, type = files ? 'Photo' : 'Note' }) => {
   await pressButton(page, 'Add a memory');
   await page.getByRole('radio', { name: type }).click();
-  if (files) await chooseFiles(page, files);
-  if (story) await fillField(page, 'Story', story);
+  if (files) {
+    await chooseFiles(page, files);
+  }
+  if (story) {
+    await fillField(page, 'Story', story);
+  }
 };
 
 export const pressSave = (page) => pressButton(page, 'Save and share with Family');
