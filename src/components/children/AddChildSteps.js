@@ -47,7 +47,7 @@ const PhotoStep = ({ name, photoUri, onPhotoChange }) => (
       onPick={onPhotoChange}
       onRemove={() => onPhotoChange(null)}
     />
-    <StepHeading title={`A picture of ${name}`} message="A photo or a scan. It can wait, too." />
+    <StepHeading title={`A picture of ${name}`} message="A photo or a scan, now or later." />
   </View>
 );
 

@@ -23,7 +23,7 @@ const FollowedChildCard = ({ child }) => {
   return (
     <Card style={styles.card}>
       <ListRow
-        left={<ChildAvatar child={child} size={56} />}
+        left={<ChildAvatar child={child} size={48} />}
         title={child.name}
         titleVariant="titleSmall"
         subtitle={`${formatAge(child, today)} · ${ROLES[child.role].label}`}

@@ -21,7 +21,7 @@ const SettingsScreen = ({ navigation }) => {
     <Screen title="Settings">
       <ListCard>
         <ListRow
-          left={<Avatar name={user.display_name} size={56} />}
+          left={<Avatar name={user.display_name} size={48} />}
           title={user.display_name}
           titleVariant="titleSmall"
           subtitle={user.email ?? user.phone}
