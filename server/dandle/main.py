@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn dandle.main:app`."""
 
+import gc
+
 from dandle.app import create_app
 from dandle.config import Settings
 from dandle.logs import configure_logging
@@ -20,3 +22,5 @@ app = create_app(
     push_service=PostgresPushService(settings.database_url),
 )
 configure_logging(app)
+# Each full garbage collection would otherwise pause the worker to scan every imported module.
+gc.freeze()
