@@ -27,7 +27,7 @@ async def list_memories(
 ) -> Page[MemoryTile]:
     """Newest first. Use `to` to start the timeline at an earlier date."""
     return await timeline_service.list_tiles(
-        db, child_ids=[child_id], filters=filters, page=page, signer=signer
+        db, child_id=child_id, filters=filters, page=page, signer=signer
     )
 
 
@@ -42,7 +42,7 @@ async def search_memories(
     page: PageQuery,
     signer: UrlSigner,
 ) -> Page[MemoryTile]:
-    return await timeline_service.list_tiles(
+    return await timeline_service.search_tiles(
         db, child_ids=child_ids, filters=filters, page=page, signer=signer
     )
 

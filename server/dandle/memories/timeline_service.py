@@ -66,6 +66,23 @@ async def fetch_tile_page(
 async def list_tiles(
     db: AsyncSession,
     *,
+    child_id: UUID,
+    filters: Sequence[ColumnElement[bool]],
+    page: PageParameters,
+    signer: MediaUrlSigner,
+) -> Page[MemoryTile]:
+    tile_page = await fetch_tile_page(
+        db, child_ids=[child_id], filters=filters, page=page, signer=signer
+    )
+    # The select policy returns rows to members only, so a non-empty page proves the membership.
+    if not tile_page.items:
+        await require_member(db, child_id=child_id)
+    return tile_page
+
+
+async def search_tiles(
+    db: AsyncSession,
+    *,
     child_ids: Sequence[UUID],
     filters: Sequence[ColumnElement[bool]],
     page: PageParameters,
