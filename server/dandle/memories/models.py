@@ -56,6 +56,7 @@ class Memory(Base):
             *("child_id", "deleted_at", "id"),
             postgresql_where=text("deleted_at IS NOT NULL"),
         ),
+        Index("ix_memories_id_hash", "id", postgresql_using="hash"),
     )
 
     id: Mapped[UuidPrimaryKey]

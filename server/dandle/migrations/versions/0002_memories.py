@@ -89,6 +89,9 @@ def create_tables() -> None:
             INCLUDE (author_id, visibility, upload_state, deleted_at) WHERE album_id IS NOT NULL;
         CREATE INDEX ix_memories_deleted ON memories (child_id, deleted_at, id)
             WHERE deleted_at IS NOT NULL;
+        -- Policies look up the memory of every media item, like and comment. A hash index reads
+        -- one page for that, and the primary key three.
+        CREATE INDEX ix_memories_id_hash ON memories USING hash (id);
         CREATE INDEX ix_memories_author_id ON memories (author_id);
         CREATE INDEX ix_memories_deleted_by ON memories (deleted_by);
 
