@@ -116,9 +116,9 @@ def convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:
 
 def convert_to_srgb(image: Image.Image, *, icc_profile: bytes | None) -> Image.Image:
     transform = build_srgb_transform(icc_profile, image.mode) if icc_profile else None
-    if transform is not None:
-        return transform.apply(image)
-    return image if image.mode == "RGB" else image.convert("RGB")
+    if transform is None:
+        return image if image.mode == "RGB" else image.convert("RGB")
+    return transform.apply_in_place(image) if image.mode == "RGB" else transform.apply(image)
 
 
 @lru_cache(maxsize=8)
