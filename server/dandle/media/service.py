@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,18 +10,41 @@ from dandle.errors import ForbiddenError
 from dandle.media.errors import NoteHasNoMediaError
 from dandle.media.models import MediaItem, MediaKind
 from dandle.media.processing import StoredMedia
-from dandle.memberships.access import require_can_add
-from dandle.memories.access import lock_editable_memory
+from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, validate_can_add
+from dandle.memberships.models import Membership
+from dandle.memories.access import LOCK_MEMORY, lock_editable_memory
 from dandle.memories.models import Memory, MemoryType
 from dandle.memories.upload_state import reconcile_with_media_items
 
+SELECT_TYPE_AND_MEMBERSHIP = LOCK_MEMORY.with_only_columns(Memory.type, Membership).where(
+    Membership.child_id == Memory.child_id, IS_OWN_ACTIVE_MEMBERSHIP
+)
+NEXT_POSITION = (
+    select(func.coalesce(func.max(MediaItem.position) + 1, 0))
+    .where(MediaItem.memory_id == bindparam("target_memory_id"))
+    .scalar_subquery()
+)
+INSERT_MEDIA_ITEM = (
+    insert(MediaItem)
+    .values(
+        memory_id=bindparam("target_memory_id"),
+        position=func.coalesce(bindparam("requested_position"), NEXT_POSITION),
+    )
+    .on_conflict_do_nothing()
+    .returning(MediaItem)
+    # The default strategy treats the parameters as the rows of a bulk insert.
+    .execution_options(dml_strategy="orm")
+)
 
-async def require_can_add_media(db: AsyncSession, *, memory_id: UUID) -> Memory:
-    memory = await lock_editable_memory(db, memory_id=memory_id)
-    await require_can_add(db, child_id=memory.child_id)
-    if memory.type == MemoryType.NOTE:
+
+async def require_can_add_media(db: AsyncSession, *, memory_id: UUID) -> None:
+    row = (await db.execute(SELECT_TYPE_AND_MEMBERSHIP, {"memory_id": memory_id})).first()
+    if row is None:
+        raise ForbiddenError(f"memory_id={memory_id} is not editable by the caller")
+    memory_type, membership = row
+    validate_can_add(membership)
+    if memory_type == MemoryType.NOTE:
         raise NoteHasNoMediaError(f"memory_id={memory_id} has type=note")
-    return memory
 
 
 async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:
@@ -29,11 +52,6 @@ async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:
     if media_item is None:
         raise ForbiddenError(f"media_id={media_id} is not visible to the caller")
     return media_item
-
-
-def select_next_position(memory_id: UUID) -> ScalarSelect[int]:
-    next_position = func.coalesce(func.max(MediaItem.position) + 1, 0)
-    return select(next_position).where(MediaItem.memory_id == memory_id).scalar_subquery()
 
 
 async def add_media_item(
@@ -47,21 +65,19 @@ async def add_media_item(
     """Return the new item, or the existing one if media_id was uploaded before."""
     memory = await lock_editable_memory(db, memory_id=memory_id)
     new_item = await db.scalar(
-        insert(MediaItem)
-        .values(
-            id=media_id,
-            memory_id=memory_id,
-            kind=MediaKind.IMAGE if stored_media.duration_s is None else MediaKind.VIDEO,
-            object_key=stored_media.object_key,
-            thumb_key=stored_media.thumb_key,
-            width=stored_media.width,
-            height=stored_media.height,
-            duration_s=stored_media.duration_s,
-            bytes=stored_media.byte_count,
-            position=select_next_position(memory_id) if position is None else position,
-        )
-        .on_conflict_do_nothing()
-        .returning(MediaItem)
+        INSERT_MEDIA_ITEM,
+        {
+            "id": media_id,
+            "target_memory_id": memory_id,
+            "kind": MediaKind.IMAGE if stored_media.duration_s is None else MediaKind.VIDEO,
+            "object_key": stored_media.object_key,
+            "thumb_key": stored_media.thumb_key,
+            "width": stored_media.width,
+            "height": stored_media.height,
+            "duration_s": stored_media.duration_s,
+            "bytes": stored_media.byte_count,
+            "requested_position": position,
+        },
     )
     if new_item is not None:
         await reconcile_with_media_items(db, memory=memory)

@@ -15,7 +15,7 @@ IS_CALLER_PARENT = Memory.child_id == any_(func.get_child_ids(Role.PARENT.value)
 LOCK_MEMORY = (
     select(Memory)
     .where(Memory.id == bindparam("memory_id"))
-    .with_for_update(key_share=True)
+    .with_for_update(key_share=True, of=Memory)
     .execution_options(populate_existing=True)
 )
 

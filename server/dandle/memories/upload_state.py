@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.clock import get_current_time
@@ -12,10 +12,12 @@ from dandle.memories.models import MAX_MEDIA_COUNT, Memory, MemoryType, UploadSt
 from dandle.notifications.live_updates import publish_memory_change
 from dandle.notifications.service import notify_new_memory
 
+SELECT_MEDIA_KINDS = select(MediaItem.kind).where(MediaItem.memory_id == bindparam("memory_id"))
+
 
 async def reconcile_with_media_items(db: AsyncSession, *, memory: Memory) -> None:
     """Call after each change to memory or to its items, while its row is locked."""
-    kinds = (await db.scalars(select(MediaItem.kind).where(MediaItem.memory_id == memory.id))).all()
+    kinds = (await db.scalars(SELECT_MEDIA_KINDS, {"memory_id": memory.id})).all()
     was_ready = memory.upload_state == UploadState.READY
     if not was_ready and len(kinds) < memory.media_count:
         memory.upload_state = UploadState.UPLOADING if kinds else UploadState.PENDING

@@ -75,6 +75,14 @@ async def test_follower_cannot_add_to_the_memory_of_another_author(parent, child
     assert response.status_code == 403
 
 
+async def test_authorship_is_checked_before_the_file_is_decoded(parent, child, contributor):
+    memory = await create_photo_memory(parent, child, visibility="all")
+
+    response = await upload_media(contributor, memory, b"not an image")
+
+    assert response.status_code == 403
+
+
 async def test_author_needs_can_add_to_add_an_item(child, contributor, execute_owner_sql):
     memory = await create_photo_memory(contributor, child)
     await execute_owner_sql("UPDATE memberships SET can_add = false WHERE role = 'family'")
