@@ -32,8 +32,8 @@ const INITIAL_SCREENS = [
   ['accept-invite', '/invites/*', '/invite/00000000'],
 ];
 
-const captureLoadStates = async (page, name, { failRequests }) => {
-  await page.getByRole('progressbar').first().waitFor();
+const captureLoadStates = async (page, name, { waitForRequest, failRequests }) => {
+  await waitForRequest();
   await captureScreenshot(page, `${name}-loading`);
 
   await failRequests();

@@ -1,4 +1,5 @@
 import { API_URL } from './addresses';
+import { expect } from './fixtures';
 
 // A `path` is a glob below API_URL. A later rule for the same path replaces an earlier one.
 
@@ -10,17 +11,19 @@ export const abortRequests = (page, path, routeOptions) =>
 
 /**
  * Leaves each request to `path` pending.
- * Returns `failRequests`, which answers those and all later ones with status 500.
+ * `waitForRequest` waits for the first. `failRequests` answers all, and later ones, with status 500.
  */
 export const holdRequests = async (page, path) => {
   const heldRoutes = [];
   await page.route(`${API_URL}${path}`, (route) => heldRoutes.push(route));
 
+  const waitForRequest = () => expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+
   const failRequests = async () => {
     await page.route(`${API_URL}${path}`, respondWithServerError);
     await Promise.all(heldRoutes.map(respondWithServerError));
   };
-  return { failRequests };
+  return { waitForRequest, failRequests };
 };
 
 export const goOffline = (page) => page.context().setOffline(true);
