@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
 import AppText from '../AppText';
 import MediaImage from '../media/MediaImage';
@@ -36,10 +37,10 @@ const MemoryDetailPlaceholder = ({ tile, error, onRetry }) => (
       {error ? (
         <QueryErrorNotice error={error} onRetry={onRetry} />
       ) : (
-        <>
+        <View accessible role="progressbar" aria-label="Loading" style={styles.lines}>
           <Skeleton height={16} />
           <Skeleton width="70%" height={16} />
-        </>
+        </View>
       )}
     </DetailCard>
   </ScrollView>
@@ -47,6 +48,7 @@ const MemoryDetailPlaceholder = ({ tile, error, onRetry }) => (
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  lines: { gap: SPACING.md },
 });
 
 export default MemoryDetailPlaceholder;
