@@ -27,9 +27,7 @@ const finishAddChild = async (page) => {
   await pressButton(page, 'Start the album');
 };
 
-test('an expecting parent signs up, writes a note and records the birth from Home', async ({
-  openApp,
-}) => {
+test('an expecting parent signs up, writes a note and records the birth', async ({ openApp }) => {
   const page = await openApp();
   await signUp(page, 'Mum');
   await enterChildName(page, 'Bean');
@@ -38,13 +36,13 @@ test('an expecting parent signs up, writes a note and records the birth from Hom
   await finishAddChild(page);
   await saveNewMemory(page, { story: 'The bag is packed' });
 
-  await pressButton(page, 'Has your baby arrived?');
+  await openScreen(page, 'Settings', 'Bean’s details');
+  await chooseRadio(page, 'Born');
   await fillField(page, 'Name or nickname', 'Noah');
   await chooseDate(page, 'Date of birth', getDateFromToday({ days: -2 }));
   await pressButton(page, 'Save');
 
   await expect(getButton(page, 'Noah, switch child')).toContainText('2 days');
-  await expect(page.getByText('Has your baby arrived?')).toBeHidden();
 });
 
 test('a parent adds a twin with the same dates and imports photos for both', async ({

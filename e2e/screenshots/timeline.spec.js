@@ -76,16 +76,6 @@ test('Home with a failed, an uploading and a pending memory', async ({ openApp }
   await captureScreenshot(page, 'home-queued');
 });
 
-test('Home at full term', async ({ openApp }) => {
-  const { parent, child } = await createParentWithChild({
-    name: 'Bean',
-    birth_date: null,
-    due_date: addCalendarDays(getToday(), 5),
-  });
-  await createMemory(parent, child, { taken_on: getToday(), story: 'The bag is packed.' });
-  await captureWithText(await openApp(parent), 'The bag is packed.', 'home-full-term');
-});
-
 test('Calendar and date view', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
   await getTiles(page).first().waitFor();

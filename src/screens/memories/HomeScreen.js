@@ -10,7 +10,6 @@ import InboxButton from '../../components/inbox/InboxButton';
 import RoundIconButton from '../../components/RoundIconButton';
 import Screen from '../../components/Screen';
 import Sheet from '../../components/Sheet';
-import BirthPrompt from '../../components/timeline/BirthPrompt';
 import CalendarButton from '../../components/timeline/CalendarButton';
 import MonthPicker from '../../components/timeline/MonthPicker';
 import OnThisDayCard from '../../components/timeline/OnThisDayCard';
@@ -75,7 +74,6 @@ const ChildTimeline = ({ child, navigation }) => {
         !isEmpty && <FloatingAddButton label="Add a memory" onPress={handleAddPress} />
       }
     >
-      <BirthPrompt child={child} />
       <UploadStatusBanner />
       <MemoryGrid
         list={list}
