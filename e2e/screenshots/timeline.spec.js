@@ -1,6 +1,6 @@
 import { addCalendarDays, getToday } from '../../src/utils/dates';
-import { createMember, createMemory, getDemoAccount, getSamplePhoto } from '../support/api';
-import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
+import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
+import { captureScreenshot } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { chooseRadio, getButton, getSheetButton } from '../support/controls';
