@@ -8,6 +8,7 @@ import {
   getButton,
   getHeading,
   openScreen,
+  openTab,
   pressButton,
 } from '../support/controls';
 import { createParentWithChild } from '../support/families';
@@ -41,6 +42,7 @@ test('an expecting parent signs up, writes a note and records the birth', async 
   await fillField(page, 'Name or nickname', 'Noah');
   await chooseDate(page, 'Date of birth', getDateFromToday({ days: -2 }));
   await pressButton(page, 'Save');
+  await openTab(page, 'Home');
 
   await expect(getButton(page, 'Noah, switch child')).toContainText('2 days');
 });
