@@ -32,6 +32,21 @@ const INITIAL_SCREENS = [
   ['accept-invite', '/invites/*', '/invite/00000000'],
 ];
 
+const PARENT = { displayName: 'Mum', nameSuffix: '' };
+const FOLLOWER = { displayName: 'Uncle Theo', nameSuffix: '-follower' };
+const FOLLOWER_SCREEN_NAMES = [
+  'albums',
+  'album',
+  'inbox',
+  'month-picker',
+  'search-results',
+  'home',
+  'memory',
+];
+
+const listViewers = (screenName) =>
+  FOLLOWER_SCREEN_NAMES.includes(screenName) ? [PARENT, FOLLOWER] : [PARENT];
+
 const captureLoadStates = async (page, name, { waitForRequest, failRequests }) => {
   await waitForRequest();
   await captureScreenshot(page, `${name}-loading`);
@@ -42,21 +57,25 @@ const captureLoadStates = async (page, name, { waitForRequest, failRequests }) =
 };
 
 NESTED_SCREENS.forEach(([name, requestPath, ...controlNames]) => {
-  test(`${name} while loading and after a server error`, async ({ openApp }) => {
-    const page = await openApp(await getDemoAccount('Mum'));
-    const heldRequests = await holdRequests(page, requestPath);
-    await openScreen(page, ...controlNames);
-    await captureLoadStates(page, name, heldRequests);
+  listViewers(name).forEach(({ displayName, nameSuffix }) => {
+    test(`${name}${nameSuffix} while loading and after a server error`, async ({ openApp }) => {
+      const page = await openApp(await getDemoAccount(displayName));
+      const heldRequests = await holdRequests(page, requestPath);
+      await openScreen(page, ...controlNames);
+      await captureLoadStates(page, `${name}${nameSuffix}`, heldRequests);
+    });
   });
 });
 
 INITIAL_SCREENS.forEach(([name, requestPath, path]) => {
-  test(`${name} while loading and after a server error`, async ({ openApp }) => {
-    let heldRequests;
-    const beforeLoad = async (newPage) => {
-      heldRequests = await holdRequests(newPage, requestPath);
-    };
-    const page = await openApp(await getDemoAccount('Mum'), { path, beforeLoad });
-    await captureLoadStates(page, name, heldRequests);
+  listViewers(name).forEach(({ displayName, nameSuffix }) => {
+    test(`${name}${nameSuffix} while loading and after a server error`, async ({ openApp }) => {
+      let heldRequests;
+      const beforeLoad = async (newPage) => {
+        heldRequests = await holdRequests(newPage, requestPath);
+      };
+      const page = await openApp(await getDemoAccount(displayName), { path, beforeLoad });
+      await captureLoadStates(page, `${name}${nameSuffix}`, heldRequests);
+    });
   });
 });
