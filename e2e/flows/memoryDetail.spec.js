@@ -1,11 +1,4 @@
-import {
-  callApi,
-  createAccount,
-  createChild,
-  createMemory,
-  getSamplePhoto,
-  getSampleVideo,
-} from '../support/api';
+import { callApi, createMemory, getSamplePhoto, getSampleVideo } from '../support/api';
 import {
   chooseMenuOption,
   getButton,
@@ -14,19 +7,20 @@ import {
   openScreen,
   openTab,
 } from '../support/controls';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { getTiles } from '../support/memories';
 
-let parent;
-let child;
-
-test.beforeEach(async () => {
-  parent = await createAccount();
-  child = await createChild(parent);
-});
-
-const deleteOnlyMemory = async (page) => {
+/** Opens a new family's only memory, as its author. */
+const openMemory = async (openApp, memoryFields) => {
+  const { parent, child } = await createParentWithChild();
+  const memory = await createMemory(parent, child, memoryFields);
+  const page = await openApp(parent);
   await getTiles(page).click();
+  return { page, parent, memory };
+};
+
+const deleteOpenMemory = async (page) => {
   await chooseMenuOption(page, 'More options', 'Delete memory');
   await getSheetButton(page, 'Delete').click();
   await expect(getHeading(page, 'No memories yet')).toBeVisible();
@@ -48,9 +42,7 @@ const pinchOpen = async (page) => {
 };
 
 test('a pinch zooms a photo in the full-screen viewer', async ({ openApp }) => {
-  await createMemory(parent, child, { files: [await getSamplePhoto()] });
-  const page = await openApp(parent);
-  await getTiles(page).click();
+  const { page } = await openMemory(openApp, { files: [await getSamplePhoto()] });
   await getButton(page, 'Photo 1 of 1, view full screen').click();
   const photo = page.getByRole('img', { name: 'Photo 1 of 1' }).last();
   const getPhotoWidth = async () => (await photo.boundingBox())?.width;
@@ -63,9 +55,7 @@ test('a pinch zooms a photo in the full-screen viewer', async ({ openApp }) => {
 
 test('the full-screen viewer moves from a photo to a video that can seek', async ({ openApp }) => {
   const files = [await getSamplePhoto(), await getSampleVideo({ duration_s: 60 })];
-  await createMemory(parent, child, { files });
-  const page = await openApp(parent);
-  await getTiles(page).click();
+  const { page } = await openMemory(openApp, { files });
 
   await getButton(page, 'Photo 1 of 2, view full screen').click();
   await getButton(page, 'Next').click();
@@ -76,9 +66,8 @@ test('the full-screen viewer moves from a photo to a video that can seek', async
 });
 
 test('Undo brings a deleted memory back', async ({ openApp }) => {
-  await createMemory(parent, child);
-  const page = await openApp(parent);
-  await deleteOnlyMemory(page);
+  const { page } = await openMemory(openApp);
+  await deleteOpenMemory(page);
 
   await getButton(page, 'Undo').click();
 
@@ -86,10 +75,9 @@ test('Undo brings a deleted memory back', async ({ openApp }) => {
 });
 
 test('a parent restores a memory from Recently deleted with its comments', async ({ openApp }) => {
-  const memory = await createMemory(parent, child);
+  const { page, parent, memory } = await openMemory(openApp);
   await callApi(parent, 'POST', `/memories/${memory.id}/comments`, { body: 'Best day yet.' });
-  const page = await openApp(parent);
-  await deleteOnlyMemory(page);
+  await deleteOpenMemory(page);
 
   await openScreen(page, 'Settings', 'Recently deleted');
   await expect(page.getByText('30 days left')).toBeVisible();
@@ -102,9 +90,8 @@ test('a parent restores a memory from Recently deleted with its comments', async
 });
 
 test('an erased memory cannot be restored', async ({ openApp }) => {
-  const memory = await createMemory(parent, child);
-  await callApi(parent, 'DELETE', `/memories/${memory.id}`);
-  const page = await openApp(parent);
+  const { page, parent, memory } = await openMemory(openApp);
+  await deleteOpenMemory(page);
   await openScreen(page, 'Settings', 'Recently deleted');
 
   await getButton(page, /^Erase Note/).click();
