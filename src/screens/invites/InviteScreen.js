@@ -15,19 +15,29 @@ import { useCachedChildren, useChild } from '../../hooks/useChildren';
 import { useCreateInviteMutation } from '../../hooks/useInvites';
 import { buildInviteShareContent } from '../../utils/invites';
 
+const DEFAULT_ROLE = 'family';
+
 const InviteScreen = ({ navigation, route }) => {
   const child = useChild(route.params.childId);
   const siblings = useCachedChildren().filter(
     (other) => other.role === 'parent' && other.id !== child.id,
   );
   const { sharing } = useDevice();
-  const [role, setRole] = useState(route.params.role ?? 'family');
+  const [role, setRole] = useState(route.params.role ?? DEFAULT_ROLE);
   const createMutation = useCreateInviteMutation(child.id);
 
   const handleCreatePress = () =>
     createMutation.mutate(role, {
       onSuccess: (invite) => sharing.shareText(buildInviteShareContent(invite, child)),
     });
+
+  const handleInviteAnotherPress = () => {
+    // Friends are often invited in a row, but parent rights must never carry over unnoticed.
+    if (role === 'parent') {
+      setRole(DEFAULT_ROLE);
+    }
+    createMutation.reset();
+  };
 
   if (createMutation.isSuccess) {
     return (
@@ -55,7 +65,7 @@ const InviteScreen = ({ navigation, route }) => {
           variant="plainText"
           icon="account-plus"
           label="Invite someone else"
-          onPress={createMutation.reset}
+          onPress={handleInviteAnotherPress}
         />
       </Screen>
     );

@@ -67,3 +67,15 @@ test('a created invite leads to one with the same role for a sibling', async () 
 
   expect(onNavigate).toHaveBeenCalledWith('Invite', { childId: 'child-2', role: 'friend' });
 });
+
+test.each([
+  ['parent', 'Family'],
+  ['friend', 'Friend'],
+])('after an invite with role=%s, the next one starts as %s', async (role, expectedLabel) => {
+  await renderInvite({ role });
+  await pressButton('Create and share invite');
+
+  await pressButton('Invite someone else');
+
+  expect(await screen.findByRole('radio', { name: expectedLabel })).toBeChecked();
+});
