@@ -1,14 +1,15 @@
 import { formatDayAndMonth, getDateOfTimestamp } from './dates';
 
 const LINK_PATTERN = /\/invite\/([0-9a-z]{4}-?[0-9a-z]{4})/i;
-const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
+const LABELLED_CODE_PATTERN = /\bcode:?\s+([0-9a-z]{4}-?[0-9a-z]{4})\b/i;
+const SEPARATOR_PATTERN = /[\s.\u2010-\u2015-]/g;
 
 /** Eight characters of Crockford's base 32 alphabet. */
 export const INVITE_CODE_PATTERN = /^[0-9A-HJKMNP-TV-Z]{8}$/;
 
-/** Returns the code in `text`, which is a typed code, a link or a whole share message. */
+/** Returns the code in `text`, which is a typed code, a link, or all or part of a share message. */
 export const normalizeInviteCode = (text) =>
-  (LINK_PATTERN.exec(text)?.[1] ?? text)
+  (LINK_PATTERN.exec(text)?.[1] ?? LABELLED_CODE_PATTERN.exec(text)?.[1] ?? text)
     .replace(SEPARATOR_PATTERN, '')
     .toUpperCase()
     .replace(/O/g, '0')

@@ -11,6 +11,10 @@ test.each([
   ['IiLl2345', '11112345'],
   ['https://dandle.test/invite/K7M29QX0?utm_source=chat', 'K7M29QX0'],
   ['dandle://invite/k7m2-9qx0', 'K7M29QX0'],
+  ['K7M2-9QX0. ', 'K7M29QX0'],
+  ['Code: K7M29QX0', 'K7M29QX0'],
+  ['Or enter the code K7M2-9QX0 in the app.', 'K7M29QX0'],
+  ['Use this code tomorrow: https://dandle.test/invite/K7M29QX0', 'K7M29QX0'],
   [buildInviteShareContent(buildInvite(), buildChild()).message, 'K7M29QX0'],
 ])('reads %j as %s', (text, expectedCode) => {
   expect(inviteCodeSchema.parse({ code: text })).toEqual({ code: expectedCode });
