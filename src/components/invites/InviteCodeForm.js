@@ -7,10 +7,10 @@ import FormTextField from '../FormTextField';
 import InvitePanel from './InvitePanel';
 
 /** Calls `onSubmit` with the normalized code. */
-const InviteCodeForm = ({ onSubmit }) => {
+const InviteCodeForm = ({ initialCode, onSubmit }) => {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(inviteCodeSchema),
-    defaultValues: { code: '' },
+    defaultValues: { code: initialCode },
   });
   const handleContinue = handleSubmit(({ code }) => onSubmit(code));
 

@@ -39,6 +39,17 @@ test('a short code shows its error under the field', async () => {
   expect(await screen.findByText('An invite code has 8 letters and numbers.')).toBeOnTheScreen();
 });
 
+test('a mistyped code stays in the field to be corrected', async () => {
+  apiMock.onGet('/invites/K7M29QX8').reply(410, { code: 'invite_invalid' });
+  await renderScreen(AcceptInviteScreen);
+  await fillField('Invite code', 'k7m29qx8');
+  await pressButton('Continue');
+
+  await pressButton('Enter another code');
+
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M2-9QX8');
+});
+
 test('accepting selects the child and opens Home', async () => {
   const { onNavigate } = await renderInvite();
 
