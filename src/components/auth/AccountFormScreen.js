@@ -14,11 +14,13 @@ const AccountFormScreen = ({
   mutation,
   onSubmit,
   onBack,
+  headerRight,
   children,
 }) => (
   <Screen
     background="gradient"
     onLeadingPress={onBack}
+    headerRight={headerRight}
     offlineMessage="You’re offline. Connect to carry on."
     contentStyle={styles.inset}
     footerStyle={styles.inset}

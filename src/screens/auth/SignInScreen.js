@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import { EmailField, PasswordField } from '../../components/auth/accountFields';
 import BrandHeading from '../../components/auth/BrandHeading';
 import PendingInviteCard from '../../components/auth/PendingInviteCard';
+import PhoneCodeButton from '../../components/auth/PhoneCodeButton';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -32,7 +33,7 @@ const SignInScreen = ({ navigation }) => {
     mutation: signInMutation,
   });
 
-  const handleSignUp = () => navigation.navigate('SignUp');
+  const handleSignUp = () => navigation.navigate('SignUp', { email: getValues('email') });
   const handleForgotPassword = () =>
     navigation.navigate('ForgotPassword', { email: getValues('email') });
 
@@ -65,14 +66,7 @@ const SignInScreen = ({ navigation }) => {
         mutation={signInMutation}
         onPress={submitForm}
       />
-      {methods.phone_code && (
-        <Button
-          variant="secondary"
-          icon="cellphone-message"
-          label="Use a phone code"
-          onPress={() => navigation.navigate('PhoneNumber')}
-        />
-      )}
+      <PhoneCodeButton />
       {!hasPendingInvite && (
         <Touchable onPress={handleSignUp} style={styles.signUp}>
           <AppText variant="bodyMedium" align="center">

@@ -4,13 +4,14 @@ import {
   NewPasswordField,
 } from '../../components/auth/accountFields';
 import AccountFormScreen from '../../components/auth/AccountFormScreen';
+import PhoneCodeButton from '../../components/auth/PhoneCodeButton';
 import { useSignUpMutation } from '../../hooks/useAuth';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { signUpSchema } from '../../schemas/accountSchemas';
 import { useHasPendingInvite } from '../../stores/pendingDestinationStore';
 
-const SignUpScreen = () => {
+const SignUpScreen = ({ route }) => {
   const isShortWindow = useIsShortWindow();
   const message = useHasPendingInvite()
     ? 'Your invite will open as soon as you’re in.'
@@ -18,7 +19,7 @@ const SignUpScreen = () => {
   const signUpMutation = useSignUpMutation();
   const { control, submitForm, getNextFieldProps, lastFieldProps } = useMutationForm({
     schema: signUpSchema,
-    defaultValues: { display_name: '', email: '', password: '' },
+    defaultValues: { display_name: '', email: route.params.email, password: '' },
     mutation: signUpMutation,
     fieldsByErrorCode: { email_taken: 'email' },
   });
@@ -31,6 +32,7 @@ const SignUpScreen = () => {
       submitLabel="Create account"
       mutation={signUpMutation}
       onSubmit={submitForm}
+      headerRight={<PhoneCodeButton compact />}
     >
       <DisplayNameField control={control} {...getNextFieldProps('email')} />
       <EmailField control={control} {...getNextFieldProps('password')} />

@@ -98,5 +98,14 @@ test('a pending invite offers sign-up first', async () => {
   await pressButton('Create an account');
 
   expect(screen.getByRole('heading', { name: 'You have an invite' })).toBeOnTheScreen();
-  expect(onNavigate).toHaveBeenCalledWith('SignUp', undefined);
+  expect(onNavigate).toHaveBeenCalledWith('SignUp', { email: '' });
+});
+
+test('a typed email is passed on to sign-up', async () => {
+  const { onNavigate } = await renderSignIn();
+  await fillField('Email', 'nana@example.com');
+
+  await pressButton(/Create an account/);
+
+  expect(onNavigate).toHaveBeenCalledWith('SignUp', { email: 'nana@example.com' });
 });
