@@ -1,14 +1,18 @@
+import { useWatch } from 'react-hook-form';
+
 import Button from '../../components/Button';
 import ChildDateFields from '../../components/children/ChildDateFields';
 import ChildNameField from '../../components/children/ChildNameField';
 import ChildPhotoButton from '../../components/children/ChildPhotoButton';
 import ChildSexField from '../../components/children/ChildSexField';
 import EditFormScreen from '../../components/EditFormScreen';
+import Notice from '../../components/Notice';
 import SectionTitle from '../../components/SectionTitle';
 import { useSetChildPhotoMutation } from '../../hooks/useChildPhoto';
 import { useChild, useUpdateChildMutation } from '../../hooks/useChildren';
 import { useEditForm } from '../../hooks/useEditForm';
 import { childSchema, getChildFormValues } from '../../schemas/childSchema';
+import { formatDate } from '../../utils/dates';
 
 const EditChildScreen = ({ navigation, route }) => {
   const { childId, isBorn } = route.params;
@@ -22,6 +26,7 @@ const EditChildScreen = ({ navigation, route }) => {
     mutation: useUpdateChildMutation(childId),
     successMessage: 'The details are saved.',
   });
+  const isBornSelected = useWatch({ control: form.control, name: 'isBorn' });
 
   return (
     <EditFormScreen title={`${child.name}’s details`} form={form}>
@@ -36,6 +41,12 @@ const EditChildScreen = ({ navigation, route }) => {
       <ChildNameField control={form.control} returnKeyType="done" />
       <SectionTitle>Arrival</SectionTitle>
       <ChildDateFields control={form.control} />
+      {child.birth_date !== null && !isBornSelected && (
+        <Notice
+          tone="warning"
+          message={`Saving will remove ${child.name}’s date of birth, ${formatDate(child.birth_date)}. For a new baby, tap the name on Home and add a child.`}
+        />
+      )}
       <SectionTitle>Girl or boy</SectionTitle>
       <ChildSexField control={form.control} />
       <Button

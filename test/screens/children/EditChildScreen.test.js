@@ -39,6 +39,14 @@ test('the isBorn param preselects Born for an expected baby', async () => {
   expect(screen.getByRole('radio', { name: 'Born' })).toBeChecked();
 });
 
+test('choosing Expecting for a born child warns that the birth date is removed', async () => {
+  await renderEditChild({ birth_date: '2024-03-14' });
+
+  await pressControl('radio', 'Expecting');
+
+  expect(screen.getByText(/remove Mia’s date of birth, 14 March 2024/)).toBeOnTheScreen();
+});
+
 test('saving keeps a co-parent’s edit of another field', async () => {
   await renderEditChild();
   await fillField('Name or nickname', 'Amelia');
