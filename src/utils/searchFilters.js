@@ -28,3 +28,14 @@ export const formatSearchSummary = (filters, searchedChildren, album) =>
   ]
     .filter(Boolean)
     .join(' · ');
+
+/** Suggests a change to the narrowest filter of a search that found nothing. */
+export const getEmptySearchHint = ({ search_text: text, album_id: albumId, from, to }) => {
+  if (text) {
+    return 'Check the spelling, or try fewer words.';
+  }
+  if (from || to) {
+    return 'Try a wider range of dates.';
+  }
+  return albumId ? 'Try another album, or any album.' : 'There are no memories to search yet.';
+};

@@ -1,4 +1,3 @@
-import { useAlbumsOfChildren } from '../../hooks/useAlbums';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { toAlbumOption } from '../albums/AlbumPickerSheet';
 import ListCard from '../ListCard';
@@ -8,10 +7,9 @@ import SectionTitle from '../SectionTitle';
 
 const ANY_ALBUM_OPTION = { value: null, label: 'Any album', icon: 'image-album', tone: 'note' };
 
-/** Selects one album of `searchedChildren`, or none. Renders nothing while they have no albums. */
-const AlbumFilter = ({ searchedChildren, albumId, onChange }) => {
+/** Selects one of the `albums` of `searchedChildren`, or none. Renders nothing without albums. */
+const AlbumFilter = ({ searchedChildren, albums, albumId, onChange }) => {
   const sheet = useDisclosure();
-  const albums = useAlbumsOfChildren(searchedChildren.map((child) => child.id));
   const title = albums.find((album) => album.id === albumId)?.title ?? ANY_ALBUM_OPTION.label;
 
   const albumOptions = albums.map((album) => {

@@ -5,7 +5,11 @@ import Screen from '../../components/Screen';
 import { useAlbumsOfChildren } from '../../hooks/useAlbums';
 import { useCachedChildren } from '../../hooks/useChildren';
 import { useSearchResultList } from '../../hooks/useMemoryList';
-import { formatSearchSummary, getSearchedChildren } from '../../utils/searchFilters';
+import {
+  formatSearchSummary,
+  getEmptySearchHint,
+  getSearchedChildren,
+} from '../../utils/searchFilters';
 
 const SearchResultsScreen = ({ navigation, route }) => {
   const { filters } = route.params;
@@ -38,7 +42,7 @@ const SearchResultsScreen = ({ navigation, route }) => {
           <EmptyState
             illustration="search"
             title="No memories found"
-            message="Try fewer words or a wider range of dates."
+            message={getEmptySearchHint(filters)}
             actionLabel="Change search"
             onAction={navigation.goBack}
           />

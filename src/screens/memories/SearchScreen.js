@@ -9,6 +9,7 @@ import ChildFilter from '../../components/search/ChildFilter';
 import SectionTitle from '../../components/SectionTitle';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
+import { useAlbumsOfChildren } from '../../hooks/useAlbums';
 import { useCachedChildren, useSelectedChild } from '../../hooks/useChildren';
 import { useToday } from '../../hooks/useToday';
 import { searchSchema } from '../../schemas/searchSchema';
@@ -33,7 +34,10 @@ const SearchScreen = ({ navigation }) => {
     startDate: null,
     endDate: null,
   });
-  const { data: filters, error } = searchSchema.safeParse(values);
+  const searchedChildren = getSearchedChildren(children, values.childIds);
+  const albums = useAlbumsOfChildren(searchedChildren.map((child) => child.id));
+  const albumId = albums.some(({ id }) => id === values.albumId) ? values.albumId : null;
+  const { data: filters, error } = searchSchema.safeParse({ ...values, albumId });
   const fieldErrors = error ? z.flattenError(error).fieldErrors : {};
 
   const changeValues = (changes) => setValues((current) => ({ ...current, ...changes }));
@@ -76,7 +80,7 @@ const SearchScreen = ({ navigation }) => {
           <ChildFilter
             options={children}
             childIds={values.childIds}
-            onChange={(childIds) => changeValues({ childIds, albumId: null })}
+            onChange={(childIds) => changeValues({ childIds })}
           />
         </>
       )}
@@ -107,9 +111,10 @@ const SearchScreen = ({ navigation }) => {
       )}
 
       <AlbumFilter
-        searchedChildren={getSearchedChildren(children, values.childIds)}
-        albumId={values.albumId}
-        onChange={(albumId) => changeValues({ albumId })}
+        searchedChildren={searchedChildren}
+        albums={albums}
+        albumId={albumId}
+        onChange={(id) => changeValues({ albumId: id })}
       />
     </Screen>
   );

@@ -49,3 +49,14 @@ test('without results, Change search returns to the form', async () => {
 
   expect(getCurrentRouteName()).toBe('Previous');
 });
+
+test.each([
+  [{ search_text: 'dukc' }, 'Check the spelling, or try fewer words.'],
+  [{ to: '2024-01-01' }, 'Try a wider range of dates.'],
+  [{ album_id: 'album-1' }, 'Try another album, or any album.'],
+  [{}, 'There are no memories to search yet.'],
+])('without results for %j, the hint is %j', async (filters, expectedHint) => {
+  await renderResults([], { child_id: [], ...filters });
+
+  expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
+});

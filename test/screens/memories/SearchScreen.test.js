@@ -55,6 +55,14 @@ test.each([
   expect(await submitSearch()).toEqual({ child_id: expectedIds });
 });
 
+test('the album stays when another child is added to the search', async () => {
+  await chooseAlbum();
+
+  await pressControl('checkbox', 'Leo');
+
+  expect(await submitSearch()).toMatchObject({ album_id: 'album-1' });
+});
+
 test('an album is dropped when its child is no longer searched', async () => {
   await chooseAlbum();
 
