@@ -10,6 +10,7 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 import { mergeDraftWithAnswer } from '../../utils/recordBook';
 import AppText from '../AppText';
 import Button from '../Button';
+import HeaderTitle from '../HeaderTitle';
 import Notice from '../Notice';
 import Screen from '../Screen';
 import AnswerConflict from './AnswerConflict';
@@ -80,6 +81,10 @@ const AnswerEditor = ({ child, entry, onDone }) => {
     <Button label="Keep both" onPress={handleKeepBoth} />
   ) : (
     <>
+      {/* Under the field, a long answer would push this message out of view. */}
+      {isSubmitted && validation.error && (
+        <Notice tone="error" message={validation.error.issues[0].message} />
+      )}
       {hasStorageFailed && <Notice tone="error" message={STORAGE_FAILURE_MESSAGE} />}
       {saveMutation.error && (
         <Notice
@@ -100,7 +105,7 @@ const AnswerEditor = ({ child, entry, onDone }) => {
     <Screen
       // The form and the conflict view each start at the top of the scroll view.
       key={hasConflict ? 'conflict' : 'form'}
-      title={entry.section}
+      headerLeft={<HeaderTitle title={entry.section} subtitle={child.name} />}
       headerRight={!hasConflict && menu}
       offlineMessage="You’re offline. Your draft stays on this phone."
       footer={footer}
@@ -116,11 +121,7 @@ const AnswerEditor = ({ child, entry, onDone }) => {
           onKeepDraft={() => saveOverRevision(answer.revision)}
         />
       ) : (
-        <AnswerFields
-          child={child}
-          editor={editor}
-          textError={isSubmitted ? validation.error?.issues[0].message : undefined}
-        />
+        <AnswerFields child={child} editor={editor} />
       )}
     </Screen>
   );

@@ -22,7 +22,7 @@ const getTextHint = (text) => {
 };
 
 /** The text, date and photo of `editor`, the result of `useAnswerDraft`. */
-const AnswerFields = ({ child, editor, textError }) => {
+const AnswerFields = ({ child, editor }) => {
   const today = useToday();
   const { draft, photo, updateDraft, setPhoto, removePhoto } = editor;
 
@@ -34,7 +34,6 @@ const AnswerFields = ({ child, editor, textError }) => {
         placeholder={`Tell it the way you’d tell ${child.name} one day…`}
         value={draft.text}
         onChangeText={(text) => updateDraft({ text })}
-        error={textError}
         hint={getTextHint(draft.text)}
         inputStyle={styles.input}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/Card';
+import HeaderTitle from '../../components/HeaderTitle';
 import IconTile from '../../components/IconTile';
 import QueryBoundary from '../../components/QueryBoundary';
 import QuestionCard from '../../components/recordBook/QuestionCard';
@@ -9,11 +10,13 @@ import Screen from '../../components/Screen';
 import { getSectionStyle } from '../../constants/recordSections';
 import { SPACING } from '../../constants/theme';
 import { useHasAnswerDraft } from '../../hooks/useAnswerDraft';
+import { useChild } from '../../hooks/useChildren';
 import { useRecordBookQuery } from '../../hooks/useRecordBook';
 import { getSectionEntries } from '../../utils/recordBook';
 
 const RecordSectionScreen = ({ navigation, route }) => {
   const { childId, section } = route.params;
+  const child = useChild(childId);
   const recordBookQuery = useRecordBookQuery(childId);
   const hasDraft = useHasAnswerDraft(childId);
 
@@ -38,7 +41,7 @@ const RecordSectionScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title={section}
+      headerLeft={<HeaderTitle title={section} subtitle={child.name} />}
       offlineMessage="You’re offline. You can still write a draft."
       onRefresh={recordBookQuery.refetch}
     >

@@ -23,6 +23,12 @@ const addPhoto = async () => {
 const mockUpload = (device, status, body) =>
   device.uploader.sendFile.mockResolvedValue({ status, body: JSON.stringify(body) });
 
+test('names the child whose book it is', async () => {
+  await renderAnswerScreen();
+
+  expect(screen.getByText('Mia')).toBeOnTheScreen();
+});
+
 test('saves the trimmed text and the date', async () => {
   const fields = { text: 'From a song.', answered_on: '2024-03-16' };
   apiMock.onPut(buildAnswerPath('none')).reply(200, buildRecordAnswer(fields));
@@ -54,6 +60,7 @@ test('refuses more than 2,000 characters', async () => {
   await pressButton('Save answer');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/characters or fewer/);
+  expect(screen.getByText('1 character too many')).toBeOnTheScreen();
   expect(apiMock.history.put).toEqual([]);
 });
 

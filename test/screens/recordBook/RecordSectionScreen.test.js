@@ -22,6 +22,14 @@ test('lists only the questions of its section, with their answers', async () => 
   expect(screen.queryByText('How did the news come?')).not.toBeOnTheScreen();
 });
 
+test('names the child whose book it is', async () => {
+  mockRecordBook();
+
+  await renderSection();
+
+  expect(await screen.findByText('Mia')).toBeOnTheScreen();
+});
+
 test('opens a question', async () => {
   mockRecordBook();
   const { onNavigate } = await renderSection();
