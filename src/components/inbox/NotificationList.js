@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useNewNotificationIds } from '../../hooks/useNewNotificationIds';
+import { useOpenTimeline } from '../../hooks/useOpenTimeline';
 import EmptyState from '../EmptyState';
 import NotificationPermissionNotice from '../NotificationPermissionNotice';
 import PagedList from '../PagedList';
@@ -11,6 +12,7 @@ import NotificationRow from './NotificationRow';
 /** The loaded pages of `useNotificationsQuery`. Showing them marks them as read. */
 const NotificationList = ({ query }) => {
   const navigation = useNavigation();
+  const openTimeline = useOpenTimeline();
   const newIds = useNewNotificationIds(query.data);
 
   const handleMemoryPress = ({ id }) => navigation.navigate('MemoryDetail', { memoryId: id });
@@ -23,6 +25,7 @@ const NotificationList = ({ query }) => {
           notification={item}
           isNew={newIds.has(item.id)}
           onMemoryPress={handleMemoryPress}
+          onTimelinePress={() => openTimeline(item.child_id)}
         />
       )}
       ListHeaderComponent={

@@ -5,6 +5,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import { describeNotification } from '../../utils/notificationText';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
+import Button from '../Button';
 import Card from '../Card';
 import MemoryThumbnail from '../media/MemoryThumbnail';
 import Touchable from '../Touchable';
@@ -13,10 +14,11 @@ const AVATAR_SIZE = 44;
 const PREVIEW_SIZE = 48;
 
 /** One inbox entry. A batch shows its latest memories below the sentence, each one a button. */
-const NotificationRow = ({ notification, isNew, onMemoryPress }) => {
+const NotificationRow = ({ notification, isNew, onMemoryPress, onTimelinePress }) => {
   const { actor, action } = describeNotification(notification);
   const { memories, comment_body: commentBody } = notification;
   const isBatch = memories.length > 1;
+  const remainingCount = notification.memory_count - memories.length;
 
   return (
     <Card style={styles.card}>
@@ -54,6 +56,14 @@ const NotificationRow = ({ notification, isNew, onMemoryPress }) => {
             </Touchable>
           ))}
         </View>
+      )}
+      {remainingCount > 0 && (
+        <Button
+          compact
+          variant="tonal"
+          label={`See ${remainingCount} more on the timeline`}
+          onPress={onTimelinePress}
+        />
       )}
     </Card>
   );

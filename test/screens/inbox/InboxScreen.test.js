@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import InboxScreen from '../../../src/screens/inbox/InboxScreen';
+import { useSelectedChildStore } from '../../../src/stores/selectedChildStore';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { buildNotification } from '../../support/builders/sharing';
 import { createFakeDevice } from '../../support/fakes';
@@ -48,6 +49,18 @@ test('each preview of a batch opens its own memory', async () => {
   await pressButton('Open memory 2 of 2');
 
   expect(onNavigate).toHaveBeenCalledWith('MemoryDetail', { memoryId: 'memory-2' });
+});
+
+test('a batch with more memories than previews leads to its child’s timeline', async () => {
+  const memories = [...buildNotification().memories, PHOTO];
+  const { onNavigate } = await renderInbox([
+    buildNotification({ child_id: 'child-2', memory_count: 7, memories }),
+  ]);
+
+  await pressButton('See 5 more on the timeline');
+
+  expect(onNavigate).toHaveBeenCalledWith('Main', { screen: 'Home' });
+  expect(useSelectedChildStore.getState().childId).toBe('child-2');
 });
 
 test('opening the inbox marks its notifications read', async () => {
