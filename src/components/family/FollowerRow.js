@@ -69,6 +69,7 @@ const FollowerRow = ({ child, membership }) => {
         visible={rolePicker.visible}
         onDismiss={rolePicker.close}
         title={`What ${name} sees`}
+        subtitle="To make them a co-parent, remove them first, then send a new co-parent invite."
         options={ROLE_OPTIONS}
         value={role}
         onSelect={(value) => handleChange({ role: value })}

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import FamilyScreen from '../../../src/screens/family/FamilyScreen';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
@@ -72,6 +73,14 @@ test('a follower can be changed from family to friend', async () => {
   expect(getRequestBodies('patch', '/memberships/membership-3')).toEqual([{ role: 'friend' }]);
 });
 
+test('the role picker says how a follower becomes a co-parent', async () => {
+  await renderFamily();
+
+  await pressButton('Grandma, Family, change role');
+
+  expect(await screen.findByText(/send a new co-parent invite/)).toBeOnTheScreen();
+});
+
 test('a confirmed removal takes the follower off the list', async () => {
   apiMock.onDelete('/memberships/membership-3').reply(204);
   await renderFamily();
@@ -128,4 +137,15 @@ test('an open invite can be revoked', async () => {
   await pressButton('Revoke');
 
   expect(await screen.findByText('Invite revoked')).toBeOnTheScreen();
+});
+
+test('the offline banner replaces the notice about invites that did not load', async () => {
+  mockMemberships([buildMembership()]);
+  apiMock.onGet('/children/child-1/invites').networkError();
+  await renderScreen(FamilyScreen);
+  await screen.findByText(/can’t reach Dandle/);
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.queryByText(/can’t reach Dandle/)).not.toBeOnTheScreen();
 });
