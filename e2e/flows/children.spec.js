@@ -28,11 +28,19 @@ test('a new account adds a child and reaches an empty timeline', async ({ openAp
   await expect(page.getByText('No memories yet. Add the first one.')).toBeVisible();
 });
 
-test('a child added west of UTC is stored with the chosen birth date and photo', async ({
-  openApp,
-}) => {
+test('a child added west of UTC is stored with the chosen birth date', async ({ openApp }) => {
   const account = await createAccount();
   const page = await openApp(account, { timezoneId: 'America/Los_Angeles' });
+
+  await fillStepsUntilPhoto(page);
+  await pressButton(page, 'Start the album');
+
+  await expect.poll(() => getFirstChild(account)).toMatchObject({ birth_date: '2024-07-22' });
+});
+
+test('a new child is stored with the chosen photo', async ({ openApp }) => {
+  const account = await createAccount();
+  const page = await openApp(account);
 
   await fillStepsUntilPhoto(page);
   await pressButton(page, 'Add a photo');
@@ -42,7 +50,7 @@ test('a child added west of UTC is stored with the chosen birth date and photo',
 
   await expect
     .poll(() => getFirstChild(account))
-    .toMatchObject({ birth_date: '2024-07-22', photo: { id: expect.any(String) } });
+    .toMatchObject({ photo: { id: expect.any(String) } });
 });
 
 test('a parent records the birth of an expected baby', async ({ openApp }) => {

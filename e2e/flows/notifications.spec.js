@@ -5,9 +5,7 @@ import { createFamily } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { getAlertBodies, openConnectedApp } from '../support/sharingSteps';
 
-test('a family photo gives the member one notification, which opens the memory', async ({
-  openApp,
-}) => {
+test('a family photo gives the member one notification', async ({ openApp }) => {
   const { parent, member } = await createFamily();
   const memberPage = await openConnectedApp(openApp, member);
   const parentPage = await openApp(parent);
@@ -19,10 +17,19 @@ test('a family photo gives the member one notification, which opens the memory',
 
   await expect(memberPage.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
   await expect.poll(() => getAlertBodies(memberPage)).toEqual(['Mum added a photo of Mia']);
-  await memberPage.evaluate(() =>
+});
+
+test('a tapped alert opens its memory', async ({ openApp }) => {
+  const { parent, child, member } = await createFamily();
+  const page = await openConnectedApp(openApp, member);
+  await createMemory(parent, child, { taken_on: '2024-05-10' });
+  await expect.poll(() => getAlertBodies(page)).toHaveLength(1);
+
+  await page.evaluate(() =>
     window.dandleNotifications.tapNotification(window.dandleNotifications.shown[0]),
   );
-  await expect(getHeading(memberPage, '10 May 2024')).toBeVisible();
+
+  await expect(getHeading(page, '10 May 2024')).toBeVisible();
 });
 
 test('with new memories switched off, the timeline updates and no notification arrives', async ({
@@ -58,23 +65,36 @@ test('a batch updates one notification without a second alert', async ({ openApp
   expect(await getAlertBodies(page)).toHaveLength(1);
 });
 
-test('a like and a comment show on the memory and notify its author', async ({ openApp }) => {
-  const { parent, child, member } = await createFamily();
-  const memory = await createMemory(parent, child, { files: [await getSamplePhoto()] });
-  const parentPage = await openConnectedApp(openApp, parent);
-  const memberPage = await openApp(member, { path: `/memories/${memory.id}` });
+test.describe('a member’s reaction to a photo', () => {
+  let authorPage;
+  let memberPage;
 
-  await pressButton(memberPage, 'Like, 0 likes');
-  await fillField(memberPage, 'Add a comment', 'That little hat!');
-  await pressButton(memberPage, 'Send comment');
+  test.beforeEach(async ({ openApp }) => {
+    const { parent, child, member } = await createFamily();
+    const memory = await createMemory(parent, child, { files: [await getSamplePhoto()] });
+    authorPage = await openConnectedApp(openApp, parent);
+    memberPage = await openApp(member, { path: `/memories/${memory.id}` });
+  });
 
-  await expect(memberPage.getByRole('button', { name: 'Unlike, 1 like' })).toBeVisible();
-  await expect.poll(() => getAlertBodies(parentPage)).toHaveLength(2);
-  await pressButton(parentPage, 'Notifications, 2 unread');
-  await expect(parentPage.getByText('Grandma liked your photo of Mia')).toBeVisible();
-  await pressButton(parentPage, 'Grandma commented on your photo of Mia');
-  await expect(parentPage.getByRole('button', { name: 'Like, 1 like' })).toBeVisible();
-  await expect(parentPage.getByText('That little hat!', { exact: true })).toBeVisible();
+  test('a like reaches the author', async () => {
+    await pressButton(memberPage, 'Like, 0 likes');
+
+    await expect(memberPage.getByRole('button', { name: 'Unlike, 1 like' })).toBeVisible();
+    await expect.poll(() => getAlertBodies(authorPage)).toHaveLength(1);
+    await pressButton(authorPage, 'Notifications, 1 unread');
+    await pressButton(authorPage, 'Grandma liked your photo of Mia');
+    await expect(authorPage.getByRole('button', { name: 'Like, 1 like' })).toBeVisible();
+  });
+
+  test('a comment reaches the author', async () => {
+    await fillField(memberPage, 'Add a comment', 'That little hat!');
+    await pressButton(memberPage, 'Send comment');
+
+    await expect.poll(() => getAlertBodies(authorPage)).toHaveLength(1);
+    await pressButton(authorPage, 'Notifications, 1 unread');
+    await pressButton(authorPage, 'Grandma commented on your photo of Mia');
+    await expect(authorPage.getByText('That little hat!', { exact: true })).toBeVisible();
+  });
 });
 
 test('opening the inbox clears the badge', async ({ openApp }) => {

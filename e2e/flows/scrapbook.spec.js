@@ -45,6 +45,14 @@ const answerEveryQuestion = async (parent, child) => {
   }
 };
 
+const exportOneAnswer = async (openApp, answer) => {
+  const { parent, child } = await createParentWithChild();
+  await saveAnswer(parent, child, 'arrival-name', answer);
+  const page = await openApp(parent);
+  await openScrapbook(page);
+  return exportScrapbookHtml(page);
+};
+
 test('the pages follow the cover in the order of the questions', async ({ openApp }) => {
   const { parent, child } = await createParentWithChild();
   await saveAnswer(parent, child, 'words-first-word', { text: 'Duck.' });
@@ -59,19 +67,22 @@ test('the pages follow the cover in the order of the questions', async ({ openAp
   await expect(page.getByText('2 of 3')).toBeVisible();
 });
 
-test('the PDF needs no network, and shows markup as text', async ({ openApp, page: printPage }) => {
-  const text = '<b>Tom</b> & "Jo"';
-  const { parent, child } = await createParentWithChild();
-  await saveAnswer(parent, child, 'arrival-name', { text, photo: await getSamplePhoto() });
-  const page = await openApp(parent);
-  await openScrapbook(page);
+test('the PDF has its photos and fonts with no network', async ({ openApp, page: printPage }) => {
+  const html = await exportOneAnswer(openApp, { text: 'Duck.', photo: await getSamplePhoto() });
   await goOffline(printPage);
 
-  await printPage.setContent(await exportScrapbookHtml(page));
+  await printPage.setContent(html);
 
-  await expect(printPage.getByText(text)).toBeVisible();
   await expect(printPage.locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
   expect((await printPage.pdf()).toString('latin1')).toMatch(/FontName \/\w+\+Fraunces/);
+});
+
+test('the PDF shows markup as text', async ({ openApp, page: printPage }) => {
+  const text = '<b>Tom</b> & "Jo"';
+
+  await printPage.setContent(await exportOneAnswer(openApp, { text }));
+
+  await expect(printPage.getByText(text)).toBeVisible();
 });
 
 test('each page of a full book prints whole on one sheet', async ({ openApp, page: printPage }) => {

@@ -23,9 +23,7 @@ const chooseRange = async (page, startDate, endDate) => {
   await chooseDate(page, 'End date', endDate);
 };
 
-test('a photo taken on 10 May 2024 is under May 2024 and in that day’s date view', async ({
-  openApp,
-}) => {
+test('a photo taken late on 10 May 2024 is under May 2024', async ({ openApp }) => {
   const page = await openApp(parent, { timezoneId: 'America/Los_Angeles' });
   await getButton(page, 'Add a memory').click();
   await chooseFiles(page, [await getSamplePhoto({ captured_at: '2024-05-10T23:04:00' })]);
@@ -34,12 +32,20 @@ test('a photo taken on 10 May 2024 is under May 2024 and in that day’s date vi
 
   await expect(getHeading(page, 'May 2024')).toBeVisible();
   await expect(getTiles(page)).toHaveAccessibleName('Photo, 10 May 2024');
+});
+
+test('the date view shows only the memories of the chosen day', async ({ openApp }) => {
+  await Promise.all(
+    ['2024-05-09', '2024-05-10', '2024-05-11'].map((date) => createNote(child, date)),
+  );
+  const page = await openApp(parent, { timezoneId: 'America/Los_Angeles' });
+  await expect(getTiles(page)).toHaveCount(3);
 
   await getButton(page, 'Calendar').click();
   await getSheetButton(page, '10 May 2024, 1 memory').click();
 
   await expect(getHeading(page, '10 May 2024')).toBeVisible();
-  await expect(getTiles(page)).toHaveAccessibleName('Photo, 10 May 2024');
+  await expect(getTiles(page)).toHaveText([/2024-05-10/]);
 });
 
 test('a search for one child in a range finds only that child’s memories in it', async ({
@@ -84,21 +90,28 @@ test('a start date after the end date disables Search with a message', async ({ 
   await expect(getButton(page, 'Search')).toBeDisabled();
 });
 
-test('the timeline restarts at a chosen month, and goes back to the latest', async ({
-  openApp,
-}) => {
-  await Promise.all(
-    ['2021-02-28', '2021-03-01', '2025-03-14'].map((date) => createNote(child, date)),
-  );
-  const page = await openApp(parent);
+test.describe('a timeline after a jump to a month', () => {
+  let page;
 
-  await openMonthPicker(page);
-  await chooseRadio(page, '2021');
-  await getSheetButton(page, 'February 2021, 1 memory').click();
-  await expect(getTiles(page)).toHaveText([/2021-02-28/]);
+  test.beforeEach(async ({ openApp }) => {
+    await Promise.all(
+      ['2021-02-28', '2021-03-01', '2025-03-14'].map((date) => createNote(child, date)),
+    );
+    page = await openApp(parent);
+    await openMonthPicker(page);
+    await chooseRadio(page, '2021');
+    await getSheetButton(page, 'February 2021, 1 memory').click();
+  });
 
-  await getButton(page, 'Back to latest').click();
-  await expect(getTiles(page)).toHaveCount(3);
+  test('starts at that month', async () => {
+    await expect(getTiles(page)).toHaveText([/2021-02-28/]);
+  });
+
+  test('goes back to the latest month', async () => {
+    await getButton(page, 'Back to latest').click();
+
+    await expect(getTiles(page)).toHaveCount(3);
+  });
 });
 
 test.describe('a timeline that is scrolled past its first page', () => {
