@@ -3,7 +3,6 @@
 import re
 from datetime import date
 from typing import Annotated, Any
-from uuid import UUID, uuid4
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 
@@ -27,14 +26,6 @@ TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO
 
 CalendarDate = Annotated[
     date, Field(ge=MIN_CALENDAR_DATE, le=MAX_CALENDAR_DATE), BeforeValidator(require_iso_date)
-]
-
-ClientGeneratedId = Annotated[
-    UUID,
-    Field(
-        default_factory=uuid4,
-        description="If the client generates it, a repeated request returns the existing row.",
-    ),
 ]
 
 # The default of an optional field. Defaults are not validated, so `title: Title = OMITTED` can be

@@ -3,6 +3,7 @@ import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { createAlbum, deleteAlbum, listAlbums, updateAlbum } from '../services/albumService';
 import { childKeys } from './useChildren';
+import { useCreateMutation } from './useCreateMutation';
 import { memoryKeys } from './useMemories';
 
 export const albumKeys = {
@@ -22,35 +23,34 @@ export const useAlbumsQuery = (childId) => useQuery(getAlbumsQueryOptions(childI
 export const useAlbumsOfChildren = (childIds) =>
   useQueries({ queries: childIds.map(getAlbumsQueryOptions) }).flatMap(({ data }) => data ?? []);
 
-const useAlbumMutation = (childId, mutationFn, updateAlbums) =>
-  useMutation({
-    mutationFn,
-    onSuccess: (result) => {
-      const queryKey = albumKeys.list(childId);
-      queryClient.setQueryData(queryKey, (albums = []) => updateAlbums(albums, result));
-      queryClient.invalidateQueries({ queryKey });
-      // A memory's detail includes album_title.
-      queryClient.invalidateQueries({ queryKey: memoryKeys.details });
-    },
-  });
+const updateCachedAlbums = (childId, updateAlbums) => {
+  const queryKey = albumKeys.list(childId);
+  queryClient.setQueryData(queryKey, (albums = []) => updateAlbums(albums));
+  queryClient.invalidateQueries({ queryKey });
+  // A memory's detail includes album_title.
+  queryClient.invalidateQueries({ queryKey: memoryKeys.details });
+};
+
+const omitAlbum = (albums, albumId) => albums.filter(({ id }) => id !== albumId);
 
 export const useCreateAlbumMutation = (childId) =>
-  useAlbumMutation(
-    childId,
-    ({ title }) => createAlbum(childId, title),
-    (albums, createdAlbum) => [createdAlbum, ...albums.filter(({ id }) => id !== createdAlbum.id)],
-  );
+  useCreateMutation({
+    createRow: (id, fields) => createAlbum(childId, { id, ...fields }),
+    onSuccess: (album) =>
+      updateCachedAlbums(childId, (albums) => [album, ...omitAlbum(albums, album.id)]),
+  });
 
 export const useUpdateAlbumMutation = (childId, albumId) =>
-  useAlbumMutation(
-    childId,
-    (changes) => updateAlbum(albumId, changes),
-    (albums, updatedAlbum) => albums.map((album) => (album.id === albumId ? updatedAlbum : album)),
-  );
+  useMutation({
+    mutationFn: (changes) => updateAlbum(albumId, changes),
+    onSuccess: (updatedAlbum) =>
+      updateCachedAlbums(childId, (albums) =>
+        albums.map((album) => (album.id === albumId ? updatedAlbum : album)),
+      ),
+  });
 
 export const useDeleteAlbumMutation = (childId, albumId) =>
-  useAlbumMutation(
-    childId,
-    () => deleteAlbum(albumId),
-    (albums) => albums.filter((album) => album.id !== albumId),
-  );
+  useMutation({
+    mutationFn: () => deleteAlbum(albumId),
+    onSuccess: () => updateCachedAlbums(childId, (albums) => omitAlbum(albums, albumId)),
+  });

@@ -5,6 +5,7 @@ import { queryClient } from '../api/queryClient';
 import { ChildrenContext } from '../context/ChildrenContext';
 import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
 import { useSelectedChildStore } from '../stores/selectedChildStore';
+import { useCreateMutation } from './useCreateMutation';
 
 export const childKeys = {
   list: ['children'],
@@ -52,7 +53,10 @@ export const useSelectedChild = () => {
 };
 
 export const useCreateChildMutation = () =>
-  useMutation({ mutationFn: createChild, onSuccess: applyChildChange });
+  useCreateMutation({
+    createRow: (id, fields) => createChild({ id, ...fields }),
+    onSuccess: applyChildChange,
+  });
 
 export const useUpdateChildMutation = (childId) =>
   useMutation({

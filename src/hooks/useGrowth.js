@@ -9,6 +9,7 @@ import {
   updateGrowthEntry,
 } from '../services/growthService';
 import { childKeys } from './useChildren';
+import { useCreateMutation } from './useCreateMutation';
 
 export const growthKeys = {
   all: (childId) => [...childKeys.detail(childId), 'growth'],
@@ -33,17 +34,20 @@ export const useGrowthCurvesQuery = (childId) =>
 export const refreshGrowth = (childId) =>
   queryClient.invalidateQueries({ queryKey: growthKeys.all(childId) });
 
-const useGrowthMutation = (childId, mutationFn) =>
-  useMutation({
-    mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: growthKeys.entries(childId) }),
+const refreshEntries = (childId) =>
+  queryClient.invalidateQueries({ queryKey: growthKeys.entries(childId) });
+
+export const useCreateGrowthEntryMutation = (childId) =>
+  useCreateMutation({
+    createRow: (id, fields) => createGrowthEntry(childId, { id, ...fields }),
+    onSuccess: () => refreshEntries(childId),
   });
 
-/** Updates the entry with entryId, or creates one when entryId is undefined. */
-export const useSaveGrowthEntryMutation = (childId, entryId) =>
-  useGrowthMutation(childId, (fields) =>
-    entryId ? updateGrowthEntry(entryId, fields) : createGrowthEntry(childId, fields),
-  );
+export const useUpdateGrowthEntryMutation = (childId, entryId) =>
+  useMutation({
+    mutationFn: (changes) => updateGrowthEntry(entryId, changes),
+    onSuccess: () => refreshEntries(childId),
+  });
 
 export const useDeleteGrowthEntryMutation = (childId) =>
-  useGrowthMutation(childId, deleteGrowthEntry);
+  useMutation({ mutationFn: deleteGrowthEntry, onSuccess: () => refreshEntries(childId) });

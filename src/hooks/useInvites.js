@@ -10,6 +10,7 @@ import {
   revokeInvite,
 } from '../services/inviteService';
 import { applyChildChange, childKeys } from './useChildren';
+import { useCreateMutation } from './useCreateMutation';
 
 export const inviteKeys = {
   list: (childId) => [...childKeys.detail(childId), 'invites'],
@@ -33,8 +34,8 @@ export const useInvitePreviewQuery = (code) =>
   });
 
 export const useCreateInviteMutation = (childId) =>
-  useMutation({
-    mutationFn: (role) => createInvite(childId, role),
+  useCreateMutation({
+    createRow: (id, role) => createInvite({ id, child_id: childId, role }),
     onSuccess: () => refreshOpenInvites(childId),
   });
 

@@ -13,6 +13,7 @@ import {
   updateVaccineDose,
 } from '../services/vaccinationService';
 import { childKeys } from './useChildren';
+import { useCreateMutation } from './useCreateMutation';
 import { useToday } from './useToday';
 import { useCurrentUser } from './useUser';
 
@@ -49,22 +50,25 @@ export const useVaccineSchedulesQuery = (childId) =>
     gcTime: 0,
   });
 
-const useDoseMutation = (childId, mutationFn) => {
+const useRefreshDoses = (childId) => {
   const device = useDevice();
-  return useMutation({
-    mutationFn,
-    onSuccess: () => {
-      reconcileVaccineReminders(device);
-      return queryClient.invalidateQueries({ queryKey: vaccinationKeys.doses(childId) });
-    },
-  });
+  return () => {
+    reconcileVaccineReminders(device);
+    return queryClient.invalidateQueries({ queryKey: vaccinationKeys.doses(childId) });
+  };
 };
 
-/** Updates the dose with id, or creates one when id is undefined. */
+export const useCreateDoseMutation = (childId) =>
+  useCreateMutation({
+    createRow: (id, fields) => createVaccineDose(childId, { id, ...fields }),
+    onSuccess: useRefreshDoses(childId),
+  });
+
+const useDoseMutation = (childId, mutationFn) =>
+  useMutation({ mutationFn, onSuccess: useRefreshDoses(childId) });
+
 export const useSaveDoseMutation = (childId) =>
-  useDoseMutation(childId, ({ id, ...fields }) =>
-    id ? updateVaccineDose(id, fields) : createVaccineDose(childId, fields),
-  );
+  useDoseMutation(childId, ({ id, ...changes }) => updateVaccineDose(id, changes));
 
 export const useDeleteDoseMutation = (childId) => useDoseMutation(childId, deleteVaccineDose);
 

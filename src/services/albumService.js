@@ -9,8 +9,8 @@ export const listAlbums = async (childId) => {
 };
 
 /** @returns {Promise<Schemas['AlbumRead']>} */
-export const createAlbum = async (childId, title) => {
-  const response = await apiClient.post(`/children/${childId}/albums`, { title });
+export const createAlbum = async (childId, album) => {
+  const response = await apiClient.post(`/children/${childId}/albums`, album);
   return response.data;
 };
 

@@ -9,8 +9,8 @@ export const listOpenInvites = async (childId) => {
 };
 
 /** @returns {Promise<Schemas['InviteRead']>} */
-export const createInvite = async (childId, role) => {
-  const response = await apiClient.post('/invites', { child_id: childId, role });
+export const createInvite = async (invite) => {
+  const response = await apiClient.post('/invites', invite);
   return response.data;
 };
 

@@ -5,12 +5,13 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from dandle.fields import OMITTED, TrimmedText
+from dandle.idempotency import CreateModel
 from dandle.media.schemas import CoverMediaRead
 
 AlbumTitle = Annotated[TrimmedText, Field(min_length=1, max_length=60)]
 
 
-class AlbumCreate(BaseModel):
+class AlbumCreate(CreateModel):
     title: AlbumTitle
 
 

@@ -7,6 +7,7 @@ from dandle.albums.models import Album
 from dandle.albums.schemas import AlbumCreate, AlbumRead, AlbumUpdate
 from dandle.errors import FieldError, ForbiddenError
 from dandle.fields import apply_changes
+from dandle.idempotency import upsert_row
 from dandle.media.serialization import build_cover_media, select_cover
 from dandle.media.signing import MediaUrlSigner
 from dandle.memberships.access import require_member, require_parent
@@ -65,9 +66,7 @@ async def lock_album(db: AsyncSession, *, album_id: UUID) -> Album:
 
 async def create_album(db: AsyncSession, *, child_id: UUID, payload: AlbumCreate) -> Album:
     await require_parent(db, child_id=child_id)
-    album = Album(child_id=child_id, title=payload.title)
-    db.add(album)
-    await db.flush()
+    album = await upsert_row(db, Album, payload, child_id=child_id)
     await publish_child_change(db, child_id=child_id, resource="album")
     return album
 

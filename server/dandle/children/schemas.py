@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from dandle.children.models import Child, Sex
-from dandle.fields import OMITTED, CalendarDate, ClientGeneratedId, TrimmedText
+from dandle.fields import OMITTED, CalendarDate, TrimmedText
+from dandle.idempotency import CreateModel
 from dandle.media.photos import build_photo
 from dandle.media.schemas import PhotoRead
 from dandle.media.signing import MediaUrlSigner
@@ -14,10 +15,9 @@ from dandle.memberships.models import Membership, Role
 ChildName = Annotated[TrimmedText, Field(min_length=1, max_length=40)]
 
 
-class ChildCreate(BaseModel):
+class ChildCreate(CreateModel):
     """At least one of birth_date and due_date is required."""
 
-    id: ClientGeneratedId
     name: ChildName
     birth_date: CalendarDate | None = None
     due_date: CalendarDate | None = None

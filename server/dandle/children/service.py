@@ -4,7 +4,6 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.children.models import Child
@@ -12,6 +11,7 @@ from dandle.children.schemas import ChildCreate, ChildUpdate
 from dandle.errors import FieldError, ForbiddenError
 from dandle.fields import apply_changes, reject_future_date
 from dandle.growth.birth_date import require_no_entry_before_birth
+from dandle.idempotency import insert_if_absent, lock_row_in_scope
 from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
 from dandle.memberships.models import Membership, Role
 from dandle.notifications.live_updates import publish_child_change
@@ -59,13 +59,15 @@ async def create_child(
 ) -> tuple[Child, Membership]:
     require_birth_or_due_date(payload)
     reject_future_date("birth_date", payload.birth_date, today=today)
-    await db.execute(
-        insert(Child).values(**payload.model_dump(), created_by=creator_id).on_conflict_do_nothing()
-    )
-    # RETURNING cannot report the insert, because the select policy needs the membership.
+    await insert_if_absent(db, Child, **payload.model_dump(), created_by=creator_id)
+    # upsert_row cannot read a new child, because the select policy needs the membership.
     if await db.scalar(select(func.is_unclaimed_child(payload.id))):
         db.add(Membership(child_id=payload.id, user_id=creator_id, role=Role.PARENT, can_add=True))
         await db.flush()
+    else:
+        await lock_row_in_scope(db, Child, payload.id, created_by=creator_id)
+        changes = ChildUpdate(**payload.model_dump(exclude={"id"}))
+        await update_child(db, child_id=payload.id, changes=changes, today=today)
     membership = await require_parent(db, child_id=payload.id)
     return await get_child(db, child_id=payload.id), membership
 

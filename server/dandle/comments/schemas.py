@@ -2,14 +2,14 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import Field
 
-from dandle.fields import ClientGeneratedId, ReadModel, TrimmedText
+from dandle.fields import ReadModel, TrimmedText
+from dandle.idempotency import CreateModel
 from dandle.memories.schemas import AuthorRead
 
 
-class CommentCreate(BaseModel):
-    id: ClientGeneratedId
+class CommentCreate(CreateModel):
     body: Annotated[TrimmedText, Field(min_length=1, max_length=1000)]
 
 

@@ -1,12 +1,12 @@
 from uuid import UUID
 
 from sqlalchemy import delete, func, or_, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.comments.models import Comment
 from dandle.comments.schemas import CommentCreate, CommentRead
 from dandle.errors import ForbiddenError
+from dandle.idempotency import upsert_row
 from dandle.keyset import Keyset
 from dandle.memories.access import IS_CALLER_PARENT, require_published_memory
 from dandle.memories.authors import select_author
@@ -42,22 +42,13 @@ async def create_comment(
     db: AsyncSession, *, memory_id: UUID, payload: CommentCreate, user_id: UUID
 ) -> CommentRead:
     await require_published_memory(db, memory_id=memory_id)
-    new_comment_id = await db.scalar(
-        insert(Comment)
-        .values(id=payload.id, memory_id=memory_id, user_id=user_id, body=payload.body)
-        .on_conflict_do_nothing()
-        .returning(Comment.id)
-    )
-    if new_comment_id is not None:
-        await notify_comment(db, comment_id=new_comment_id)
-        await publish_memory_change(db, memory_id=memory_id)
+    await upsert_row(db, Comment, payload, memory_id=memory_id, user_id=user_id)
+    await notify_comment(db, comment_id=payload.id)
+    await publish_memory_change(db, memory_id=memory_id)
 
-    statement = SELECT_COMMENTS.where(
-        Comment.id == payload.id, Comment.memory_id == memory_id, IS_OWN_COMMENT
-    )
-    row = (await db.execute(statement)).first()
+    row = (await db.execute(SELECT_COMMENTS.where(Comment.id == payload.id))).first()
     if row is None:
-        raise ForbiddenError(f"comment_id={payload.id} belongs to another author or memory")
+        raise ForbiddenError(f"memory_id={memory_id} is no longer visible to the caller")
     return CommentRead.model_validate(row)
 
 

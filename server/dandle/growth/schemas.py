@@ -6,6 +6,7 @@ from pydantic import AfterValidator, BaseModel, Field, StrictFloat
 from pydantic_core import PydanticCustomError
 
 from dandle.fields import OMITTED, CalendarDate, ReadModel
+from dandle.idempotency import CreateModel
 
 MIN_HEIGHT_CM = 30
 MAX_HEIGHT_CM = 200
@@ -42,7 +43,7 @@ WeightKg = Annotated[
 ]
 
 
-class GrowthEntryCreate(BaseModel):
+class GrowthEntryCreate(CreateModel):
     """At least one of height_cm and weight_kg is required."""
 
     measured_on: CalendarDate

@@ -16,6 +16,7 @@ from dandle.growth.schemas import (
     GrowthEntryRead,
     GrowthEntryUpdate,
 )
+from dandle.idempotency import upsert_row
 from dandle.memberships.access import require_parent
 from dandle.notifications.live_updates import publish_child_change
 
@@ -72,15 +73,11 @@ def validate_measured_on(measured_on: date, *, child: Child, today: date) -> Non
     reject_future_date("measured_on", measured_on, today=today)
 
 
-async def save_entry(db: AsyncSession, *, entry: GrowthEntry, child: Child) -> GrowthEntryRead:
+def require_measurement(entry: GrowthEntry | GrowthEntryCreate) -> None:
     if entry.height_cm is None and entry.weight_kg is None:
         raise FieldError(
             "weight_kg", "height_cm or weight_kg is required", error_type="measurement_required"
         )
-    db.add(entry)
-    await db.flush()
-    await publish_child_change(db, child_id=child.id, resource="growth_entry")
-    return build_entry_read(entry, child)
 
 
 async def create_entry(
@@ -89,8 +86,10 @@ async def create_entry(
     # The lock keeps birth_date unchanged until the entry is committed.
     child = await lock_child(db, child_id=child_id)
     validate_measured_on(payload.measured_on, child=child, today=today)
-    entry = GrowthEntry(child_id=child_id, **payload.model_dump())
-    return await save_entry(db, entry=entry, child=child)
+    require_measurement(payload)
+    entry = await upsert_row(db, GrowthEntry, payload, child_id=child_id)
+    await publish_child_change(db, child_id=child.id, resource="growth_entry")
+    return build_entry_read(entry, child)
 
 
 async def lock_entry(db: AsyncSession, *, entry_id: UUID) -> tuple[Child, GrowthEntry]:
@@ -114,7 +113,9 @@ async def update_entry(
     if "measured_on" in changes.model_fields_set:
         validate_measured_on(changes.measured_on, child=child, today=today)
     apply_changes(entry, changes)
-    return await save_entry(db, entry=entry, child=child)
+    require_measurement(entry)
+    await publish_child_change(db, child_id=child.id, resource="growth_entry")
+    return build_entry_read(entry, child)
 
 
 async def delete_entry(db: AsyncSession, *, entry_id: UUID) -> None:

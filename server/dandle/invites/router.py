@@ -31,9 +31,7 @@ async def limit_invite_lookups(limiter: RequestRateLimiter, user: CurrentUser) -
 async def create_invite(
     payload: InviteCreate, db: UserDbSession, user: CurrentUser, settings: AppSettings
 ) -> InviteRead:
-    invite = await service.create_invite(
-        db, child_id=payload.child_id, role=payload.role, creator_id=user.id
-    )
+    invite = await service.create_invite(db, payload=payload, creator_id=user.id)
     return build_invite_read(invite, settings)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel
 
 from dandle.config import Settings
+from dandle.idempotency import CreateModel
 from dandle.invites.codes import normalize_invite_code
 from dandle.invites.models import Invite, InviteState
 from dandle.memberships.models import Role
@@ -12,7 +13,7 @@ from dandle.memberships.models import Role
 InviteCode = Annotated[str, AfterValidator(normalize_invite_code)]
 
 
-class InviteCreate(BaseModel):
+class InviteCreate(CreateModel):
     child_id: UUID
     role: Role
 

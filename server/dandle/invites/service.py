@@ -10,32 +10,38 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dandle.children.service import lock_child
 from dandle.clock import get_current_time
 from dandle.errors import ForbiddenError
+from dandle.idempotency import insert_if_absent, lock_row_in_scope
 from dandle.invites.acceptance_service import InviteInvalidError
 from dandle.invites.codes import generate_invite_code
 from dandle.invites.models import Invite, InviteState
+from dandle.invites.schemas import InviteCreate
 from dandle.memberships.access import require_parent
-from dandle.memberships.models import Role
 from dandle.notifications.live_updates import publish_child_change
 
 INVITE_LIFETIME = timedelta(days=7)
 UPDATE_OPEN_INVITES = update(Invite).where(Invite.state == InviteState.OPEN)
 
 
-async def create_invite(
-    db: AsyncSession, *, child_id: UUID, role: Role, creator_id: UUID
-) -> Invite:
+async def create_invite(db: AsyncSession, *, payload: InviteCreate, creator_id: UUID) -> Invite:
     # The lock keeps a parent who is being removed from creating an invite that outlives them.
-    await lock_child(db, child_id=child_id)
-    invite = Invite(
-        child_id=child_id,
+    await lock_child(db, child_id=payload.child_id)
+    await insert_if_absent(
+        db,
+        Invite,
+        **payload.model_dump(),
         code=generate_invite_code(),
-        role=role,
         created_by=creator_id,
         expires_at=get_current_time() + INVITE_LIFETIME,
     )
-    db.add(invite)
-    await db.flush()
-    await publish_child_change(db, child_id=child_id, resource="membership")
+    # The update policy admits open invites only, so the id of a used or revoked one is refused.
+    invite = await lock_row_in_scope(
+        db, Invite, payload.id, child_id=payload.child_id, created_by=creator_id
+    )
+    if invite.role != payload.role:
+        # A code that has already been shared must never grant a different role.
+        invite.role = payload.role
+        invite.code = generate_invite_code()
+    await publish_child_change(db, child_id=payload.child_id, resource="membership")
     return invite
 
 

@@ -3,7 +3,8 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import BaseModel, Field
 
-from dandle.fields import OMITTED, ClientGeneratedId
+from dandle.fields import OMITTED
+from dandle.idempotency import CreateModel
 from dandle.media.models import MediaKind
 
 
@@ -11,8 +12,7 @@ class UploadForm(BaseModel):
     file: UploadFile
 
 
-class MediaItemForm(UploadForm):
-    id: ClientGeneratedId
+class MediaItemForm(CreateModel, UploadForm):
     position: int = Field(
         default=OMITTED,
         ge=0,

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, model_validator
 
-from dandle.fields import OMITTED, CalendarDate, ClientGeneratedId, ReadModel, TrimmedText
+from dandle.fields import OMITTED, CalendarDate, ReadModel, TrimmedText
+from dandle.idempotency import CreateModel
 from dandle.media.schemas import CoverMediaRead, MediaItemRead
 from dandle.memories.models import MAX_MEDIA_COUNT, MemoryType, UploadState, Visibility
 
@@ -12,8 +13,7 @@ Story = Annotated[TrimmedText, Field(max_length=5000)]
 MediaCount = Annotated[int, Field(ge=0, le=MAX_MEDIA_COUNT)]
 
 
-class MemoryCreate(BaseModel):
-    id: ClientGeneratedId
+class MemoryCreate(CreateModel):
     child_id: UUID
     type: MemoryType
     story: Story = ""

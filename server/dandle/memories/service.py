@@ -4,12 +4,12 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
 from dandle.errors import FieldError, ForbiddenError
 from dandle.fields import apply_changes, reject_future_date
+from dandle.idempotency import insert_if_absent, lock_row_in_scope
 from dandle.memberships.access import require_can_add, require_parent
 from dandle.memberships.models import Role
 from dandle.memories.access import lock_editable_memory
@@ -54,33 +54,33 @@ async def insert_memory(
     membership = await require_can_add(db, child_id=payload.child_id)
     if payload.album_id is not None:
         await require_album(db, album_id=payload.album_id, child_id=payload.child_id)
-    await db.execute(
-        insert(Memory)
-        .values(
-            **payload.model_dump(exclude={"taken_on", "visibility"}),
-            taken_on=payload.taken_on or today,
-            visibility=payload.visibility if membership.role == Role.PARENT else Visibility.ALL,
-            normalized_story=normalize_text(payload.story),
-            author_id=author_id,
-            upload_state=UploadState.PENDING,
-        )
-        # A concurrent repeat of the request can insert the row first.
-        .on_conflict_do_nothing()
+    await insert_if_absent(
+        db,
+        Memory,
+        **payload.model_dump(exclude={"taken_on", "visibility"}),
+        taken_on=payload.taken_on or today,
+        visibility=payload.visibility if membership.role == Role.PARENT else Visibility.ALL,
+        normalized_story=normalize_text(payload.story),
+        author_id=author_id,
+        upload_state=UploadState.PENDING,
     )
 
 
 async def create_memory(
     db: AsyncSession, *, payload: MemoryCreate, author_id: UUID, today: date
 ) -> None:
-    """A repeated call can only lower the media_count of a memory that is not ready."""
+    """A repeated call can only lower the media_count of a memory that is not ready.
+
+    An upload queue can repeat the call days later, when replacing values would undo later edits.
+    """
     validate_content(payload)
     validate_taken_on(payload.taken_on, today=today)
     if await db.get(Memory, payload.id) is None:
         await insert_memory(db, payload=payload, author_id=author_id, today=today)
 
-    memory = await lock_editable_memory(db, memory_id=payload.id)
-    if memory.author_id != author_id or memory.child_id != payload.child_id:
-        raise ForbiddenError(f"memory_id={payload.id} belongs to another author or child")
+    memory = await lock_row_in_scope(
+        db, Memory, payload.id, child_id=payload.child_id, author_id=author_id
+    )
     if memory.upload_state != UploadState.READY:
         if payload.media_count < memory.media_count:
             await require_can_add(db, child_id=memory.child_id)

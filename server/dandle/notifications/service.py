@@ -37,6 +37,7 @@ async def notify_like(db: AsyncSession, *, memory_id: UUID) -> None:
 
 
 async def notify_comment(db: AsyncSession, *, comment_id: UUID) -> None:
+    """Notify the memory's author, unless an earlier request for this comment already has."""
     await write_notifications(
         db,
         "SELECT create_reaction_notification(memory_id, id, :notified_at)"

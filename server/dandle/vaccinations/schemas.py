@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BaseModel, Field, StrictInt
 
 from dandle.fields import OMITTED, CalendarDate, ReadModel, TrimmedText
+from dandle.idempotency import CreateModel
 from dandle.vaccinations.schedules import ScheduleId
 from dandle.vaccinations.status import VaccineStatus
 
@@ -15,7 +16,7 @@ RemindDays = Annotated[StrictInt, Field(ge=0, le=14)]
 Note = Annotated[TrimmedText, Field(max_length=500), AfterValidator(lambda note: note or None)]
 
 
-class VaccineDoseCreate(BaseModel):
+class VaccineDoseCreate(CreateModel):
     name: DoseName
     due_on: CalendarDate
     given_on: CalendarDate | None = None

@@ -8,6 +8,7 @@ from dandle.children.models import Child
 from dandle.children.service import lock_child
 from dandle.errors import ForbiddenError
 from dandle.fields import apply_changes, reject_future_date
+from dandle.idempotency import upsert_row
 from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, require_parent
 from dandle.memberships.models import Membership
 from dandle.notifications.live_updates import publish_child_change
@@ -62,20 +63,14 @@ async def list_pending_doses(db: AsyncSession, *, today: date) -> list[PendingDo
     return [PendingDoseRead.model_validate(row) for row in rows]
 
 
-async def save_dose(db: AsyncSession, *, dose: VaccineDose, today: date) -> VaccineDoseRead:
-    db.add(dose)
-    await db.flush()
-    await publish_child_change(db, child_id=dose.child_id, resource="vaccine_dose")
-    return build_dose_read(dose, today=today)
-
-
 async def create_dose(
     db: AsyncSession, *, child_id: UUID, payload: VaccineDoseCreate, today: date
 ) -> VaccineDoseRead:
     await lock_child(db, child_id=child_id)
     reject_future_date("given_on", payload.given_on, today=today)
-    dose = VaccineDose(child_id=child_id, **payload.model_dump())
-    return await save_dose(db, dose=dose, today=today)
+    dose = await upsert_row(db, VaccineDose, payload, child_id=child_id)
+    await publish_child_change(db, child_id=dose.child_id, resource="vaccine_dose")
+    return build_dose_read(dose, today=today)
 
 
 async def lock_dose(db: AsyncSession, *, dose_id: UUID) -> VaccineDose:
@@ -91,7 +86,8 @@ async def update_dose(
     dose = await lock_dose(db, dose_id=dose_id)
     reject_future_date("given_on", changes.given_on, today=today)
     apply_changes(dose, changes)
-    return await save_dose(db, dose=dose, today=today)
+    await publish_child_change(db, child_id=dose.child_id, resource="vaccine_dose")
+    return build_dose_read(dose, today=today)
 
 
 async def delete_dose(db: AsyncSession, *, dose_id: UUID) -> None:

@@ -29,6 +29,12 @@ async def test_repeated_request_returns_the_existing_child(parent, child):
     assert await create_child(parent, id=child["id"]) == child
 
 
+async def test_repeat_with_edited_values_replaces_them(parent, child):
+    await create_child(parent, id=child["id"], name="Mia Rose")
+
+    assert get_item_values(await parent.get("/children"), "name") == ["Mia Rose"]
+
+
 async def test_concurrent_repeats_create_one_child(parent, database):
     child_id = str(uuid4())
 
@@ -46,6 +52,16 @@ async def test_id_of_the_child_of_another_parent_is_refused(stranger, child):
     payload = {"id": child["id"], "name": "Theo", "birth_date": "2024-01-15"}
 
     response = await stranger.post("/children", json=payload)
+
+    assert response.status_code == 403
+
+
+@pytest.mark.parametrize("role", ["parent", "family"])
+async def test_member_who_is_not_the_creator_cannot_repeat_the_request(role, create_member, child):
+    member = await create_member("Sam", role=role)
+    payload = {"id": child["id"], "name": "Theo", "birth_date": "2024-01-15"}
+
+    response = await member.post("/children", json=payload)
 
     assert response.status_code == 403
 

@@ -31,10 +31,10 @@ async def test_comments_are_paged_oldest_first(parent, comments_path, comment):
     assert (get_ids(first_page["items"]), get_ids(next_items)) == ([comment["id"]], [reply["id"]])
 
 
-async def test_repeated_request_adds_no_second_comment(family, comments_path, comment):
-    response = await family.post(comments_path, json={"id": comment["id"], "body": "Again"})
+async def test_repeated_request_notifies_once(parent, family, comments_path, comment):
+    await family.post(comments_path, json={"id": comment["id"], "body": "Again"})
 
-    assert await list_items(family, comments_path) == [response.json()] == [comment]
+    assert len(await list_items(parent, "/notifications")) == 1
 
 
 async def test_id_of_the_comment_of_another_author_is_refused(parent, comments_path, comment):

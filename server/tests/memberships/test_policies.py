@@ -125,3 +125,10 @@ async def test_follower_reads_no_invites(parent, family, child):
     result = await family.execute_sql("SELECT code FROM invites")
 
     assert result.all() == []
+
+
+async def test_parent_cannot_change_the_role_of_the_invite_of_a_co_parent(parent, co_parent, child):
+    await parent.execute_sql(INSERT_INVITE, child_id=child["id"], user_id=parent.id)
+
+    with pytest.raises(ProgrammingError, match="row-level security"):
+        await co_parent.execute_sql("UPDATE invites SET role = 'friend'")

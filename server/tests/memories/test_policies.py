@@ -97,6 +97,7 @@ async def test_memory_insert_is_refused(actor_name, author_name, visibility, act
     [
         "UPDATE memories SET story = 'Changed'",
         "UPDATE albums SET title = 'Changed'",
+        "UPDATE comments SET body = 'Changed'",
         "DELETE FROM memories",
         "DELETE FROM albums",
         "DELETE FROM media_items",
@@ -106,6 +107,11 @@ async def test_memory_insert_is_refused(actor_name, author_name, visibility, act
 )
 async def test_follower_changes_no_row_of_another_user(statement, contributor):
     assert (await contributor.execute_sql(statement)).rowcount == 0
+
+
+@pytest.mark.usefixtures("memory_ids")
+async def test_parent_updates_no_comment_of_another_user(co_parent):
+    assert (await co_parent.execute_sql("UPDATE comments SET body = 'Changed'")).rowcount == 0
 
 
 async def test_removed_author_updates_no_memory(contributor, child, execute_owner_sql):

@@ -1,11 +1,12 @@
 import { useCreateAlbumMutation } from '../../hooks/useAlbums';
 import AlbumTitleSheet from './AlbumTitleSheet';
 
-const NewAlbumSheet = ({ childId, ...sheetProps }) => {
+const NewAlbumForm = ({ childId, ...sheetProps }) => {
   const createMutation = useCreateAlbumMutation(childId);
 
   return (
     <AlbumTitleSheet
+      visible
       title="New album"
       submitLabel="Create album"
       mutation={createMutation}
@@ -13,5 +14,8 @@ const NewAlbumSheet = ({ childId, ...sheetProps }) => {
     />
   );
 };
+
+/** Each opening mounts a new mutation, because an abandoned attempt's id would rename its album. */
+const NewAlbumSheet = ({ visible, ...formProps }) => visible && <NewAlbumForm {...formProps} />;
 
 export default NewAlbumSheet;

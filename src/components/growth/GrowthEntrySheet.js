@@ -4,7 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useDeleteGrowthEntryMutation, useSaveGrowthEntryMutation } from '../../hooks/useGrowth';
+import {
+  useCreateGrowthEntryMutation,
+  useDeleteGrowthEntryMutation,
+  useUpdateGrowthEntryMutation,
+} from '../../hooks/useGrowth';
 import { useToday } from '../../hooks/useToday';
 import {
   createGrowthEntrySchema,
@@ -25,7 +29,9 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const deletePrompt = useDisclosure();
-  const saveMutation = useSaveGrowthEntryMutation(child.id, entry?.id);
+  const createMutation = useCreateGrowthEntryMutation(child.id);
+  const updateMutation = useUpdateGrowthEntryMutation(child.id, entry?.id);
+  const saveMutation = entry ? updateMutation : createMutation;
   const deleteMutation = useDeleteGrowthEntryMutation(child.id);
   const {
     control,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
-import { useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { useCreateDoseMutation, useSaveDoseMutation } from '../../hooks/useVaccinations';
 import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
 import { createVaccineDoseSchema, getDoseFormValues } from '../../schemas/vaccineDoseSchema';
 import FormDateField from '../FormDateField';
@@ -18,7 +18,9 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const promptForPermission = useReminderPermissionPrompt();
-  const saveMutation = useSaveDoseMutation(childId);
+  const createMutation = useCreateDoseMutation(childId);
+  const updateMutation = useSaveDoseMutation(childId);
+  const saveMutation = dose ? updateMutation : createMutation;
   const {
     control,
     handleSubmit,
@@ -35,13 +37,14 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
   };
 
   // An edit sends only the changed fields, so that it keeps a co-parent's change to the others.
-  const handleSave = handleSubmit((values) => {
-    const fields = Object.entries(values).filter(([name]) => !dose || dirtyFields[name]);
-    saveMutation.mutate(
-      { id: dose?.id, ...Object.fromEntries(fields) },
-      { onSuccess: handleSaved },
-    );
-  });
+  const pickChanges = (values) =>
+    Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+
+  const handleSave = handleSubmit((values) =>
+    saveMutation.mutate(dose ? { id: dose.id, ...pickChanges(values) } : values, {
+      onSuccess: handleSaved,
+    }),
+  );
 
   return (
     <FormSheet

@@ -21,9 +21,7 @@ import { selectChild } from '../../stores/selectedChildStore';
 
 /** With `isFirstChild` it is the app's first screen, so it also leads to invites and Settings. */
 const AddChildScreen = ({ navigation, isFirstChild = false }) => {
-  const { crypto, haptics } = useDevice();
-  // A retry after a lost response repeats this id, so that it creates no second child.
-  const [childId] = useState(crypto.createUuid);
+  const { haptics } = useDevice();
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
     mode: 'onChange',
     resolver: zodResolver(childSchema),
@@ -57,7 +55,7 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
   };
 
   const handleCreate = handleSubmit((fields) =>
-    createMutation.mutate({ id: childId, ...fields }, { onSuccess: handleCreated }),
+    createMutation.mutate(fields, { onSuccess: handleCreated }),
   );
 
   return (

@@ -188,7 +188,7 @@ def create_policies() -> None:
     grant_to_restricted_role(
         "SELECT, INSERT, UPDATE (role, can_add, status, last_ended_at) ON memberships"
     )
-    grant_to_restricted_role("SELECT, INSERT, UPDATE (state) ON invites")
+    grant_to_restricted_role("SELECT, INSERT, UPDATE (state, role, code) ON invites")
 
     op.execute(f"""
         ALTER TABLE users ENABLE ROW LEVEL SECURITY;
@@ -224,5 +224,6 @@ def create_policies() -> None:
         CREATE POLICY invites_insert ON invites FOR INSERT
             WITH CHECK (child_id {is_parent} AND created_by = {current_user_id});
         CREATE POLICY invites_update ON invites FOR UPDATE
-            USING (child_id {is_parent} AND state = 'open') WITH CHECK (state = 'revoked');
+            USING (child_id {is_parent} AND state = 'open')
+            WITH CHECK (state = 'revoked' OR state = 'open' AND created_by = {current_user_id});
     """)

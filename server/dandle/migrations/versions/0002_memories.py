@@ -208,7 +208,8 @@ def create_dependent_policies() -> None:
     is_editable = f"{IS_PARENT_OR_AUTHOR} AND deleted_at IS NULL"
 
     grant_to_restricted_role("SELECT, INSERT, DELETE, UPDATE (title, cover_memory_id) ON albums")
-    grant_to_restricted_role("SELECT, INSERT, DELETE ON media_items, likes, comments")
+    grant_to_restricted_role("SELECT, INSERT, DELETE ON media_items, likes")
+    grant_to_restricted_role("SELECT, INSERT, DELETE, UPDATE (body) ON comments")
     op.execute(f"""
         ALTER TABLE albums ENABLE ROW LEVEL SECURITY;
         CREATE POLICY albums_parents ON albums USING ({IS_PARENT});
@@ -232,6 +233,7 @@ def create_dependent_policies() -> None:
         ALTER TABLE comments ENABLE ROW LEVEL SECURITY;
         CREATE POLICY comments_select ON comments FOR SELECT USING ({can_see});
         CREATE POLICY comments_insert ON comments FOR INSERT WITH CHECK ({can_react});
+        CREATE POLICY comments_update ON comments FOR UPDATE USING ({can_react});
         CREATE POLICY comments_delete ON comments FOR DELETE
             USING ({build_memory_check(f"{IS_PUBLISHED} AND ({is_own_row} OR {IS_PARENT})")});
     """)
