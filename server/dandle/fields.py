@@ -40,9 +40,9 @@ class ReadModel(BaseModel):
 
 
 def apply_changes(row: object, changes: BaseModel) -> None:
-    """Copy the fields that the request included onto row."""
-    for field_name in changes.model_fields_set:
-        setattr(row, field_name, getattr(changes, field_name))
+    """Copy the fields that the request included onto row, except those with exclude=True."""
+    for field_name, value in changes.model_dump(exclude_unset=True).items():
+        setattr(row, field_name, value)
 
 
 def reject_future_date(field: str, value: date | None, *, today: date) -> None:

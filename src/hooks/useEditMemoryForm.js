@@ -14,6 +14,20 @@ import { applyMemoryChange } from './memoryCache';
 import { useDraftForm } from './useDraftForm';
 import { useQueuedItemCount, useUploadQueue } from './useUploadQueue';
 
+const isStoryChangedError = (error) => error?.code === 'story_changed';
+
+// With the server's story in the cache, the form shows the conflict as it does after a live update.
+const sendChangesAndCacheConflict = async (memory, draft) => {
+  try {
+    return await sendMemoryChanges(memory, draft);
+  } catch (error) {
+    if (isStoryChangedError(error)) {
+      applyMemoryChange(error.body.current_memory);
+    }
+    throw error;
+  }
+};
+
 /**
  * The draft form of Edit Memory. The draft holds only what the user changed, so saving it never
  * undoes another parent's edit of a different field.
@@ -25,7 +39,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
 
   const handleSubmit = async (draft) => {
     const replacedMediaId = getReplacedMediaId(memory, draft);
-    const editedMemory = await sendMemoryChanges(memory, draft);
+    const editedMemory = await sendChangesAndCacheConflict(memory, draft);
     if (draft.items.length > 0) {
       await queue.submitDraft(formKey, (storedDraft) => [
         buildAppendTemplate(storedDraft, {
@@ -86,6 +100,7 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
     ...form,
     values,
     errors,
+    saveError: isStoryChangedError(form.saveError) ? null : form.saveError,
     itemCount: values.items.length + queuedItemCount,
     removedMedia: memory.media.filter((item) => draft.removedMediaIds.includes(item.id)),
     changeField,

@@ -39,5 +39,6 @@ export const sendMemoryChanges = async (memory, draft) => {
   for (const mediaId of mediaIds) {
     await deleteMediaItem(memory.id, mediaId);
   }
-  return updateMemory(memory.id, draft.changes);
+  const precondition = 'story' in draft.changes && { expected_story: draft.baseStory };
+  return updateMemory(memory.id, { ...draft.changes, ...precondition });
 };

@@ -15,6 +15,7 @@ from dandle.memories.schemas import (
     MemoryTile,
     MemoryUpdate,
     MonthCount,
+    StoryConflictRead,
 )
 from dandle.pagination import ItemList, Page, PageQuery
 
@@ -85,11 +86,21 @@ async def get_memory(memory_id: UUID, db: UserDbSession, signer: UrlSigner) -> M
     return await detail_service.get_memory(db, memory_id=memory_id, signer=signer)
 
 
-@router.patch("/memories/{memory_id}")
+@router.patch(
+    "/memories/{memory_id}",
+    responses={409: {"model": StoryConflictRead, "description": "The story has changed"}},
+)
 async def update_memory(
     memory_id: UUID, changes: MemoryUpdate, db: UserDbSession, user: CurrentUser, signer: UrlSigner
 ) -> MemoryRead:
-    await service.update_memory(db, memory_id=memory_id, changes=changes, today=user.get_today())
+    try:
+        await service.update_memory(
+            db, memory_id=memory_id, changes=changes, today=user.get_today()
+        )
+    except service.StoryChangedError as error:
+        current_memory = await detail_service.get_memory(db, memory_id=memory_id, signer=signer)
+        error.extra_body_fields["current_memory"] = current_memory
+        raise
     return await detail_service.get_memory(db, memory_id=memory_id, signer=signer)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, model_validator
 
+from dandle.error_handlers import ErrorRead
 from dandle.fields import OMITTED, CalendarDate, ReadModel, TrimmedText
 from dandle.idempotency import CreateModel
 from dandle.media.schemas import CoverMediaRead, MediaItemRead
@@ -37,6 +38,12 @@ class MemoryCreate(CreateModel):
 
 class MemoryUpdate(BaseModel):
     story: Story = OMITTED
+    expected_story: Story = Field(
+        default=OMITTED,
+        exclude=True,
+        description="The story that the edit began from. If `story` would overwrite a different"
+        " one, the response is 409. Without this field the change is unconditional.",
+    )
     taken_on: CalendarDate = OMITTED
     album_id: UUID | None = OMITTED
     visibility: Visibility = OMITTED
@@ -84,6 +91,10 @@ class MemoryRead(MemoryTile):
     is_liked: bool
     liker_names: list[str] = Field(description="The latest three, other than the caller.")
     media: list[MediaItemRead]
+
+
+class StoryConflictRead(ErrorRead):
+    current_memory: MemoryRead
 
 
 class MonthCount(ReadModel):

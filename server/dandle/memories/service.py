@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
-from dandle.errors import FieldError, ForbiddenError
+from dandle.errors import ConflictError, FieldError, ForbiddenError
 from dandle.fields import apply_changes, reject_future_date
 from dandle.idempotency import insert_if_absent, lock_row_in_scope
 from dandle.memberships.access import require_can_add, require_parent
@@ -25,6 +25,10 @@ FUTURE_DATE_TOLERANCE = timedelta(days=1)
 
 class AlbumUnavailableError(ForbiddenError):
     code = "album_unavailable"
+
+
+class StoryChangedError(ConflictError):
+    code = "story_changed"
 
 
 def validate_content(memory: Memory | MemoryCreate) -> None:
@@ -89,10 +93,19 @@ async def create_memory(
         await reconcile_with_media_items(db, memory=memory)
 
 
+def require_expected_story(memory: Memory, changes: MemoryUpdate) -> None:
+    if changes.story is None or changes.expected_story is None:
+        return
+    # Replacing an empty story loses nothing, and neither does a repeat of this request.
+    if memory.story not in ("", changes.expected_story, changes.story):
+        raise StoryChangedError(f"the story of memory_id={memory.id} is not expected_story")
+
+
 async def update_memory(
     db: AsyncSession, *, memory_id: UUID, changes: MemoryUpdate, today: date
 ) -> None:
     memory = await lock_editable_memory(db, memory_id=memory_id)
+    require_expected_story(memory, changes)
     if memory.upload_state != UploadState.READY:
         # A lower media_count can publish the memory.
         await require_can_add(db, child_id=memory.child_id)

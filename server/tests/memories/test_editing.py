@@ -4,12 +4,14 @@ import pytest
 
 from tests.support.children import create_child
 from tests.support.memberships import update_membership
-from tests.support.memories import create_album, create_memory, get_memory, upload_media
+from tests.support.memories import (
+    create_album,
+    create_memory,
+    get_memory,
+    patch_memory,
+    upload_media,
+)
 from tests.support.responses import get_error
-
-
-async def patch_memory(actor, memory, **changes):
-    return await actor.patch(f"/memories/{memory['id']}", json=changes)
 
 
 async def test_parent_edits_the_memory_of_another_author(parent, contributor, child):

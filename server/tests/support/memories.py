@@ -48,9 +48,12 @@ async def create_album(actor, child, title="Days out"):
     return response.raise_for_status().json()
 
 
+async def patch_memory(actor, memory, **changes):
+    return await actor.patch(f"/memories/{memory['id']}", json=changes)
+
+
 async def set_visibility(actor, memory, visibility):
-    response = await actor.patch(f"/memories/{memory['id']}", json={"visibility": visibility})
-    response.raise_for_status()
+    (await patch_memory(actor, memory, visibility=visibility)).raise_for_status()
 
 
 async def like_memory(actor, memory):

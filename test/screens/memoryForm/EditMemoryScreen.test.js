@@ -36,13 +36,15 @@ const addPhoto = async (device) => {
 };
 
 test('sends only the changed fields', async () => {
-  await renderEditScreen();
+  await renderEditScreen({ story: 'A leaf' });
 
   await fillField('Story', 'Two leaves');
   await pressButton('Save changes');
 
   await waitUntilClosed();
-  expect(getRequestBodies('patch', MEMORY_PATH)).toEqual([{ story: 'Two leaves' }]);
+  expect(getRequestBodies('patch', MEMORY_PATH)).toEqual([
+    { story: 'Two leaves', expected_story: 'A leaf' },
+  ]);
 });
 
 test('queues an added item without a request', async () => {
@@ -152,8 +154,33 @@ describe('when another parent changes the story during the edit', () => {
 
     await waitUntilClosed();
     expect(getRequestBodies('patch', MEMORY_PATH)).toEqual([
-      { story: 'Her first autumn\n\nTwo leaves' },
+      { story: 'Her first autumn\n\nTwo leaves', expected_story: 'Her first autumn' },
     ]);
+  });
+});
+
+describe('when the server refuses a stale story', () => {
+  beforeEach(async () => {
+    await renderEditScreen({ story: 'A leaf' });
+    apiMock.onPatch(MEMORY_PATH).reply(409, {
+      code: 'story_changed',
+      current_memory: buildMemory({ id: 'memory-1', can_edit: true, story: 'Her first autumn' }),
+    });
+    await fillField('Story', 'Two leaves');
+    await pressButton('Save changes');
+  });
+
+  test('both texts are shown', async () => {
+    expect(await screen.findByText('“Her first autumn”')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Story')).toHaveDisplayValue('Two leaves');
+  });
+
+  test('Keep both clears the error', async () => {
+    await screen.findByRole('button', { name: 'Save changes', busy: false });
+
+    await pressButton('Keep both');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });
 
