@@ -19,6 +19,7 @@ export const ERROR_MESSAGES = {
   // Accounts
   code_invalid: 'That code is wrong or has expired. Check it, or ask for a new one.',
   delivery_failed: 'We couldn’t send the code just now. Please try again in a moment.',
+  email_already_set: 'Your account already has an email. You can change it in Settings.',
   email_taken: 'There’s already an account with this email.',
   invalid_credentials: 'That email and password don’t match. Check them and try again.',
   method_not_offered: 'This Dandle server isn’t set up to send codes.',

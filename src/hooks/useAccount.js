@@ -1,20 +1,40 @@
 import { useMutation } from '@tanstack/react-query';
 
 import {
+  addCredentials,
   changeEmail,
   changePassword,
   confirmEmail,
+  requestCredentialsCode,
   requestEmailCode,
 } from '../services/authService';
 import { showToast } from '../stores/toastStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { useAuthMethods } from './useAuth';
-import { useApplyUserChange, useCurrentUser, useUpdateUserMutation } from './useUser';
+import {
+  refreshCurrentUser,
+  useApplyUserChange,
+  useCurrentUser,
+  useUpdateUserMutation,
+} from './useUser';
 
 export const useChangePasswordMutation = () => useMutation({ mutationFn: changePassword });
 
 export const useChangeEmailMutation = () =>
   useMutation({ mutationFn: changeEmail, onSuccess: useApplyUserChange() });
+
+export const useRequestCredentialsCodeMutation = () =>
+  useMutation({ mutationFn: ({ email }) => requestCredentialsCode({ email }) });
+
+export const useAddCredentialsMutation = (credentials) =>
+  useMutation({
+    mutationFn: ({ code }) => addCredentials({ ...credentials, code }),
+    onSuccess: useApplyUserChange(),
+    // A code works once, so only the user's record shows whether a lost request was stored.
+    onError: () => {
+      refreshCurrentUser();
+    },
+  });
 
 export const useRequestEmailCodeMutation = () => useMutation({ mutationFn: requestEmailCode });
 

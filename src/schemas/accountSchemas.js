@@ -35,6 +35,8 @@ const phone = z.string().trim().min(1, 'Enter your mobile number.');
 
 export const credentialsSchema = z.object({ email, password: currentPassword });
 
+export const newCredentialsSchema = z.object({ email, password: newPassword });
+
 export const signUpSchema = z.object({ display_name: displayName, email, password: newPassword });
 
 export const displayNameSchema = z.object({ display_name: displayName });

@@ -68,6 +68,20 @@ export const changeEmail = async (fields) => {
   return response.data;
 };
 
+/** @param {Schemas['CredentialsCodeRequest']} fields */
+export const requestCredentialsCode = async (fields) => {
+  await apiClient.post('/me/credentials/request', fields);
+};
+
+/**
+ * @param {Schemas['CredentialsVerification']} fields
+ * @returns {Promise<Schemas['UserRead']>}
+ */
+export const addCredentials = async (fields) => {
+  const response = await apiClient.post('/me/credentials/verify', fields);
+  return response.data;
+};
+
 export const requestEmailCode = async () => {
   await apiClient.post('/me/email-confirmation/request');
 };

@@ -1,4 +1,4 @@
-"""Six-digit codes for phone sign-in, email confirmation and password reset."""
+"""Six-digit codes that prove access to a phone number or an email address."""
 
 import hmac
 import secrets

@@ -6,6 +6,13 @@ INVALID_CODE_DETAIL = "code is wrong, expired, already used or out of attempts"
 class EmailTakenError(ConflictError):
     code = "email_taken"
 
+    def __init__(self) -> None:
+        super().__init__("another account has this email")
+
+
+class EmailAlreadySetError(ConflictError):
+    code = "email_already_set"
+
 
 class InvalidCredentialsError(UnauthenticatedError):
     code = "invalid_credentials"

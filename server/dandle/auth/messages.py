@@ -16,6 +16,16 @@ async def send_sign_in_code(sms_sender: SmsSender, *, phone: str, code: str) -> 
     )
 
 
+async def send_new_credentials_code(sms_sender: SmsSender, *, phone: str, code: str) -> None:
+    await sms_sender.send_sms(
+        to=phone,
+        text=(
+            f"Your Dandle code is {code}. It adds an email and a password to your account."
+            f" {CODE_LIFETIME_NOTICE} Keep it to yourself."
+        ),
+    )
+
+
 async def send_confirmation_code(mailer: Mailer, *, email: str, code: str) -> None:
     await mailer.send_mail(
         to=email,

@@ -22,6 +22,7 @@ class CodePurpose(StrEnum):
     PHONE_SIGN_IN = "phone_sign_in"
     EMAIL_CONFIRMATION = "email_confirmation"
     PASSWORD_RESET = "password_reset"
+    NEW_CREDENTIALS = "new_credentials"
 
 
 class VerificationCode(Base):

@@ -21,7 +21,7 @@ async def flush_email(db: AsyncSession) -> None:
         await db.flush()
     except IntegrityError as error:
         if isinstance(error.orig, UniqueViolation):
-            raise EmailTakenError("another account has this email") from error
+            raise EmailTakenError from error
         raise
 
 

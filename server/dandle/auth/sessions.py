@@ -23,7 +23,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_PRECISION = timedelta(hours=1)
 
 SELECT_SESSION_USER = (
-    select(User.id, User.email, User.time_zone, AuthSession.last_used_at)
+    select(User.id, User.email, User.phone, User.time_zone, AuthSession.last_used_at)
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"))
 )
@@ -34,6 +34,7 @@ class AuthenticatedUser:
     id: UUID
     session_id: UUID
     email: str | None
+    phone: str | None
     time_zone: str
 
     def get_today(self) -> date:
@@ -84,6 +85,7 @@ async def authenticate_token(
         id=row.id,
         session_id=session_id,
         email=row.email,
+        phone=row.phone,
         time_zone=row.time_zone,
     )
 

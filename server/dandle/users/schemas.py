@@ -52,6 +52,15 @@ class UserUpdate(BaseModel):
     notify_vaccine: bool = OMITTED
 
 
+class CredentialsCodeRequest(BaseModel):
+    email: Email
+
+
+class CredentialsVerification(CredentialsCodeRequest):
+    password: NewPassword
+    code: SixDigitCode
+
+
 class EmailUpdate(BaseModel):
     email: Email
     password: Password

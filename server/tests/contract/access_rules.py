@@ -20,6 +20,8 @@ PARENTS = MEMBERS | {"friend": 403, "family": 403}
 # A session is no substitute for the code or the password that these requests lack.
 NOBODY_SIGNS_IN = dict.fromkeys(CALLER_NAMES, 401)
 NOBODY = PARENTS | {"parent": 403}
+# Every caller already has an email address.
+PHONE_ACCOUNTS = dict.fromkeys(CALLER_NAMES, 409) | {"anonymous": 401}
 # Callers go in the order of CALLER_NAMES, and can use up an email, a rate limit or an invite.
 FIRST_CALLER = dict.fromkeys(CALLER_NAMES, 409) | {"anonymous": ALLOWED}
 FIRST_FIVE_CALLERS = EVERYONE | {"parent": 429}
@@ -79,6 +81,8 @@ ACCOUNT_SAMPLES = {
     "PUT /me/email": Sample(NOBODY, CREDENTIALS),
     "POST /me/email-confirmation/request": Sample(SIGNED_IN),
     "POST /me/email-confirmation/verify": Sample(NOBODY, UNISSUED_CODE),
+    "POST /me/credentials/request": Sample(PHONE_ACCOUNTS, EMAIL),
+    "POST /me/credentials/verify": Sample(PHONE_ACCOUNTS, CREDENTIALS | UNISSUED_CODE),
     "GET /notifications": Sample(SIGNED_IN),
     "GET /notifications/unread-count": Sample(SIGNED_IN),
     "POST /notifications/read": Sample(SIGNED_IN, {}),

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.accounts import PHONE, build_wrong_code, read_latest_code, sign_in
+from tests.support.accounts import build_wrong_code, read_latest_code, sign_in
 from tests.support.actors import ACTOR_PASSWORD
 from tests.support.responses import get_error
 
@@ -59,9 +59,7 @@ async def test_password_change_needs_the_current_password(parent):
     assert get_error(response) == (403, "wrong_password")
 
 
-async def test_phone_account_has_no_password_to_change(create_actor):
-    phone_user = await create_actor("Nan", phone=PHONE, email=None, password_hash=None)
-
+async def test_phone_account_has_no_password_to_change(phone_user):
     response = await change_password(phone_user)
 
     assert get_error(response) == (403, "forbidden")

@@ -75,8 +75,9 @@ def create_account_tables() -> None:
         CREATE INDEX ix_auth_sessions_user_id ON auth_sessions (user_id);
 
         CREATE TABLE verification_codes (
-            purpose varchar
-                CHECK (purpose IN ('phone_sign_in', 'email_confirmation', 'password_reset')),
+            purpose varchar CHECK (purpose IN (
+                'phone_sign_in', 'email_confirmation', 'password_reset', 'new_credentials'
+            )),
             recipient_hash text,
             code_hash text NOT NULL,
             attempt_count integer NOT NULL,
