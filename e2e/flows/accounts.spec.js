@@ -48,6 +48,28 @@ test('a phone code creates an account and asks for a name', async ({ openApp }) 
   await expect(page.getByRole('button', { name: 'Grandpa Joe' })).toContainText(phone);
 });
 
+test('a phone account adds an email address and confirms it', async ({ openApp }) => {
+  const [phone, email] = [createPhoneNumber(), createEmail()];
+  const page = await openApp();
+  await requestPhoneCode(page, phone);
+  await enterCode(page, phone);
+  await fillField(page, 'Your name', 'Grandpa Joe');
+  await pressButton(page, 'Continue');
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Add an email');
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await pressButton(page, 'Text me a code');
+  await enterCode(page, phone);
+  await pressButton(page, 'Email me a code');
+  await enterCode(page, email);
+
+  await page.getByText('Your email is confirmed.').waitFor();
+  const session = await callApi(null, 'POST', '/auth/login', { email, password: TEST_PASSWORD });
+  expect(session.user).toMatchObject({ phone, email_confirmed: true });
+});
+
 test('an emailed code resets the password and signs in', async ({ openApp }) => {
   const { email } = (await createConfirmedAccount()).user;
   const password = 'a brand new passphrase';

@@ -1,6 +1,7 @@
 import { callApi, createMember } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { getButton } from '../support/controls';
+import { dropNextResponse } from '../support/dropNextResponse';
 import { expect, test } from '../support/fixtures';
 import {
   createGrowthEntry,
@@ -28,6 +29,23 @@ test('150 kg is blocked with the range message, and 8.2 kg appears on the chart'
   await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: /8\.2 kg/ })).toBeVisible();
   await expect(page.getByTestId('growth-chart').locator('circle')).toHaveCount(1);
+});
+
+test('a weight that is corrected after a lost response is stored once', async ({ openApp }) => {
+  const { parent, child } = await createParentWithToddler();
+  const entriesPath = `/children/${child.id}/growth-entries`;
+  const page = await openHealthScreen(await openApp(parent), 'Growth');
+  await dropNextResponse(page, entriesPath);
+  await getButton(page, 'Add a measurement').click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('8.2');
+  await getButton(page, 'Save').click();
+  await page.getByText('We can’t reach Dandle.').waitFor();
+
+  await page.getByRole('textbox', { name: 'Weight' }).fill('8.4');
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('button', { name: /8\.4 kg/ }).waitFor();
+  expect(await callApi(parent, 'GET', entriesPath)).toMatchObject({ items: [{ weight_kg: 8.4 }] });
 });
 
 test('pounds, ounces and inches read back as typed and are stored as metric', async ({

@@ -3,7 +3,7 @@ import { useMutation, useQueries } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
 import { deleteCurrentUser } from '../services/userService';
-import { eraseAnswerDrafts } from '../stores/answerDraftStore';
+import { eraseUserDrafts } from '../stores/eraseDrafts';
 import { selectChild } from '../stores/selectedChildStore';
 import { endSession } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
@@ -47,7 +47,7 @@ export const useDeleteAccountMutation = () => {
       await Promise.all([
         endSession(device),
         eraseUploads(device, userId),
-        eraseAnswerDrafts(device, userId),
+        eraseUserDrafts(device, userId),
       ]);
       showToast('Your account is deleted.');
     },

@@ -3,9 +3,13 @@ import { useContext } from 'react';
 
 import { queryClient } from '../api/queryClient';
 import { ChildrenContext } from '../context/ChildrenContext';
+import { useDevice } from '../context/DeviceContext';
 import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
+import { eraseChildDrafts } from '../stores/eraseDrafts';
 import { useSelectedChildStore } from '../stores/selectedChildStore';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { useCreateMutation } from './useCreateMutation';
+import { useCurrentUser } from './useUser';
 
 export const childKeys = {
   list: ['children'],
@@ -68,11 +72,18 @@ export const useUpdateChildMutation = (childId) =>
     },
   });
 
-export const useDeleteChildMutation = (childId) =>
-  useMutation({
+export const useDeleteChildMutation = (childId) => {
+  const device = useDevice();
+  const userId = useCurrentUser()?.id;
+
+  return useMutation({
     mutationFn: (confirmationName) => deleteChild(childId, confirmationName),
-    onSuccess: () => applyChildRemoval(childId),
+    onSuccess: () => {
+      eraseChildDrafts(device, { userId, childId }).catch(showStorageErrorToast);
+      applyChildRemoval(childId);
+    },
   });
+};
 
 /** Returns the children to whose album the user may add memories. */
 export const useWritableChildren = () =>

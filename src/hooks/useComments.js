@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { createComment, deleteComment, listComments } from '../services/commentService';
 import { storeMemory } from './memoryCache';
+import { useCreateMutation } from './useCreateMutation';
 import { memoryKeys } from './useMemories';
 
 // The newest comment is on the last page, and a reply is shown after it.
@@ -33,11 +34,14 @@ const updateComments = (memoryId, update) => {
 
 const omitComment = (comments, commentId) => comments.filter(({ id }) => id !== commentId);
 
-export const useCreateCommentMutation = (memoryId) =>
-  useMutation({
-    mutationFn: (comment) => createComment(memoryId, comment),
-    onSuccess: (comment) =>
-      updateComments(memoryId, (comments) => [...omitComment(comments, comment.id), comment]),
+export const useCreateCommentMutation = (memoryId, { idStorage, onSuccess }) =>
+  useCreateMutation({
+    createRow: (id, body) => createComment(memoryId, { id, body }),
+    idStorage,
+    onSuccess: (comment) => {
+      updateComments(memoryId, (comments) => [...omitComment(comments, comment.id), comment]);
+      onSuccess(comment);
+    },
   });
 
 export const useDeleteCommentMutation = (memoryId) =>

@@ -4,7 +4,10 @@ import { subscribeToApiErrors } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
 import { dismissRevokedAlerts } from '../push/alerts';
+import { redactOrphanedAnswerDrafts } from '../stores/answerDraftStore';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { childKeys, useChildrenQuery } from './useChildren';
+import { useCurrentUser } from './useUser';
 
 const hasSameAccess = (child, children) =>
   children.some(({ id, role }) => id === child.id && role === child.role);
@@ -22,7 +25,8 @@ const resetRevokedQueries = (retainedChildren) => {
 /** Drops what the phone holds of a child when the user loses access or gets another role. */
 export const useRevokedAccessCleanup = () => {
   const device = useDevice();
-  const { data: children } = useChildrenQuery();
+  const userId = useCurrentUser()?.id;
+  const { data: children, isSuccess, isFetchedAfterMount } = useChildrenQuery();
   const previousChildrenRef = useRef([]);
 
   useEffect(
@@ -49,4 +53,12 @@ export const useRevokedAccessCleanup = () => {
       dismissRevokedAlerts(device, children);
     }
   }, [children, device]);
+
+  // A list that was restored from disk can lack a child that the user has joined since.
+  const isListCurrent = isSuccess && isFetchedAfterMount;
+  useEffect(() => {
+    if (isListCurrent) {
+      redactOrphanedAnswerDrafts({ userId, children }).catch(showStorageErrorToast);
+    }
+  }, [isListCurrent, userId, children]);
 };

@@ -23,10 +23,12 @@ import RecordAnswerScreen from '../screens/recordBook/RecordAnswerScreen';
 import RecordSectionScreen from '../screens/recordBook/RecordSectionScreen';
 import ScrapbookScreen from '../screens/recordBook/ScrapbookScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
+import AddEmailScreen from '../screens/settings/AddEmailScreen';
 import ChangeEmailScreen from '../screens/settings/ChangeEmailScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import ConfirmEmailScreen from '../screens/settings/ConfirmEmailScreen';
 import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
+import OrphanedDraftsScreen from '../screens/settings/OrphanedDraftsScreen';
 import ProfileScreen from '../screens/settings/ProfileScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import UploadsScreen from '../screens/uploads/UploadsScreen';
@@ -41,6 +43,7 @@ export const STACK_ROUTES = {
   About: AboutScreen,
   AcceptInvite: AcceptInviteScreen,
   AddChild: AddChildScreen,
+  AddEmail: AddEmailScreen,
   AddMemory: AddMemoryScreen,
   AlbumCover: AlbumCoverScreen,
   AlbumDetail: AlbumDetailScreen,
@@ -61,6 +64,7 @@ export const STACK_ROUTES = {
   Invite: InviteScreen,
   MediaViewer: MediaViewerScreen,
   MemoryDetail: MemoryDetailScreen,
+  OrphanedDrafts: OrphanedDraftsScreen,
   Profile: ProfileScreen,
   RecentlyDeleted: RecentlyDeletedScreen,
   RecordAnswer: RecordAnswerScreen,

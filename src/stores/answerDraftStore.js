@@ -6,6 +6,7 @@ import { createPersistedStore } from './createPersistedStore';
  * @typedef {DraftKey & {
  *   baseRevision: string | null,
  *   text: string,
+ *   isTextEdited: boolean,
  *   answeredOn: string | null,
  *   photoPath: string | null,
  *   removesPhoto: boolean,
@@ -36,13 +37,16 @@ export const buildAnswerDraft = (key, answer) => ({
   ...key,
   baseRevision: answer?.revision ?? null,
   text: answer?.text ?? '',
+  isTextEdited: false,
   answeredOn: answer?.answered_on ?? null,
   photoPath: null,
   removesPhoto: false,
 });
 
+const hasTextChange = (draft, answer) => draft.text !== (answer?.text ?? '');
+
 export const hasUnsavedChanges = (draft, answer) =>
-  draft.text !== (answer?.text ?? '') ||
+  hasTextChange(draft, answer) ||
   draft.answeredOn !== (answer?.answered_on ?? null) ||
   draft.photoPath !== null ||
   (draft.removesPhoto && Boolean(answer?.photo));
@@ -61,6 +65,7 @@ const replaceDraft = async (device, key, nextDraft) => {
 /** Applies `changes` to the draft of `answer`. A draft that no longer differs from it is removed. */
 export const updateAnswerDraft = (device, { key, answer, changes }) => {
   const draft = { ...(getAnswerDraft(key) ?? buildAnswerDraft(key, answer)), ...changes };
+  draft.isTextEdited = hasTextChange(draft, answer);
   return replaceDraft(device, key, hasUnsavedChanges(draft, answer) ? draft : null);
 };
 
@@ -71,6 +76,33 @@ export const storeDraftPhoto = async (device, userId, uri) => {
   const photoPath = `${getPhotoDirectory(userId)}/${device.crypto.createUuid()}.jpg`;
   await device.files.moveToDocuments(uri, photoPath);
   return photoPath;
+};
+
+/** Whether `draft` belongs to `userId`, who is no longer a parent of its child. */
+export const isOrphanedAnswerDraft = (draft, { userId, children }) =>
+  draft.userId === userId &&
+  !children.some(({ id, role }) => id === draft.childId && role === 'parent');
+
+/** Returns `draft` without what it copied from the saved answer, or null if nothing is left. */
+const omitSavedContent = (draft) => {
+  const { isTextEdited, photoPath } = draft;
+  const text = isTextEdited ? draft.text : '';
+  return text || photoPath
+    ? { ...buildAnswerDraft(draft, null), text, isTextEdited, photoPath }
+    : null;
+};
+
+/** Reduces each orphaned draft of `access.userId` to the user's own text and photo. */
+export const redactOrphanedAnswerDrafts = async (access) => {
+  const { drafts } = useAnswerDraftStore.getState();
+  const isOrphaned = (draft) => isOrphanedAnswerDraft(draft, access);
+  if (drafts.some(isOrphaned)) {
+    await useAnswerDraftStore.setState({
+      drafts: drafts
+        .map((draft) => (isOrphaned(draft) ? omitSavedContent(draft) : draft))
+        .filter(Boolean),
+    });
+  }
 };
 
 export const eraseAnswerDrafts = async (device, userId) => {

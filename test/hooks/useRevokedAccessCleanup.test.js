@@ -6,6 +6,8 @@ import { childKeys, refreshChildren } from '../../src/hooks/useChildren';
 import { useRevokedAccessCleanup } from '../../src/hooks/useRevokedAccessCleanup';
 import { apiMock } from '../support/apiMock';
 import { buildChild } from '../support/builders/accounts';
+import { listStoredDrafts, writeAnswerDraft } from '../support/drafts';
+import { createFakeDevice } from '../support/fakes';
 import { renderAppHook } from '../support/renderScreen';
 
 const ownChild = buildChild({ id: 'own' });
@@ -68,4 +70,26 @@ test('a proxy’s 403 for the list of children does not request that list again'
   await act(refreshChildren);
 
   expect(apiMock.history.get).toHaveLength(1);
+});
+
+describe('an answer draft that holds none of the user’s own text or photos', () => {
+  const writeDateDraft = (childId) =>
+    writeAnswerDraft(createFakeDevice(), { answeredOn: '2024-03-20' }, { childId });
+
+  test('is dropped for the removed child only', async () => {
+    await writeDateDraft('own');
+    await writeDateDraft('followed');
+
+    await changeAccess([ownChild]);
+
+    expect(listStoredDrafts()).toMatchObject([{ childId: 'own' }]);
+  });
+
+  test('is kept while only a cached list lacks its child', async () => {
+    await writeDateDraft('own');
+
+    await renderAppHook(useRevokedAccessCleanup, { children: [] });
+
+    expect(listStoredDrafts()).toHaveLength(1);
+  });
 });

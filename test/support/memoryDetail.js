@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import MemoryDetailScreen from '../../src/screens/memories/MemoryDetailScreen';
 import { apiMock } from './apiMock';
 import { buildMemory } from './builders/memories';
+import { fillField, pressButton } from './interactions';
 import { renderScreen } from './renderScreen';
 
 export const MEMORY_PATH = '/memories/memory-1';
@@ -17,4 +18,9 @@ export const renderMemoryDetail = async (memoryFields, comments = []) => {
   const result = await renderScreen(MemoryDetailScreen, { params: { memoryId: 'memory-1' } });
   await screen.findByText(comments.at(-1)?.body ?? /No comments yet/);
   return result;
+};
+
+export const sendComment = async (text) => {
+  await fillField('Add a comment', text);
+  await pressButton('Send comment');
 };

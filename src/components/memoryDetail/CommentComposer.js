@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
-import { useCreateCommentMutation } from '../../hooks/useComments';
+import { useCommentDraft } from '../../hooks/useCommentDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { commentBodySchema } from '../../schemas/commentSchema';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import ConfirmSheet from '../ConfirmSheet';
 import RoundIconButton from '../RoundIconButton';
 import TextField from '../TextField';
 
@@ -18,23 +15,13 @@ const CommentComposer = ({ memoryId, onSent }) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const { crypto, haptics } = useDevice();
-  const [text, setText] = useState('');
-  const { mutate, isPending, error, variables } = useCreateCommentMutation(memoryId);
+  const { haptics } = useDevice();
+  const { text, setText, sendComment, isSending, sendError } = useCommentDraft(memoryId);
   const { data: body, error: validationError } = commentBodySchema.safeParse(text);
-  const guard = useUnsavedChangesGuard(body !== '');
 
-  const handleSend = () => {
-    // The failed request may have been stored, and the server ignores a repeated id.
-    const isRetry = error !== null && variables.body === body;
-    const comment = isRetry ? variables : { id: crypto.createUuid(), body };
-    mutate(comment, {
-      onSuccess: () => {
-        setText((currentText) => (currentText === text ? '' : currentText));
-        haptics.playLightImpact();
-        onSent();
-      },
-    });
+  const handleSent = () => {
+    haptics.playLightImpact();
+    onSent();
   };
 
   return (
@@ -45,7 +32,7 @@ const CommentComposer = ({ memoryId, onSent }) => {
         multiline
         value={text}
         onChangeText={setText}
-        error={validationError?.issues[0].message ?? (error && getErrorMessage(error))}
+        error={validationError?.issues[0].message ?? (sendError && getErrorMessage(sendError))}
         hint={isOnline ? undefined : 'You’re offline. Likes and comments need a connection.'}
         style={styles.field}
         inputStyle={styles.input}
@@ -55,12 +42,11 @@ const CommentComposer = ({ memoryId, onSent }) => {
         icon="send"
         color="primary"
         label="Send comment"
-        loading={isPending}
+        loading={isSending}
         disabled={!body}
-        onPress={handleSend}
+        onPress={() => sendComment(body, { onSuccess: handleSent })}
         style={styles.sendButton}
       />
-      <ConfirmSheet {...guard.sheetProps} />
     </View>
   );
 };

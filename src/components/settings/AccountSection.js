@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useOrphanedDrafts } from '../../hooks/useOrphanedDrafts';
 import { useSignOut } from '../../hooks/useSession';
 import { useUnsentMemoryCount } from '../../hooks/useUploadQueue';
 import { useCurrentUser } from '../../hooks/useUser';
@@ -18,11 +19,29 @@ const AccountSection = () => {
   const signOut = useSignOut();
   const signOutPrompt = useDisclosure();
   const unsentCount = useUnsentMemoryCount();
+  const { draftCount } = useOrphanedDrafts();
 
   return (
     <>
       <SectionTitle>Account</SectionTitle>
       <ListCard>
+        {draftCount > 0 && (
+          <ListRow
+            icon="pencil-outline"
+            tone="warning"
+            title="Unsent drafts"
+            subtitle={`${draftCount} for an album you’re no longer in`}
+            onPress={() => navigation.navigate('OrphanedDrafts')}
+          />
+        )}
+        {!user.has_password && (
+          <ListRow
+            icon="email-plus-outline"
+            title="Add an email"
+            subtitle="In case you lose your number"
+            onPress={() => navigation.navigate('AddEmail')}
+          />
+        )}
         {user.has_password && (
           <ListRow
             icon="email-outline"

@@ -4,6 +4,7 @@ import ChildAccessGuard from '../../../src/navigation/ChildAccessGuard';
 import DeleteChildScreen from '../../../src/screens/children/DeleteChildScreen';
 import { apiMock } from '../../support/apiMock';
 import { buildCoParent, buildFollower, buildMembership } from '../../support/builders/sharing';
+import { addAnswerDraftPhoto, listStoredDrafts, writeCommentDraft } from '../../support/drafts';
 import { fillField, pressButton } from '../../support/interactions';
 import { mockMemberships } from '../../support/mockRoutes';
 import { renderScreen } from '../../support/renderScreen';
@@ -53,4 +54,18 @@ test('the typed name deletes the child', async () => {
 
   expect(await screen.findByText('Mia’s album was deleted')).toBeOnTheScreen();
   expect(apiMock.history.delete[0].params).toEqual({ confirmation_name: 'Mia' });
+});
+
+test('deletion erases the child’s drafts with their photos', async () => {
+  apiMock.onDelete('/children/child-1').reply(204);
+  const { device } = await renderDeleteChild();
+  await addAnswerDraftPhoto(device);
+  await writeCommentDraft();
+
+  await fillField(NAME_LABEL, 'Mia');
+  await pressButton('Delete for good');
+
+  await screen.findByText('Mia’s album was deleted');
+  expect(listStoredDrafts()).toEqual([]);
+  expect(device.files.documents.size).toBe(0);
 });

@@ -4,6 +4,7 @@ import DeleteAccountScreen from '../../../src/screens/settings/DeleteAccountScre
 import { storeDraftPhoto } from '../../../src/stores/answerDraftStore';
 import { useSessionStore } from '../../../src/stores/sessionStore';
 import { apiMock } from '../../support/apiMock';
+import { listStoredDrafts, writeCommentDraft } from '../../support/drafts';
 import { createFakeDevice } from '../../support/fakes';
 import { buildPickedPhoto } from '../../support/fakes/media';
 import { pressButton } from '../../support/interactions';
@@ -69,6 +70,17 @@ test('deletion erases the user’s files on the phone', async () => {
 
   await screen.findByText('Your account is deleted.');
   expect(device.files.documents.size).toBe(0);
+});
+
+test('deletion erases the user’s unsent comments', async () => {
+  apiMock.onDelete('/me').reply(204);
+  await writeCommentDraft();
+  await renderScreen(SignedInScreen);
+
+  await confirmDeletion();
+
+  await screen.findByText('Your account is deleted.');
+  expect(listStoredDrafts()).toEqual([]);
 });
 
 test('a failed deletion erases nothing', async () => {

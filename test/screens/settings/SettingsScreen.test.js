@@ -5,6 +5,7 @@ import { useSessionStore } from '../../../src/stores/sessionStore';
 import { apiMock, createPendingResponse, getRequestBodies } from '../../support/apiMock';
 import { buildChild, buildUser } from '../../support/builders/accounts';
 import { buildAuthMethods } from '../../support/builders/auth';
+import { writeCommentDraft } from '../../support/drafts';
 import { createFakeDevice } from '../../support/fakes';
 import { createNotificationFakes } from '../../support/fakes/notifications';
 import { pressButton, pressControl } from '../../support/interactions';
@@ -98,12 +99,31 @@ test('an unconfirmed email prompts for confirmation', async () => {
   expect(onNavigate).toHaveBeenCalledWith('ConfirmEmail', undefined);
 });
 
-test('a phone account has no password to change', async () => {
+describe('a phone account', () => {
   const user = buildUser({ email: null, phone: '+447700900123', has_password: false });
 
-  await renderScreen(SettingsScreen, { user, children: [] });
+  test('has no password to change', async () => {
+    await renderScreen(SettingsScreen, { user, children: [] });
 
-  expect(screen.queryByRole('button', { name: 'Change password' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Change password' })).toBeNull();
+  });
+
+  test('can add an email', async () => {
+    const { onNavigate } = await renderScreen(SettingsScreen, { user });
+
+    await pressButton(/Add an email/);
+
+    expect(onNavigate).toHaveBeenCalledWith('AddEmail', undefined);
+  });
+});
+
+test('a draft for an inaccessible child adds a link to it', async () => {
+  await writeCommentDraft({ childId: 'child-2' });
+  const { onNavigate } = await renderScreen(SettingsScreen);
+
+  await pressButton(/Unsent drafts/);
+
+  expect(onNavigate).toHaveBeenCalledWith('OrphanedDrafts', undefined);
 });
 
 test('confirming sign-out ends the session', async () => {

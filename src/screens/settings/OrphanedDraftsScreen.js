@@ -1,0 +1,61 @@
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import UnsentCard from '../../components/uploads/UnsentCard';
+import { useDevice } from '../../context/DeviceContext';
+import { useOrphanedDrafts } from '../../hooks/useOrphanedDrafts';
+import { discardAnswerDraft } from '../../stores/answerDraftStore';
+import { discardCommentDraft } from '../../stores/commentDraftStore';
+
+const TITLE = 'Unsent drafts';
+const BADGE = { label: 'Not sent', tone: 'warning', icon: 'cloud-off-outline' };
+
+const listPhotoItems = ({ photoPath }) =>
+  photoPath ? [{ id: photoPath, kind: 'image', originalPath: photoPath }] : [];
+
+const OrphanedDraftsScreen = ({ navigation }) => {
+  const device = useDevice();
+  const { answerDrafts, commentDrafts, draftCount } = useOrphanedDrafts();
+
+  if (draftCount === 0) {
+    return (
+      <Screen title={TITLE} scroll={false}>
+        <EmptyState
+          illustration="uploads"
+          title="Nothing left here"
+          message="This phone holds no drafts for albums that you’re no longer in."
+          actionLabel="Done"
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={TITLE}>
+      <Notice message="These were for an album that you’re no longer in. Copy or save what you’d like to keep." />
+      {answerDrafts.map((draft) => (
+        <UnsentCard
+          key={`${draft.childId}/${draft.questionId}`}
+          title="Baby book answer"
+          badge={BADGE}
+          story={draft.text}
+          items={listPhotoItems(draft)}
+          onDiscard={() => discardAnswerDraft(device, draft)}
+        />
+      ))}
+      {commentDrafts.map((draft) => (
+        <UnsentCard
+          key={draft.memoryId}
+          title="Comment"
+          badge={BADGE}
+          story={draft.text}
+          items={[]}
+          onDiscard={() => discardCommentDraft(draft)}
+        />
+      ))}
+    </Screen>
+  );
+};
+
+export default OrphanedDraftsScreen;
