@@ -8,7 +8,19 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, Connection, DateTime, Enum, Row, Select, Text, event, make_url, text
+from sqlalchemy import (
+    URL,
+    Connection,
+    DateTime,
+    Enum,
+    Row,
+    Select,
+    Text,
+    event,
+    func,
+    make_url,
+    text,
+)
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column, registry
 
@@ -22,6 +34,9 @@ RESTRICT_TRANSACTION = text(
     f"SELECT set_config('role', {RESTRICTED_ROLE_SQL}, true),"
     " set_config('dandle.user_id', :user_id, true)"
 )
+
+# The user of a restricted transaction, as an SQL expression.
+CALLER_ID = func.get_current_user_id()
 
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]

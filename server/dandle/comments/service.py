@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.comments.models import Comment
 from dandle.comments.schemas import CommentCreate, CommentRead
+from dandle.database import CALLER_ID
 from dandle.errors import ForbiddenError
 from dandle.idempotency import upsert_row
 from dandle.keyset import Keyset
@@ -17,7 +18,7 @@ from dandle.pagination import Page, PageParameters
 
 OLDEST_FIRST = Keyset(Comment.created_at, Comment.id, descending=False)
 
-IS_OWN_COMMENT = Comment.user_id.is_not_distinct_from(func.get_current_user_id())
+IS_OWN_COMMENT = Comment.user_id.is_not_distinct_from(CALLER_ID)
 SELECT_COMMENTS = select(
     Comment.id,
     Comment.memory_id,

@@ -5,14 +5,15 @@ Row-level security enforces access. These checks turn an empty result into a pre
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dandle.database import CALLER_ID
 from dandle.errors import ForbiddenError
 from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership, Role
 
 IS_OWN_ACTIVE_MEMBERSHIP = and_(
-    Membership.user_id == func.get_current_user_id(),
+    Membership.user_id == CALLER_ID,
     IS_ACTIVE_MEMBERSHIP,
 )
 SELECT_OWN_MEMBERSHIP = select(Membership).where(

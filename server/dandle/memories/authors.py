@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Label, exists, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from dandle.memberships.models import Membership, MembershipStatus
+from dandle.memberships.models import IS_ACTIVE_MEMBERSHIP, Membership
 from dandle.memories.models import Memory
 from dandle.users.models import User
 
@@ -15,7 +15,7 @@ def select_author(user_id: InstrumentedAttribute[UUID | None]) -> Label[Any]:
     is_active_member = exists().where(
         Membership.child_id == Memory.child_id,
         Membership.user_id == user_id,
-        Membership.status == MembershipStatus.ACTIVE,
+        IS_ACTIVE_MEMBERSHIP,
     )
     return func.json_build_object(
         "id", user_id, "display_name", display_name, "is_former_member", ~is_active_member

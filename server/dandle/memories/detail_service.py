@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.albums.models import Album
+from dandle.database import CALLER_ID
 from dandle.errors import ForbiddenError
 from dandle.likes.models import Like
 from dandle.media.models import MediaItem
@@ -20,7 +21,6 @@ from dandle.users.models import User
 
 LIKER_NAME_COUNT = 3
 
-CALLER_ID = func.get_current_user_id()
 SELECT_LIKER_NAMES = (
     select(User.display_name)
     .join(Like)
