@@ -95,11 +95,12 @@ async def test_json_holds_every_record(full_archive, memories):
     assert album["vaccine_doses"][0]["given_on"] == "2024-03-12"
 
 
-async def test_json_has_no_contact_details_or_storage_keys(full_archive, family):
-    album_text = full_archive.read("album.json").decode()
+async def test_json_has_no_contact_details(full_archive, family):
+    assert family.email not in full_archive.read("album.json").decode()
 
-    assert family.email not in album_text
-    assert "_key" not in album_text
+
+async def test_json_has_no_storage_keys(full_archive):
+    assert "_key" not in full_archive.read("album.json").decode()
 
 
 async def test_page_shows_every_record(full_archive):
@@ -124,6 +125,11 @@ async def test_page_links_to_every_file_and_to_nothing_outside(full_archive):
     page = ExportPage(full_archive)
 
     assert set(list_media_paths(full_archive)) <= page.file_urls <= set(full_archive.namelist())
+
+
+async def test_every_fragment_link_of_the_page_has_a_target(full_archive):
+    page = ExportPage(full_archive)
+
     assert page.fragment_ids <= page.element_ids
 
 

@@ -30,7 +30,12 @@ async def test_link_works_without_an_authorization_header(parent, child, anonymo
     response = await anonymous.get(await create_export_url(parent, child))
 
     assert (response.status_code, response.headers["Content-Type"]) == (200, "application/zip")
-    assert "Content-Encoding" not in response.headers
+
+
+async def test_archive_is_not_compressed_again(parent, child):
+    response = await parent.get(await create_export_url(parent, child))
+
+    assert "Content-Encoding" not in response.raise_for_status().headers
 
 
 async def test_child_name_is_encoded_in_the_file_name(parent):

@@ -23,9 +23,11 @@ def url(request, memory):
 async def test_url_needs_no_header(anonymous, url):
     response = await anonymous.get(url)
 
-    assert response.status_code == 200
-    assert response.headers["content-type"] == "image/jpeg"
-    assert response.headers["cache-control"].startswith("private")
+    assert (response.status_code, response.headers["content-type"]) == (200, "image/jpeg")
+
+
+async def test_shared_caches_cannot_store_the_file(anonymous, url):
+    assert (await anonymous.get(url)).headers["cache-control"].startswith("private")
 
 
 async def test_video_supports_range_requests(parent, child, anonymous):

@@ -18,13 +18,19 @@ async def pending_memory(parent, child):
     return await create_memory(parent, child, media_count=2)
 
 
-async def test_photo_is_served_resized_and_without_location(parent, pending_memory):
-    content = build_jpeg((3000, 1500), exif=build_gps_exif())
+async def test_photo_is_served_resized(parent, pending_memory):
+    media_item = (await upload_media(parent, pending_memory, build_jpeg((3000, 1500)))).json()
+
+    image = parse_image((await parent.get(media_item["url"])).content)
+    assert image.size == (media_item["width"], media_item["height"]) == (2048, 1024)
+
+
+async def test_photo_is_served_without_its_location(parent, pending_memory):
+    content = build_jpeg(exif=build_gps_exif())
 
     media_item = (await upload_media(parent, pending_memory, content)).json()
 
     image = parse_image((await parent.get(media_item["url"])).content)
-    assert image.size == (media_item["width"], media_item["height"]) == (2048, 1024)
     assert dict(image.getexif()) == {}
 
 

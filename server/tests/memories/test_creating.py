@@ -11,9 +11,18 @@ from tests.support.responses import get_error, get_field_errors, get_ids, list_i
 
 
 async def test_note_is_ready_at_once(parent, child):
+    assert (await create_memory(parent, child))["upload_state"] == "ready"
+
+
+async def test_story_is_trimmed(parent, child):
     memory = await create_memory(parent, child, story="  She said “duck” 🦆 ")
 
-    assert (memory["upload_state"], memory["story"]) == ("ready", "She said “duck” 🦆")
+    assert memory["story"] == "She said “duck” 🦆"
+
+
+async def test_caller_is_the_author(parent, child):
+    memory = await create_memory(parent, child)
+
     assert memory["author"] == {"id": parent.id, "display_name": "Mum", "is_former_member": False}
 
 

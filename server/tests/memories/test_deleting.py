@@ -82,11 +82,17 @@ async def test_deleted_list_has_the_latest_deletion_first(
 
 
 @pytest.mark.usefixtures("deleted_memory")
-async def test_deleted_tile_has_a_thumbnail_and_an_erasure_time(parent, deleted_list_path):
+async def test_deleted_tile_has_its_erasure_time(parent, deleted_list_path):
     (tile,) = await list_items(parent, deleted_list_path)
 
     deleted_at = datetime.fromisoformat(tile["deleted_at"])
     assert datetime.fromisoformat(tile["erases_at"]) == deleted_at + timedelta(days=30)
+
+
+@pytest.mark.usefixtures("deleted_memory")
+async def test_thumbnail_of_a_deleted_tile_is_served_to_a_parent(parent, deleted_list_path):
+    (tile,) = await list_items(parent, deleted_list_path)
+
     assert (await parent.get(tile["cover_media"]["thumbnail_url"])).status_code == 200
 
 
@@ -94,12 +100,18 @@ async def test_deleted_list_is_for_parents(family, deleted_list_path):
     assert (await family.get(deleted_list_path)).status_code == 403
 
 
-async def test_memory_cannot_be_restored_after_30_days(
-    parent, deleted_memory, deleted_list_path, advance_clock
-):
+async def test_memory_cannot_be_restored_after_30_days(parent, deleted_memory, advance_clock):
     advance_clock(days=30)
 
     assert (await restore_memory(parent, deleted_memory)).status_code == 403
+
+
+@pytest.mark.usefixtures("deleted_memory")
+async def test_memory_leaves_the_deleted_list_after_30_days(
+    parent, deleted_list_path, advance_clock
+):
+    advance_clock(days=30)
+
     assert await list_items(parent, deleted_list_path) == []
 
 
