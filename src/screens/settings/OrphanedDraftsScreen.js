@@ -1,3 +1,4 @@
+import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -10,11 +11,28 @@ import { discardCommentDraft } from '../../stores/commentDraftStore';
 const TITLE = 'Unsent drafts';
 const BADGE = { label: 'Not sent', tone: 'warning', icon: 'cloud-off-outline' };
 
-const listPhotoItems = ({ photoPath }) =>
-  photoPath ? [{ id: photoPath, kind: 'image', originalPath: photoPath }] : [];
+const AnswerDraftCard = ({ draft }) => {
+  const device = useDevice();
+  const { text, photoPath } = draft;
+
+  return (
+    <UnsentCard
+      title="Baby book answer"
+      badge={BADGE}
+      story={text}
+      items={photoPath ? [{ id: photoPath, kind: 'image', originalPath: photoPath }] : []}
+      onDiscard={() => discardAnswerDraft(device, draft)}
+    >
+      {Boolean(photoPath && text) && (
+        <AppText variant="bodySmall" color="textSecondary" numberOfLines={3}>
+          {text}
+        </AppText>
+      )}
+    </UnsentCard>
+  );
+};
 
 const OrphanedDraftsScreen = ({ navigation }) => {
-  const device = useDevice();
   const { answerDrafts, commentDrafts, draftCount } = useOrphanedDrafts();
 
   if (draftCount === 0) {
@@ -35,14 +53,7 @@ const OrphanedDraftsScreen = ({ navigation }) => {
     <Screen title={TITLE}>
       <Notice message="These were for an album that you’re no longer in. Copy or save what you’d like to keep." />
       {answerDrafts.map((draft) => (
-        <UnsentCard
-          key={`${draft.childId}/${draft.questionId}`}
-          title="Baby book answer"
-          badge={BADGE}
-          story={draft.text}
-          items={listPhotoItems(draft)}
-          onDiscard={() => discardAnswerDraft(device, draft)}
-        />
+        <AnswerDraftCard key={`${draft.childId}/${draft.questionId}`} draft={draft} />
       ))}
       {commentDrafts.map((draft) => (
         <UnsentCard
