@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import PickerPermissionSheet from '../components/PickerPermissionSheet';
 import { MAX_VIDEO_DURATION_S } from '../constants/media';
 import { useDevice } from '../context/DeviceContext';
 import { showToast } from '../stores/toastStore';
@@ -10,7 +9,10 @@ const FAILURE_MESSAGES = {
   library: 'That didn’t load from your library. If it’s kept in the cloud, check your connection.',
 };
 
-/** Opens the camera or the library after asking for its permission. Render `permissionSheet`. */
+/**
+ * Opens the camera or the library after asking for its permission.
+ * Render `<PickerPermissionSheet {...permissionSheetProps} />`.
+ */
 export const useAssetPicker = () => {
   const { mediaPicker } = useDevice();
   const [deniedSource, setDeniedSource] = useState(null);
@@ -40,8 +42,6 @@ export const useAssetPicker = () => {
 
   return {
     pickAssets,
-    permissionSheet: (
-      <PickerPermissionSheet source={deniedSource} onDismiss={() => setDeniedSource(null)} />
-    ),
+    permissionSheetProps: { source: deniedSource, onDismiss: () => setDeniedSource(null) },
   };
 };

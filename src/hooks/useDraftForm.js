@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
-import { addAssetsToDraft, hasDraftContent } from '../uploads/drafts';
+import { findLongRecording, hasDraftContent } from '../uploads/drafts';
 import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
-import { formatRefusals } from '../utils/uploadMessages';
-import { useAssetPicker } from './useAssetPicker';
+import { useDraftPicker } from './useDraftPicker';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { useQueueState, useUploadQueue } from './useUploadQueue';
 
@@ -24,10 +23,7 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
   const storedDraft = useQueueState(({ drafts }) =>
     drafts.find((draft) => draft.formKey === formKey),
   );
-  const { pickAssets, permissionSheet } = useAssetPicker();
   const [isRestored, setIsRestored] = useState(hasDraftContent(storedDraft ?? defaults));
-  const [pickProgress, setPickProgress] = useState(null);
-  const [refusalMessage, setRefusalMessage] = useState('');
   const [itemToDelete, setItemToDelete] = useState(null);
 
   const saveMutation = useMutation({ mutationFn: (draft) => onSubmit(draft) });
@@ -58,25 +54,12 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
     }
   };
 
-  /** Adds items from `mediaSource` until the draft holds `maxItemCount`. */
+  const picker = useDraftPicker({ formKey, writeDraft });
+
   const pickItems = async (mediaSource, maxItemCount) => {
-    if (isLocked || pickProgress !== null) {
-      return;
+    if (!isLocked) {
+      await picker.pickItems(mediaSource, maxItemCount);
     }
-    setPickProgress(0);
-    try {
-      const pendingPick = { maxItemCount, isFromCamera: mediaSource.source === 'camera' };
-      await writeDraft({ pendingPick });
-      const assets = await pickAssets(mediaSource, maxItemCount - draft.items.length);
-      const options = { assets, ...pendingPick, onProgress: setPickProgress };
-      setRefusalMessage(formatRefusals(await addAssetsToDraft(queue, formKey, options)));
-    } catch {
-      showStorageErrorToast();
-    }
-    if (queue.findDraft(formKey)) {
-      updateDraft({ pendingPick: null });
-    }
-    setPickProgress(null);
   };
 
   const removeItems = (items) => {
@@ -100,6 +83,7 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
   };
 
   return {
+    ...picker,
     draft,
     isRestored,
     updateDraft,
@@ -109,9 +93,7 @@ export const useDraftForm = ({ formKey, defaults, onSubmit, onSaved }) => {
     removeItems,
     itemToDelete,
     closeItemPrompt: () => setItemToDelete(null),
-    pickProgress,
-    refusalMessage,
-    permissionSheet,
+    hasLongRecording: findLongRecording(draft) !== undefined,
     guard,
     submitDraft: () => saveMutation.mutate(draft, { onSuccess: handleSaved }),
     isSaving: isLocked,

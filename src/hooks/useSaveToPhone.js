@@ -5,7 +5,10 @@ import { showToast } from '../stores/toastStore';
 import { saveMediaToPhone } from '../uploads/saveMediaToPhone';
 import { formatItemCounts } from '../utils/uploadMessages';
 
-/** `saveToPhone(items)` asks for permission, saves each item and reports the outcome in a toast. */
+/**
+ * `saveToPhone(items, { onSuccess })` asks for permission, saves each item and reports the outcome
+ * in a toast. `onSuccess` receives false after a denial.
+ */
 export const useSaveToPhone = () => {
   const device = useDevice();
 
@@ -15,12 +18,13 @@ export const useSaveToPhone = () => {
         actionLabel: 'Open Settings',
         onAction: device.links.openSettings,
       });
-      return;
+      return false;
     }
     for (const item of items) {
       await saveMediaToPhone(device, item);
     }
     showToast(`${formatItemCounts(items)} saved to your phone`);
+    return true;
   };
 
   const { mutate, isPending } = useMutation({

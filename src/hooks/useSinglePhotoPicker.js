@@ -1,4 +1,5 @@
 import OptionSheet from '../components/OptionSheet';
+import PickerPermissionSheet from '../components/PickerPermissionSheet';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { PHOTO_CAMERA, PHOTO_LIBRARY } from '../constants/mediaSources';
 import { useDevice } from '../context/DeviceContext';
@@ -13,7 +14,7 @@ import { useDisclosure } from './useDisclosure';
  */
 export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
   const { files, mediaCompressor } = useDevice();
-  const { pickAssets, permissionSheet } = useAssetPicker();
+  const { pickAssets, permissionSheetProps } = useAssetPicker();
   const sourceSheet = useDisclosure();
 
   const pickPhoto = async (mediaSource) => {
@@ -51,7 +52,7 @@ export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
           title={title}
           options={options}
         />
-        {permissionSheet}
+        <PickerPermissionSheet {...permissionSheetProps} />
       </>
     ),
   };

@@ -12,43 +12,59 @@ export const hasDraftContent = ({ items, story = '', changes = {}, removedMediaI
 
 export const isSplitDraft = (draft) => draft.isSplitByDay && draft.items.length > 0;
 
-const getRefusalReason = (asset, freeItemCount) => {
+// A camera that stops at the limit overshoots it by a few frames.
+const isTooLong = (durationS) => Math.round(durationS) > MAX_VIDEO_DURATION_S;
+
+/** An Android camera app can ignore the duration limit. A draft with its recording cannot be saved. */
+export const findLongRecording = (draft) => draft?.items.find((item) => isTooLong(item.durationS));
+
+const getRefusalReason = (asset, items, maxItemCount) => {
   if (asset.kind === null) {
     return 'unsupported';
   }
-  // A camera that stops at the limit overshoots it by a few frames.
-  if (Math.round(asset.durationMs / 1000) > MAX_VIDEO_DURATION_S) {
+  if (isTooLong(asset.durationMs / 1000)) {
     return 'tooLong';
   }
-  return freeItemCount > 0 ? null : 'overLimit';
+  return items.length < maxItemCount ? null : 'overLimit';
+};
+
+const appendItems = (queue, formKey, items) => {
+  const draft = queue.findDraft(formKey);
+  return draft
+    ? queue.saveDraft(formKey, { items: [...draft.items, ...items] })
+    : queue.itemFiles.deleteItems(items);
 };
 
 /**
- * Stores each acceptable asset and appends it to the existing draft of `formKey`.
- * @returns {Promise<('unsupported' | 'tooLong' | 'overLimit')[]>} a reason for each refused asset
+ * Stores each acceptable asset, then appends them to the existing draft of `formKey` in one write.
+ * A camera's asset is never refused, because the photo library has no copy of it.
+ * @returns {Promise<string[]>} a reason for each refused asset
  */
 export const addAssetsToDraft = async (
   queue,
   formKey,
   { assets, maxItemCount, isFromCamera = false, onProgress },
 ) => {
+  const newItems = [];
   const refusalReasons = [];
-  for (const [index, asset] of assets.entries()) {
-    onProgress?.(index / assets.length);
-    // The user can discard the draft during any await.
-    if (!queue.findDraft(formKey)) {
-      break;
+  try {
+    for (const [index, asset] of assets.entries()) {
+      onProgress?.(index / assets.length);
+      const draft = queue.findDraft(formKey);
+      // The user can discard the draft during any await.
+      if (!draft) {
+        break;
+      }
+      const reason = getRefusalReason(asset, [...draft.items, ...newItems], maxItemCount);
+      if (reason && !isFromCamera) {
+        refusalReasons.push(reason);
+        await queue.itemFiles.deleteAsset(asset);
+      } else {
+        newItems.push({ ...(await queue.itemFiles.storeAsset(asset)), isFromCamera });
+      }
     }
-    const reason = getRefusalReason(asset, maxItemCount - queue.findDraft(formKey).items.length);
-    if (reason) {
-      refusalReasons.push(reason);
-      continue;
-    }
-    const item = { ...(await queue.itemFiles.storeAsset(asset)), isFromCamera };
-    const draft = queue.findDraft(formKey);
-    if (draft) {
-      await queue.saveDraft(formKey, { items: [...draft.items, item] });
-    }
+  } finally {
+    await appendItems(queue, formKey, newItems);
   }
   return refusalReasons;
 };

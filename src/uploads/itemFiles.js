@@ -96,6 +96,9 @@ export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, user
       };
     },
 
+    /** Deletes the picker's copy of a refused asset. The system purges one that is left behind. */
+    deleteAsset: (asset) => files.deleteFile(asset.uri).catch(() => {}),
+
     listStoredPaths: () => files.listDocuments(directoryPath),
 
     deleteOrphans: (storedPaths, referencedItems) => {

@@ -21,12 +21,14 @@ export const formatSaveLabel = (visibility) =>
 const REFUSAL_FORMATTERS = {
   tooLong: (count) =>
     `${formatCount(count, 'video was', 'videos were')} left out. Videos can be up to 3 minutes long, so trim a longer one first.`,
+  movedToLibrary: () =>
+    'Videos can be up to 3 minutes long, so we saved that one to your phone’s library. Trim it there, then add it.',
   unsupported: (count) =>
     `${formatCount(count, 'file was', 'files were')} left out. Only photos and videos can be added.`,
   overLimit: (count) => `There wasn’t room for ${count} of them. Add the rest after saving these.`,
 };
 
-/** Explains the reasons that `addAssetsToDraft` returned. Returns '' when there is none. */
+/** Explains why picked assets were left out of a draft. Returns '' when there is no reason. */
 export const formatRefusals = (reasons) =>
   [...new Set(reasons)]
     .map((reason) => REFUSAL_FORMATTERS[reason](reasons.filter((other) => other === reason).length))

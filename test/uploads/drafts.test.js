@@ -1,4 +1,6 @@
-import { FORM_KEYS, recoverDrafts } from '../../src/uploads/drafts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { addAssetsToDraft, FORM_KEYS, recoverDrafts } from '../../src/uploads/drafts';
 import { createFakeDevice } from '../support/fakes';
 import { buildPickedPhoto, buildPickedVideo } from '../support/fakes/media';
 import { createDraft, openQueue } from '../support/uploadQueue';
@@ -18,6 +20,33 @@ test.each([
   ['21 photos', Array(21).fill(buildPickedPhoto()), ['overLimit']],
 ])('reports the refusals for %s', async (_description, assets, expectedReasons) => {
   expect(await createDraft(queue, { assets })).toEqual(expectedReasons);
+});
+
+test('deletes the picker’s copy of a refused asset', async () => {
+  const video = buildPickedVideo({ durationMs: 181_000 });
+
+  await createDraft(queue, { assets: [video] });
+
+  expect(device.files.deleteFile).toHaveBeenCalledWith(video.uri);
+});
+
+test('writes the draft once for a whole pick', async () => {
+  await createDraft(queue);
+  const assets = Array(200).fill(buildPickedPhoto());
+  AsyncStorage.multiSet.mockClear();
+
+  await addAssetsToDraft(queue, FORM_KEYS.add, { assets, maxItemCount: 200 });
+
+  expect(AsyncStorage.multiSet).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the items that were stored before the disk became full', async () => {
+  device.files.moveToDocuments.mockResolvedValueOnce().mockRejectedValue(new Error('disk full'));
+
+  const creation = createDraft(queue, { assets: Array(3).fill(buildPickedPhoto()) });
+
+  await expect(creation).rejects.toThrow('disk full');
+  expect(queue.findDraft(FORM_KEYS.add).items).toHaveLength(1);
 });
 
 test('keeps a video whose date and poster cannot be read', async () => {
@@ -42,6 +71,17 @@ test('adds Android’s pending result to the draft that was waiting for it', asy
     items: [{ kind: 'image' }],
     pendingPick: null,
   });
+});
+
+test('keeps a pending recording that is over the duration limit', async () => {
+  await createDraft(queue, { pendingPick: { maxItemCount: 20, isFromCamera: true } });
+  device.mediaPicker.getPendingAssets.mockResolvedValue([
+    buildPickedVideo({ durationMs: 200_000 }),
+  ]);
+
+  await recoverDrafts(queue, device.mediaPicker);
+
+  expect(queue.findDraft(FORM_KEYS.add).items).toMatchObject([{ durationS: 200 }]);
 });
 
 test('does not give a pending result to a draft that was not waiting', async () => {

@@ -17,6 +17,12 @@ const DraftNotices = ({ form }) => {
           onAction={discardSheet.open}
         />
       )}
+      {form.hasLongRecording && (
+        <Notice
+          tone="warning"
+          message="Videos can be up to 3 minutes long. This is your only copy, so save it to your phone and trim it there."
+        />
+      )}
       {Boolean(form.refusalMessage) && <Notice tone="error" message={form.refusalMessage} />}
       <DiscardSheet
         visible={discardSheet.visible}

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import Notice from '../Notice';
+import PickerPermissionSheet from '../PickerPermissionSheet';
 import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
 import DeleteCameraItemSheet from './DeleteCameraItemSheet';
@@ -15,6 +16,16 @@ const SaveFooter = ({ form, label, validationMessage, onSave }) => {
   const isPicking = form.pickProgress !== null;
   const errorMessage = validationMessage ?? (form.saveError && getSaveErrorMessage(form.saveError));
 
+  if (form.hasLongRecording) {
+    return (
+      <Button
+        icon="tray-arrow-down"
+        label="Save video to phone"
+        loading={form.isMovingRecording}
+        onPress={form.moveRecordingToLibrary}
+      />
+    );
+  }
   return (
     <>
       {Boolean(errorMessage) && <Notice tone="error" message={errorMessage} />}
@@ -63,7 +74,7 @@ const DraftScreen = ({
       {...screenProps}
     >
       {children}
-      {form.permissionSheet}
+      <PickerPermissionSheet {...form.permissionSheetProps} />
       <DeleteCameraItemSheet form={form} />
       <ConfirmSheet
         {...leaveSheetProps}

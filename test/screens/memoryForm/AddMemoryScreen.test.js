@@ -105,6 +105,53 @@ test('refuses a clip over 3 minutes when it is picked', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/1 video was left out.*3 minutes/);
 });
 
+describe('a recording over 3 minutes', () => {
+  const LONG_VIDEO = buildPickedVideo({ durationMs: 200_000 });
+
+  const recordLongVideo = async (device = createFakeDevice()) => {
+    device.mediaPicker.captureWithCamera.mockResolvedValue([LONG_VIDEO]);
+    await renderScreen(AddMemoryScreen, { device });
+    await pressControl('radio', 'Video');
+    await pressButton('Record a video');
+    return device;
+  };
+
+  const listDraftItems = async (device) => (await openQueue(device)).findDraft(FORM_KEYS.add).items;
+
+  test('moves to the photo library', async () => {
+    const device = await recordLongVideo();
+
+    expect(await screen.findByText(/we saved that one to your phone/)).toBeOnTheScreen();
+    expect(device.mediaLibrary.saveFile.mock.calls).toEqual([[expect.stringMatching(/\.mov$/)]]);
+    expect(await listDraftItems(device)).toEqual([]);
+  });
+
+  test.each([
+    ['the permission is denied', 'requestSavePermission', async () => false, /your permission/],
+    ['saving fails', 'saveFile', () => Promise.reject(new Error('disk full')), /didn’t save/],
+  ])('stays in the draft when %s', async (_description, methodName, method, expectedMessage) => {
+    const device = createFakeDevice();
+    device.mediaLibrary[methodName].mockImplementation(method);
+
+    await recordLongVideo(device);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(await listDraftItems(device)).toMatchObject([{ durationS: 200 }]);
+  });
+
+  test('must move to the photo library before its draft can be saved', async () => {
+    const device = createFakeDevice();
+    device.mediaLibrary.requestSavePermission.mockResolvedValueOnce(false);
+    await recordLongVideo(device);
+    await screen.findByRole('button', { name: 'Save video to phone', busy: false });
+    expect(screen.queryByRole('button', { name: SAVE_LABEL })).toBeNull();
+
+    await pressButton('Save video to phone');
+
+    expect(await screen.findByRole('button', { name: SAVE_LABEL })).toBeOnTheScreen();
+  });
+});
+
 test.each([
   ['Photo', 'A memory needs at least one photo or video.'],
   ['Note', 'Write a few words for this note.'],
