@@ -35,9 +35,10 @@ const readDurationMs = (uri) =>
 
 const createPickedAsset = async (file) => {
   const uri = URL.createObjectURL(file);
-  return file.type.startsWith('video/')
-    ? { uri, kind: 'video', durationMs: await readDurationMs(uri), exifDate: null }
-    : { uri, kind: 'image', durationMs: null, exifDate: await readExifDate(file) };
+  const details = file.type.startsWith('video/')
+    ? { kind: 'video', durationMs: await readDurationMs(uri), exifDate: null }
+    : { kind: 'image', durationMs: null, exifDate: await readExifDate(file) };
+  return { uri, ...details, fingerprint: [file.name, file.size, details.exifDate].join(':') };
 };
 
 const pickFromLibrary = async ({ kinds, selectionLimit }) => {

@@ -115,11 +115,12 @@ test('a draft and its photo survive an expired session and a restart', async ({ 
 });
 
 test('an import is grouped by day and finishes after a restart', async ({ openApp }) => {
+  const eveningPhoto = await getSamplePhoto({ captured_at: '2024-05-10T19:00:00' });
   const junePhoto = await getSamplePhoto({ captured_at: '2024-06-01T09:00:00' });
   const page = await openApp(parent);
   await abortRequests(page, MEDIA_PATH);
   await openScreen(page, 'Settings', 'Import from camera roll');
-  await chooseFiles(page, [photo, junePhoto, photo, await getSamplePhoto()]);
+  await chooseFiles(page, [photo, junePhoto, eveningPhoto, await getSamplePhoto()]);
   await chooseDate(page, 'Missing date', '2024-04-02');
   await pressSave(page);
   await expect(page.getByText('Uploading 1 of 3 memories')).toBeVisible();

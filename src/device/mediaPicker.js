@@ -12,7 +12,12 @@ const MEDIA_TYPE_BY_KIND = { image: 'images', video: 'videos' };
  * @property {'image' | 'video' | null} kind null when Android cannot identify the file.
  * @property {number | null} durationMs
  * @property {string | null} exifDate EXIF DateTimeOriginal, unparsed.
+ * @property {string | null} fingerprint Equal for two picks of the same library item.
  */
+
+// assetId can be null on both platforms, and File.md5 reads the file on the JavaScript thread.
+const getFingerprint = ({ fileName, fileSize }) =>
+  fileName && fileSize ? `${fileName}:${fileSize}` : null;
 
 /** @returns {PickedAsset[]} empty for a cancelled, failed or missing result */
 const getPickedAssets = (result) =>
@@ -21,6 +26,7 @@ const getPickedAssets = (result) =>
     kind: asset.type ?? null,
     durationMs: asset.duration ?? null,
     exifDate: asset.exif?.DateTimeOriginal ?? null,
+    fingerprint: getFingerprint(asset),
   }));
 
 // quality: 1 hands over the original file; a lower value would encode the image a second time.

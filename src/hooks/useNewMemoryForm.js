@@ -5,6 +5,7 @@ import { getDraftErrors } from '../schemas/memoryDraftSchema';
 import { selectChild } from '../stores/selectedChildStore';
 import { isSplitDraft } from '../uploads/drafts';
 import { buildDailyTemplates, buildMemoryTemplates } from '../uploads/entryTemplates';
+import { createAddedItemPredicate, omitAddedItems } from '../uploads/uploadHistory';
 import { useSelectedChild, useWritableChildren } from './useChildren';
 import { useDraftForm } from './useDraftForm';
 import { useSavedMemoryToast } from './useSavedMemoryToast';
@@ -17,6 +18,7 @@ const EMPTY_DRAFT = {
   items: [],
   visibility: DEFAULT_VISIBILITY,
   isSplitByDay: false,
+  skipsAddedItems: false,
 };
 
 /** The draft form of Add Memory and Import by day. The user must have a writable child. */
@@ -27,6 +29,7 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   const selectedChild = useSelectedChild();
   const writableChildren = useWritableChildren();
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  const [isAdded] = useState(() => createAddedItemPredicate(queue.store.getState()));
   const requestedChildId = params.childId ?? selectedChild.id;
   const defaultChild =
     writableChildren.find(({ id }) => id === requestedChildId) ?? writableChildren[0];
@@ -34,14 +37,32 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   const listChosenChildren = (draft) =>
     writableChildren.filter(({ id }) => draft.childIds.includes(id));
 
-  const handleSubmit = async (draft) => {
+  /** The items that no chosen child will get. */
+  const listSkippedItems = (draft) => {
     const children = listChosenChildren(draft);
-    const buildTemplates = isSplitDraft(draft) ? buildDailyTemplates : buildMemoryTemplates;
-    await queue.submitDraft(formKey, (storedDraft) => buildTemplates(storedDraft, children, today));
-    if (!draft.childIds.includes(selectedChild.id)) {
-      selectChild(children[0].id);
+    return draft.skipsAddedItems && children.length > 0
+      ? draft.items.filter((item) => children.every(({ id }) => isAdded(item, id)))
+      : [];
+  };
+
+  const buildTemplates = (draft) => {
+    const children = listChosenChildren(draft);
+    const templates = isSplitDraft(draft)
+      ? buildDailyTemplates(draft, children)
+      : buildMemoryTemplates(draft, children, today);
+    return draft.skipsAddedItems ? omitAddedItems(templates, isAdded) : templates;
+  };
+
+  const handleSubmit = async (draft) => {
+    if (draft.skipsAddedItems) {
+      await queue.removeDraftItems(formKey, listSkippedItems(draft));
     }
-    showSavedToast(buildTemplates(draft, children, today).map(({ memory }) => memory));
+    await queue.submitDraft(formKey, buildTemplates);
+    const memories = buildTemplates(draft).map(({ memory }) => memory);
+    if (!memories.some((memory) => memory.child_id === selectedChild.id)) {
+      selectChild(memories[0].child_id);
+    }
+    showSavedToast(memories);
   };
 
   const form = useDraftForm({
@@ -58,7 +79,9 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
   });
 
   const chosenChildren = listChosenChildren(form.draft);
-  const errors = getDraftErrors(form.draft);
+  const skippedItems = listSkippedItems(form.draft);
+  const itemsToSave = form.draft.items.filter((item) => !skippedItems.includes(item));
+  const errors = getDraftErrors({ ...form.draft, items: itemsToSave });
   // A restored draft can name a child to whom the user has since lost access.
   if (chosenChildren.length === 0) {
     errors.childIds = 'Choose whose album this goes in.';
@@ -76,6 +99,10 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
     ...form,
     writableChildren,
     chosenChildren,
+    itemsToSave,
+    addedItemCount: form.draft.items.filter((item) =>
+      chosenChildren.some(({ id }) => isAdded(item, id)),
+    ).length,
     visibility: isParent ? form.draft.visibility : FOLLOWER_VISIBILITY,
     errors: hasTriedSaving ? errors : {},
     submitDraft: validateAndSubmit,

@@ -25,6 +25,9 @@ const getRefusalReason = (asset, items, maxItemCount) => {
   if (isTooLong(asset.durationMs / 1000)) {
     return 'tooLong';
   }
+  if (asset.fingerprint && items.some((item) => item.fingerprint === asset.fingerprint)) {
+    return 'duplicate';
+  }
   return items.length < maxItemCount ? null : 'overLimit';
 };
 

@@ -88,6 +88,7 @@ export const createItemFiles = ({ crypto, files, locale, mediaCompressor }, user
       return {
         id: crypto.createUuid(),
         kind: asset.kind,
+        fingerprint: asset.fingerprint,
         durationS: asset.durationMs && Math.round(asset.durationMs / 1000),
         originalPath: await storeFile(asset.uri, asset.kind),
         compressedPath: null,

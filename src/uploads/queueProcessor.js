@@ -54,7 +54,7 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
     };
     try {
       await sendEntry(entry, { signal, onProgress });
-      await queue.removeEntry(entry.id);
+      await queue.completeEntry(entry);
       store.setState(({ sentEntryCount }) => ({ sentEntryCount: sentEntryCount + 1 }));
     } catch (error) {
       if (!signal.aborted) {

@@ -8,6 +8,7 @@ const FORMAT_VERSION = 1;
 const itemSchema = z.object({
   id: z.string(),
   kind: z.enum(['image', 'video']),
+  fingerprint: z.string().nullable(),
   capturedOn: z.string().nullable(),
   durationS: z.number().nullable(),
   originalPath: z.string(),
@@ -45,9 +46,13 @@ const entrySchema = z.object({
   failure: z.object({ code: z.string(), itemId: z.string().nullable() }).nullable(),
 });
 
+// The items that this phone has sent for the child `id`, oldest first.
+const historySchema = z.object({ id: z.string(), fingerprints: z.array(z.string()) });
+
 const recordSchema = z.union([
   z.object({ version: z.literal(FORMAT_VERSION), draft: draftSchema }),
   z.object({ version: z.literal(FORMAT_VERSION), entry: entrySchema }),
+  z.object({ version: z.literal(FORMAT_VERSION), history: historySchema }),
 ]);
 
 const getKeyPrefix = (userId) => `dandle.uploads.${userId}.`;
@@ -72,15 +77,16 @@ export const readRecords = async (userId) => {
     entries: records
       .flatMap((record) => record.entry ?? [])
       .sort((first, second) => first.queuedAt.localeCompare(second.queuedAt)),
+    histories: records.flatMap((record) => record.history ?? []),
     unreadableRecordCount: pairs.length - records.length,
   };
 };
 
-/** @param {({ draft: object } | { entry: object })[]} records written in one transaction */
+/** @param {({ draft } | { entry } | { history })[]} records written in one transaction */
 export const writeRecords = (userId, records) =>
   AsyncStorage.multiSet(
     records.map((record) => [
-      getKeyPrefix(userId) + (record.draft ?? record.entry).id,
+      getKeyPrefix(userId) + (record.draft ?? record.entry ?? record.history).id,
       JSON.stringify({ version: FORMAT_VERSION, ...record }),
     ]),
   );

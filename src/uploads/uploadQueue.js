@@ -2,12 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { createItemFiles } from './itemFiles';
 import { readRecords, removeAllRecords, removeRecord, writeRecords } from './recordStorage';
+import { extendHistory } from './uploadHistory';
 
 const INITIAL_STATE = {
   isOpen: false,
   openError: null,
   drafts: [],
   entries: [],
+  histories: [],
   unreadableRecordCount: 0,
   // The processor sets the fields below. They are not persisted.
   activeEntryId: null,
@@ -158,6 +160,19 @@ export const createUploadQueue = (device, userId) => {
       await itemFiles.deleteItems(entry.items);
     });
 
+  /** Removes an entry that the server holds in full, and adds its items to the child's history. */
+  const completeEntry = async (entry) => {
+    await runExclusively(async () => {
+      const history = extendHistory(store.getState().histories, entry);
+      store.setState(({ histories }) => ({
+        histories: [...omitById(histories, history.id), history],
+      }));
+      // A full disk must not keep the entry, whose removal frees space.
+      await writeRecords(userId, [{ history }]).catch(() => {});
+    });
+    await removeEntry(entry.id);
+  };
+
   const retryEntry = (entryId) => updateEntry(entryId, () => ({ failure: null }));
 
   /** Retries an entry without its refused item. A story that has no item left becomes a note. */
@@ -176,7 +191,7 @@ export const createUploadQueue = (device, userId) => {
   const erase = () =>
     runExclusively(async () => {
       await removeAllRecords(userId);
-      store.setState({ drafts: [], entries: [], unreadableRecordCount: 0 });
+      store.setState({ drafts: [], entries: [], histories: [], unreadableRecordCount: 0 });
       await itemFiles.deleteOrphans(await itemFiles.listStoredPaths(), []);
     });
 
@@ -191,6 +206,7 @@ export const createUploadQueue = (device, userId) => {
     submitDraft,
     updateEntry,
     removeEntry,
+    completeEntry,
     retryEntry,
     removeRefusedItem,
     erase,

@@ -25,6 +25,7 @@ const REFUSAL_FORMATTERS = {
     'Videos can be up to 3 minutes long, so we saved that one to your phone’s library. Trim it there, then add it.',
   unsupported: (count) =>
     `${formatCount(count, 'file was', 'files were')} left out. Only photos and videos can be added.`,
+  duplicate: (count) => `We skipped ${count} that you’d already chosen.`,
   overLimit: (count) => `There wasn’t room for ${count} of them. Add the rest after saving these.`,
 };
 

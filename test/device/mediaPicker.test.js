@@ -64,7 +64,7 @@ test('returns the kind, duration and EXIF date of each asset', async () => {
     assets: [PHOTO, VIDEO],
   });
 
-  expect(await pickFromLibrary()).toEqual([
+  expect(await pickFromLibrary()).toMatchObject([
     { uri: PHOTO.uri, kind: 'image', durationMs: null, exifDate: '2022:03:26 14:01:00' },
     { uri: VIDEO.uri, kind: 'video', durationMs: 4000, exifDate: null },
   ]);
@@ -90,4 +90,16 @@ test.each([
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
   expect(await mediaPicker.getPendingAssets()).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['IMG_0001.heic', 880703, 'IMG_0001.heic:880703'],
+  [null, 880703, null],
+  ['IMG_0001.heic', null, null],
+])('fileName=%p and fileSize=%p give fingerprint=%p', async (fileName, fileSize, fingerprint) => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+    assets: [{ ...PHOTO, fileName, fileSize }],
+  });
+
+  expect(await pickFromLibrary()).toMatchObject([{ fingerprint }]);
 });

@@ -54,3 +54,10 @@ export const startProcessor = (device, queue, { isForeground = () => true } = {}
     sendEntry: createEntrySender({ device, queue, onSent: () => {} }),
     isForeground,
   });
+
+/** Runs the processor until it has no entry left to attempt. */
+export const runProcessor = async (device, queue) => {
+  const stopProcessor = startProcessor(device, queue);
+  await jest.runAllTimersAsync();
+  stopProcessor();
+};

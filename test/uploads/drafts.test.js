@@ -17,6 +17,7 @@ test.each([
   ['a recording that stopped at the limit', [buildPickedVideo({ durationMs: 180_040 })], []],
   ['a clip of 181 s', [buildPickedVideo({ durationMs: 181_000 })], ['tooLong']],
   ['a file of unknown kind', [buildPickedPhoto({ kind: null })], ['unsupported']],
+  ['the same photo twice', Array(2).fill(buildPickedPhoto({ fingerprint: 'a' })), ['duplicate']],
   ['21 photos', Array(21).fill(buildPickedPhoto()), ['overLimit']],
 ])('reports the refusals for %s', async (_description, assets, expectedReasons) => {
   expect(await createDraft(queue, { assets })).toEqual(expectedReasons);

@@ -9,6 +9,7 @@ import {
   enqueueMemory,
   listEntries,
   openQueue,
+  runProcessor,
   startProcessor,
 } from '../support/uploadQueue';
 
@@ -26,12 +27,6 @@ beforeEach(async () => {
   queue = await openQueue(device);
 });
 
-const runProcessor = async () => {
-  const stopProcessor = startProcessor(device, queue);
-  await jest.runAllTimersAsync();
-  stopProcessor();
-};
-
 const failRequests = (isMatch, status, code) => {
   server.intercept = async (request, respond) =>
     isMatch(request) ? [status, { code }] : respond();
@@ -45,7 +40,7 @@ describe('sending', () => {
   test('uploads the items in order', async () => {
     await enqueueMemory(queue, { story: 'Park', assets: [VIDEO, PHOTO] });
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(listServerMemories(server)).toEqual([
       { story: 'Park', upload_state: 'ready', contents: ['clip.mov', 'photo.jpg'] },
@@ -55,7 +50,7 @@ describe('sending', () => {
   test('resizes a photo to 2048 px at quality 0.8', async () => {
     await enqueueMemory(queue, { assets: [PHOTO] });
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.mediaCompressor.resizeImage.mock.calls[0][1]).toEqual({
       maxEdgePx: 2048,
@@ -67,7 +62,7 @@ describe('sending', () => {
   test('keeps the transparency of a PNG for the server to flatten', async () => {
     await enqueueMemory(queue, { assets: [buildPickedPhoto({ uri: 'sticker.PNG' })] });
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.mediaCompressor.resizeImage.mock.calls[0][1].keepTransparency).toBe(true);
   });
@@ -76,7 +71,7 @@ describe('sending', () => {
     await enqueueMemory(queue, { assets: [VIDEO] });
     failRequests(isVideoUpload, 503);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.mediaCompressor.compressVideo.mock.calls).toMatchObject([
       [expect.any(String), { maxEdgePx: 1280 }],
@@ -87,7 +82,7 @@ describe('sending', () => {
     const entry = await enqueueMemory(queue, { assets: [PHOTO, VIDEO] });
     failRequests(isVideoUpload, 503);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.files.documents.has(entry.items[0].originalPath)).toBe(true);
   });
@@ -95,11 +90,11 @@ describe('sending', () => {
   test('does not bring back an acknowledged item that an edit has removed', async () => {
     const entry = await enqueueMemory(queue, { assets: [PHOTO, VIDEO] });
     failRequests(({ name }) => name === 'get', 503);
-    await runProcessor();
+    await runProcessor(device, queue);
     server.memories.get(entry.memory.id).media.pop();
 
     await queue.retryEntry(entry.id);
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(listServerMemories(server)[0].contents).toEqual(['photo.jpg']);
   });
@@ -107,11 +102,11 @@ describe('sending', () => {
   test('sends acknowledged items again after the server erased the unfinished memory', async () => {
     const entry = await enqueueMemory(queue, { assets: [PHOTO, VIDEO] });
     failRequests(isVideoUpload, 415, 'unsupported_media');
-    await runProcessor();
+    await runProcessor(device, queue);
     server.memories.clear();
 
     await queue.removeRefusedItem(entry.id);
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(listServerMemories(server)[0].contents).toEqual(['photo.jpg']);
   });
@@ -119,7 +114,7 @@ describe('sending', () => {
   test('deletes every local file once the memory is ready', async () => {
     await enqueueMemory(queue, { assets: [PHOTO, VIDEO] });
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.files.documents.size).toBe(0);
   });
@@ -128,7 +123,7 @@ describe('sending', () => {
     await enqueueMemory(queue, { story: 'Park', albumIdByChildId: { 'child-1': 'album-1' } });
     failRequests(({ body }) => body.album_id !== null, 403, 'album_unavailable');
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect([...server.memories.values()]).toMatchObject([{ story: 'Park', album_id: null }]);
   });
@@ -140,7 +135,7 @@ describe('sending', () => {
       buildAppendTemplate(draft, { memory, childName: 'Mia', replacedMediaId: items[0].id }),
     ]);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(listServerMemories(server)[0].contents).toEqual(['clip.mov']);
   });
@@ -151,7 +146,7 @@ describe('attempts', () => {
     await enqueueMemory(queue, { story: 'Park' });
     failRequests(isAnyRequest, 500);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(countAttempts()).toBe(3);
     expect(listEntries(await openQueue(device))[0].failure).toEqual({
@@ -180,7 +175,7 @@ describe('attempts', () => {
     stopProcessor();
     apiMock.resetHistory();
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(countAttempts()).toBe(3);
   });
@@ -209,7 +204,7 @@ describe('refusals', () => {
     await enqueueMemory(queue, { assets: [VIDEO] });
     failRequests(isVideoUpload, status, code);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(countAttempts()).toBe(1);
     expect(listEntries(queue)[0].failure.code).toBe(code);
@@ -219,7 +214,7 @@ describe('refusals', () => {
     const { items } = await enqueueMemory(queue, { assets: [VIDEO] });
     device.files.getFileSize.mockResolvedValue(200 * 1024 * 1024 + 1);
 
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(device.uploader.sendFile).not.toHaveBeenCalled();
     expect(listEntries(queue)[0].failure).toEqual({ code: 'file_too_large', itemId: items[0].id });
@@ -228,10 +223,10 @@ describe('refusals', () => {
   test('removing the refused item completes the memory', async () => {
     const entry = await enqueueMemory(queue, { assets: [PHOTO, VIDEO] });
     failRequests(isVideoUpload, 415, 'unsupported_media');
-    await runProcessor();
+    await runProcessor(device, queue);
 
     await queue.removeRefusedItem(entry.id);
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect(listServerMemories(server)).toMatchObject([
       { upload_state: 'ready', contents: ['photo.jpg'] },
@@ -241,10 +236,10 @@ describe('refusals', () => {
   test('removing the only item keeps the story as a note', async () => {
     const entry = await enqueueMemory(queue, { story: 'First steps', assets: [VIDEO] });
     failRequests(isVideoUpload, 415, 'unsupported_media');
-    await runProcessor();
+    await runProcessor(device, queue);
 
     await queue.removeRefusedItem(entry.id);
-    await runProcessor();
+    await runProcessor(device, queue);
 
     expect([...server.memories.values()].at(-1)).toMatchObject({
       type: 'note',

@@ -8,14 +8,17 @@ import { formatMemoryCount } from '../../utils/counts';
 import { formatItemCounts } from '../../utils/uploadMessages';
 import AppText from '../AppText';
 import Button from '../Button';
+import ListCard from '../ListCard';
+import SwitchRow from '../SwitchRow';
 import DayGroupCard from './DayGroupCard';
 import DestinationCard from './DestinationCard';
 import DraftNotices from './DraftNotices';
 
 /** The picked items of Import by day, grouped into the memories that they will become. */
 const ImportReview = ({ form, onAddMore }) => {
-  const { items } = form.draft;
-  const groups = listReviewGroups(items);
+  const { draft, itemsToSave, addedItemCount } = form;
+  const groups = listReviewGroups(itemsToSave);
+  const isEmpty = itemsToSave.length === 0;
 
   return (
     <FlashList
@@ -26,17 +29,31 @@ const ImportReview = ({ form, onAddMore }) => {
       ListHeaderComponent={
         <View style={styles.header}>
           <DraftNotices form={form} />
+          {addedItemCount > 0 && (
+            <ListCard>
+              <SwitchRow
+                icon="image-multiple-outline"
+                tone="success"
+                title="Skip duplicates"
+                subtitle={`You’ve added ${addedItemCount} of these before`}
+                value={draft.skipsAddedItems}
+                onValueChange={(skipsAddedItems) => form.updateDraft({ skipsAddedItems })}
+              />
+            </ListCard>
+          )}
           <DestinationCard form={form} />
           <View style={styles.summary}>
             <View style={styles.counts}>
               <AppText role="heading" variant="titleSmall">
-                {formatMemoryCount(groups.length)}
+                {isEmpty ? 'Nothing new' : formatMemoryCount(groups.length)}
               </AppText>
               <AppText variant="bodySmall" color="textSecondary">
-                {formatItemCounts(items)}. Tap one to move it to another day.
+                {isEmpty
+                  ? 'Choose some others to import.'
+                  : `${formatItemCounts(itemsToSave)}. Tap one to move it to another day.`}
               </AppText>
             </View>
-            {items.length < MAX_ITEMS_PER_IMPORT && (
+            {draft.items.length < MAX_ITEMS_PER_IMPORT && (
               <Button compact variant="tonal" icon="plus" label="Add more" onPress={onAddMore} />
             )}
           </View>

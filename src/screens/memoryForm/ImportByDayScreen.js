@@ -14,7 +14,7 @@ const ImportForm = ({ navigation, route }) => {
   const form = useNewMemoryForm({
     formKey: FORM_KEYS.import,
     params: route.params,
-    defaults: { isSplitByDay: true },
+    defaults: { isSplitByDay: true, skipsAddedItems: true },
     onSaved: () => navigation.popTo('Main', { screen: 'Home' }),
   });
   const hasItems = form.draft.items.length > 0;
@@ -26,7 +26,7 @@ const ImportForm = ({ navigation, route }) => {
       form={form}
       title={TITLE}
       scroll={false}
-      showFooter={hasItems || form.pickProgress !== null}
+      showFooter={form.itemsToSave.length > 0 || form.pickProgress !== null}
     >
       {hasItems ? (
         <ImportReview form={form} onAddMore={handlePick} />

@@ -2,10 +2,12 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import ImportByDayScreen from '../../../src/screens/memoryForm/ImportByDayScreen';
 import { getToday } from '../../../src/utils/dates';
+import { buildChild } from '../../support/builders/accounts';
+import { createFakeDevice } from '../../support/fakes';
 import { buildPickedPhoto } from '../../support/fakes/media';
-import { chooseDate, pickFromLibrary, pressButton } from '../../support/interactions';
+import { chooseDate, pickFromLibrary, pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
-import { listEntries, openQueue } from '../../support/uploadQueue';
+import { enqueueMemory, listEntries, openQueue } from '../../support/uploadQueue';
 
 const SAVE_LABEL = 'Save and share with Family';
 const MAY_PHOTO = buildPickedPhoto({ exifDate: '2024:05:10 23:04:00' });
@@ -85,4 +87,55 @@ test('opens the date picker at today for an item that has no date', async () => 
   await pressButton('Change the date of photo 1');
 
   expect(screen.getByTestId('date-picker')).toHaveProp('value', getToday());
+});
+
+describe('with a photo that was added before', () => {
+  const ADDED_PHOTO = { ...MAY_PHOTO, fingerprint: 'may' };
+
+  const renderOverlappingImport = async (assets) => {
+    const device = createFakeDevice();
+    const queue = await openQueue(device);
+    await queue.completeEntry(await enqueueMemory(queue, { assets: [ADDED_PHOTO] }));
+    const children = [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })];
+    const view = await renderScreen(ImportByDayScreen, { device, children });
+    await pickFromLibrary(device, assets);
+    return view;
+  };
+
+  test('skips it', async () => {
+    const view = await renderOverlappingImport([ADDED_PHOTO, JUNE_PHOTO]);
+
+    expect(await saveImport(view)).toEqual([['2024-06-01', 1]]);
+  });
+
+  test('asks for no date for it', async () => {
+    const view = await renderOverlappingImport([{ ...ADDED_PHOTO, exifDate: null }, JUNE_PHOTO]);
+
+    expect(await saveImport(view)).toEqual([['2024-06-01', 1]]);
+  });
+
+  test('adds it again on request', async () => {
+    const view = await renderOverlappingImport([ADDED_PHOTO]);
+
+    await pressControl('switch', 'Skip duplicates');
+
+    expect(await saveImport(view)).toEqual([['2024-05-10', 1]]);
+  });
+
+  test('adds it only for the child who lacks it', async () => {
+    const view = await renderOverlappingImport([ADDED_PHOTO]);
+    await pressButton('Save to Mia');
+    await pressControl('checkbox', 'Leo');
+
+    await saveImport(view);
+
+    expect(listEntries(await openQueue(view.device))).toMatchObject([{ childName: 'Leo' }]);
+  });
+
+  test('has no save button when nothing is new', async () => {
+    await renderOverlappingImport([ADDED_PHOTO]);
+
+    expect(screen.getByText('Nothing new')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: SAVE_LABEL })).toBeNull();
+  });
 });

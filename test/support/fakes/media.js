@@ -7,6 +7,7 @@ export const buildPickedPhoto = (overrides) => ({
   kind: 'image',
   durationMs: null,
   exifDate: null,
+  fingerprint: null,
   ...overrides,
 });
 
