@@ -58,11 +58,11 @@ export const useNewMemoryForm = ({ formKey, params = {}, defaults, onSaved }) =>
       await queue.removeDraftItems(formKey, listSkippedItems(draft));
     }
     await queue.submitDraft(formKey, buildTemplates);
-    const memories = buildTemplates(draft).map(({ memory }) => memory);
-    if (!memories.some((memory) => memory.child_id === selectedChild.id)) {
-      selectChild(memories[0].child_id);
+    const templates = buildTemplates(draft);
+    if (!templates.some(({ memory }) => memory.child_id === selectedChild.id)) {
+      selectChild(templates[0].memory.child_id);
     }
-    showSavedToast(memories);
+    showSavedToast(templates);
   };
 
   const form = useDraftForm({

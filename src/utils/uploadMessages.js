@@ -26,7 +26,8 @@ const REFUSAL_FORMATTERS = {
   unsupported: (count) =>
     `${formatCount(count, 'file was', 'files were')} left out. Only photos and videos can be added.`,
   duplicate: (count) => `We skipped ${count} that you’d already chosen.`,
-  overLimit: (count) => `There wasn’t room for ${count} of them. Add the rest after saving these.`,
+  overLimit: (count) =>
+    `There wasn’t room for the last ${count === 1 ? 'one' : count}. Add the rest after saving these.`,
 };
 
 /** Explains why picked assets were left out of a draft. Returns '' when there is no reason. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_ITEMS_PER_IMPORT } from '../../constants/media';
 import { SPACING } from '../../constants/theme';
 import { listReviewGroups } from '../../uploads/dayGroups';
-import { formatMemoryCount } from '../../utils/counts';
+import { formatMemoryCount, formatNameList } from '../../utils/counts';
 import { formatItemCounts } from '../../utils/uploadMessages';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -15,13 +15,16 @@ import DestinationCard from './DestinationCard';
 import DraftNotices from './DraftNotices';
 
 /** The picked items of Import by day, grouped into the memories that they will become. */
-const ImportReview = ({ form, onAddMore }) => {
+const ImportReview = ({ form, listRef, onAddMore }) => {
   const { draft, itemsToSave, addedItemCount } = form;
   const groups = listReviewGroups(itemsToSave);
+  const childNames = formatNameList(form.chosenChildren.map((child) => child.name));
+  const summary = [formatItemCounts(itemsToSave), childNames].filter(Boolean).join(' for ');
   const isEmpty = itemsToSave.length === 0;
 
   return (
     <FlashList
+      ref={listRef}
       data={groups}
       keyExtractor={(group) => group.items[0].id}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -50,7 +53,7 @@ const ImportReview = ({ form, onAddMore }) => {
               <AppText variant="bodySmall" color="textSecondary">
                 {isEmpty
                   ? 'Choose some others to import.'
-                  : `${formatItemCounts(itemsToSave)}. Tap one to move it to another day.`}
+                  : `${summary}. Tap one to change its day.`}
               </AppText>
             </View>
             {draft.items.length < MAX_ITEMS_PER_IMPORT && (

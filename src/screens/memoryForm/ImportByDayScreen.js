@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import EmptyState from '../../components/EmptyState';
 import DraftNotices from '../../components/memoryForm/DraftNotices';
 import ImportReview from '../../components/memoryForm/ImportReview';
@@ -17,19 +19,29 @@ const ImportForm = ({ navigation, route }) => {
     defaults: { isSplitByDay: true, skipsAddedItems: true },
     onSaved: () => navigation.popTo('Main', { screen: 'Home' }),
   });
+  const listRef = useRef(null);
   const hasItems = form.draft.items.length > 0;
 
   const handlePick = () => form.pickItems(MEDIA_LIBRARY, MAX_ITEMS_PER_IMPORT);
+
+  const handleSave = () => {
+    // The first group holds the items that need a date.
+    if (form.itemsToSave.some((item) => !item.capturedOn)) {
+      listRef.current.scrollToIndex({ index: 0, animated: true });
+    }
+    form.submitDraft();
+  };
 
   return (
     <NewMemoryScreenFrame
       form={form}
       title={TITLE}
       scroll={false}
+      onSave={handleSave}
       showFooter={form.itemsToSave.length > 0 || form.pickProgress !== null}
     >
       {hasItems ? (
-        <ImportReview form={form} onAddMore={handlePick} />
+        <ImportReview form={form} listRef={listRef} onAddMore={handlePick} />
       ) : (
         <EmptyState
           illustration="import"

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import ImportByDayScreen from '../../../src/screens/memoryForm/ImportByDayScreen';
 import { getToday } from '../../../src/utils/dates';
@@ -12,6 +13,12 @@ import { enqueueMemory, listEntries, openQueue } from '../../support/uploadQueue
 const SAVE_LABEL = 'Save and share with Family';
 const MAY_PHOTO = buildPickedPhoto({ exifDate: '2024:05:10 23:04:00' });
 const JUNE_PHOTO = buildPickedPhoto({ exifDate: '2024:06:01 09:00:00' });
+const TWINS = [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })];
+
+const chooseBothTwins = async () => {
+  await pressButton('Save to Mia');
+  await pressControl('checkbox', 'Leo');
+};
 
 /** Returns the date and the item count of each queued memory. */
 const saveImport = async ({ device, onNavigate }) => {
@@ -55,6 +62,36 @@ test('does not save while an item has no date', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a date for the ones that have none.');
 });
 
+test('scrolls to the items that have no date on saving', async () => {
+  const { device } = await renderScreen(ImportByDayScreen);
+  await pickFromLibrary(device, [MAY_PHOTO, buildPickedPhoto()]);
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await pressButton(SAVE_LABEL);
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalled());
+});
+
+describe('for twins', () => {
+  let view;
+
+  beforeEach(async () => {
+    view = await renderScreen(ImportByDayScreen, { children: TWINS });
+    await pickFromLibrary(view.device, [MAY_PHOTO, JUNE_PHOTO]);
+    await chooseBothTwins();
+  });
+
+  test('the review names both', () => {
+    expect(screen.getByText(/2 photos for Mia and Leo/, { hidden: true })).toBeOnTheScreen();
+  });
+
+  test('the confirmation names both', async () => {
+    await saveImport(view);
+
+    expect(screen.getByText('Memories for Mia and Leo saved')).toBeOnTheScreen();
+  });
+});
+
 test('gives the chosen date to every item that had none', async () => {
   const view = await renderScreen(ImportByDayScreen);
   await pickFromLibrary(view.device, [buildPickedPhoto(), MAY_PHOTO, buildPickedPhoto()]);
@@ -96,8 +133,7 @@ describe('with a photo that was added before', () => {
     const device = createFakeDevice();
     const queue = await openQueue(device);
     await queue.completeEntry(await enqueueMemory(queue, { assets: [ADDED_PHOTO] }));
-    const children = [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })];
-    const view = await renderScreen(ImportByDayScreen, { device, children });
+    const view = await renderScreen(ImportByDayScreen, { device, children: TWINS });
     await pickFromLibrary(device, assets);
     return view;
   };
@@ -124,8 +160,7 @@ describe('with a photo that was added before', () => {
 
   test('adds it only for the child who lacks it', async () => {
     const view = await renderOverlappingImport([ADDED_PHOTO]);
-    await pressButton('Save to Mia');
-    await pressControl('checkbox', 'Leo');
+    await chooseBothTwins();
 
     await saveImport(view);
 
