@@ -1,4 +1,5 @@
 import { queryClient } from '../api/queryClient';
+import { throttleInvalidation } from '../api/throttleInvalidation';
 import { getMemory } from '../services/memoryService';
 import { listTiles, removeTile, upsertTile } from '../utils/tilePages';
 import { matchesFilters, toTile } from '../utils/tiles';
@@ -25,9 +26,9 @@ const restartListFetches = async (childId) => {
 
 const invalidateDerivedQueries = (childId) => {
   restartListFetches(childId);
-  queryClient.invalidateQueries({ queryKey: memoryKeys.summaries(childId) });
-  queryClient.invalidateQueries({ queryKey: memoryKeys.searches });
-  queryClient.invalidateQueries({ queryKey: albumKeys.list(childId) });
+  throttleInvalidation(memoryKeys.summaries(childId));
+  throttleInvalidation(memoryKeys.searches);
+  throttleInvalidation(albumKeys.list(childId));
 };
 
 /** Returns the memory's tile from any cached list, or undefined. */

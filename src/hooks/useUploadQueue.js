@@ -1,10 +1,11 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useDevice } from '../context/DeviceContext';
 import { useSessionStore } from '../stores/sessionStore';
 import { hasDraftContent } from '../uploads/drafts';
-import { getPreviewUri } from '../uploads/itemFiles';
+import { getQueuedTile } from '../uploads/queuedTiles';
 import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { getUploadQueue } from '../uploads/userQueues';
 
@@ -16,39 +17,15 @@ export const useUploadQueue = () => {
 
 export const useQueueState = (selector) => useStore(useUploadQueue().store, selector);
 
-export const getUploadState = (entry, activeEntryId) => {
-  if (entry.failure) {
-    return 'failed';
-  }
-  return entry.id === activeEntryId ? 'uploading' : 'pending';
-};
-
-const buildCoverMedia = (files, item) => ({
-  id: item.id,
-  kind: item.kind,
-  duration_s: item.durationS,
-  local_uri: getPreviewUri(files, item),
-});
-
 /** Returns a grid tile for each unsent memory of `childId`. Upload progress does not change them. */
 export const useQueuedMemories = (childId) => {
   const { files } = useDevice();
-  const entries = useQueueState((state) => state.entries);
-  const activeEntryId = useQueueState((state) => state.activeEntryId);
-
-  return useMemo(
-    () =>
+  return useQueueState(
+    useShallow(({ entries, activeEntryId }) =>
       entries
         .filter((entry) => entry.action === 'create' && entry.memory.child_id === childId)
-        .map((entry) => ({
-          ...entry.memory,
-          created_at: entry.queuedAt,
-          story_excerpt: entry.memory.type === 'note' ? entry.memory.story : null,
-          media_count: entry.items.length,
-          upload_state: getUploadState(entry, activeEntryId),
-          cover_media: entry.items.length > 0 ? buildCoverMedia(files, entry.items[0]) : null,
-        })),
-    [activeEntryId, childId, entries, files],
+        .map((entry) => getQueuedTile(files, entry, activeEntryId)),
+    ),
   );
 };
 

@@ -40,6 +40,15 @@ test('progress re-renders neither the list of tiles nor another memory’s tile'
   expect(onRender).not.toHaveBeenCalled();
 });
 
+test('the acknowledgement of an item does not re-render the list of tiles', async () => {
+  const { result } = await renderAppHook(() => useQueuedMemories('child-1'), { device });
+  const tiles = result.current;
+
+  await act(() => queue.updateEntry(entries[0].id, ({ items }) => ({ items: [...items] })));
+
+  expect(result.current).toBe(tiles);
+});
+
 test('the summary counts sent memories in the overall progress', async () => {
   queue.store.setState({ sentEntryCount: 2, activeEntryId: entries[0].id, activeProgress: 0.5 });
 

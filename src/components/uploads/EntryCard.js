@@ -1,4 +1,7 @@
-import { getUploadState, useQueueState, useUploadQueue } from '../../hooks/useUploadQueue';
+import { memo } from 'react';
+
+import { useQueueState, useUploadQueue } from '../../hooks/useUploadQueue';
+import { getUploadState } from '../../uploads/queuedTiles';
 import { formatDate } from '../../utils/dates';
 import ProgressBar from '../ProgressBar';
 import EntryFailure from './EntryFailure';
@@ -38,4 +41,4 @@ const EntryCard = ({ entry }) => {
   );
 };
 
-export default EntryCard;
+export default memo(EntryCard);
