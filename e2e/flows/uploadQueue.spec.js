@@ -2,7 +2,15 @@ import { signIn } from '../support/accountSteps';
 import { callApi, createAccount, createChild, createMember, getSamplePhoto } from '../support/api';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
-import { fillField, getButton, openScreen, openTab, pressButton } from '../support/controls';
+import {
+  chooseMenuOption,
+  chooseRadio,
+  fillField,
+  getButton,
+  openScreen,
+  openTab,
+  pressButton,
+} from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, goOffline, goOnline, holdRequests } from '../support/states';
 import {
@@ -56,6 +64,41 @@ test('a memory saved offline shows as pending, and becomes ready on reconnect', 
 
   await expect(getButton(page, TILE_NAME)).toBeVisible();
   await expectStoredMemories(parent, child, [{ upload_state: 'ready' }]);
+});
+
+test('a note saved offline is corrected before it uploads', async ({ openApp }) => {
+  const page = await openApp(parent);
+  await page.getByText('No memories yet').waitFor();
+  await goOffline(page);
+  await saveNewMemory(page, { story: 'She said dcuk' });
+
+  await page.getByTestId('memory-tile').click();
+  await fillField(page, 'Story', 'She said duck');
+  await goOnline(page);
+  await pressSave(page);
+
+  await expectStoredMemories(parent, child, [{ story: 'She said duck' }]);
+});
+
+test('a half-uploaded memory is made private without notifying its old audience', async ({
+  openApp,
+}) => {
+  const follower = await createMember(parent, child);
+  const page = await openApp(parent);
+  await saveNewMemory(page, { files: [photo, DAMAGED_VIDEO] });
+  await pressButton(page, '1 memory didn’t upload');
+
+  await chooseMenuOption(page, 'Options for 10 May 2024', 'Edit memory');
+  await pressButton(page, 'Remove video 2');
+  await pressButton(page, 'Who can see it');
+  await chooseRadio(page, 'Parents only');
+  await pressButton(page, 'Save for parents only');
+
+  await expectStoredMemories(parent, child, [{ visibility: 'parents', media_count: 1 }]);
+  // The inbox hides a notification until its memory is visible, and an edit creates none.
+  const { items } = await callApi(parent, 'GET', `/children/${child.id}/memories`);
+  await callApi(parent, 'PATCH', `/memories/${items[0].id}`, { visibility: 'family' });
+  expect((await callApi(follower, 'GET', '/notifications')).items).toEqual([]);
 });
 
 test('an offline start shows the cached timeline, the pending memory and the banner', async ({

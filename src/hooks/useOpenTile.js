@@ -3,14 +3,16 @@ import { useCallback } from 'react';
 
 import { isQueuedTile } from '../utils/tiles';
 
-/** Returns a stable function that opens a tile's memory, or the upload queue if it is unsent. */
+/** Returns a stable function that opens a tile. An unsent memory opens in its form, unless it failed. */
 export const useOpenTile = () => {
   const navigation = useNavigation();
   return useCallback(
     (tile) =>
-      isQueuedTile(tile)
+      tile.upload_state === 'failed'
         ? navigation.navigate('Uploads')
-        : navigation.navigate('MemoryDetail', { memoryId: tile.id }),
+        : navigation.navigate(isQueuedTile(tile) ? 'EditMemory' : 'MemoryDetail', {
+            memoryId: tile.id,
+          }),
     [navigation],
   );
 };

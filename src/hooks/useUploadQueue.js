@@ -29,6 +29,12 @@ export const useQueuedMemories = (childId) => {
   );
 };
 
+/** Returns the entry that will create `memoryId`, or undefined. */
+export const useQueuedEntry = (memoryId) =>
+  useQueueState(({ entries }) =>
+    entries.find((entry) => entry.action === 'create' && entry.memory.id === memoryId),
+  );
+
 /** Returns a fraction while `memoryId` is uploading, otherwise null. */
 export const useUploadProgress = (memoryId) =>
   useQueueState(({ entries, activeEntryId, activeProgress }) =>

@@ -1,13 +1,15 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { hasDraftContent } from '../uploads/drafts';
+import { listSendableEntries } from '../uploads/entryEdit';
 import { formatCount, formatMemoryCount } from '../utils/counts';
 import { useIsOnline } from './useIsOnline';
 import { useQueueState } from './useUploadQueue';
 
-const summarizeQueue = ({ entries, drafts, sentEntryCount, activeProgress }, isOnline) => {
+const summarizeQueue = (state, isOnline) => {
+  const { entries, drafts, sentEntryCount, activeProgress } = state;
   const failedCount = entries.filter((entry) => entry.failure).length;
-  const pendingCount = entries.length - failedCount;
+  const pendingCount = listSendableEntries(state).length;
   const draftCount = drafts.filter(hasDraftContent).length;
 
   if (pendingCount > 0 && isOnline) {

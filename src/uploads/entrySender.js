@@ -1,5 +1,6 @@
+import { MAX_ITEMS_PER_MEMORY } from '../constants/media';
 import { deleteMediaItem, uploadMediaItem } from '../services/mediaService';
-import { createMemory, getMemory } from '../services/memoryService';
+import { createMemory, getMemory, updateMemory } from '../services/memoryService';
 import { getFullSizeCacheKey, getThumbnailCacheKey } from '../utils/imageCacheKeys';
 import { compressItem } from './compressItem';
 import { attributeToItem } from './failures';
@@ -14,22 +15,45 @@ const throwIfAborted = (signal) => {
   }
 };
 
-/** Returns the server's row, which lists the items that an earlier attempt stored. */
-const createOrGetMemory = async (entry, signal) => {
-  if (entry.action === 'append') {
-    return getMemory(entry.memory.id);
-  }
-  const body = { ...entry.memory, media_count: entry.items.length };
+/** Deleting an album keeps its memories, including those that are still queued. */
+const sendWithAlbumFallback = async (sendRequest, body, signal) => {
   try {
-    return await createMemory(body);
+    return await sendRequest(body);
   } catch (error) {
-    // Deleting an album keeps its memories, including those that are still queued.
     if (error.code !== 'album_unavailable') {
       throw error;
     }
     throwIfAborted(signal);
-    return createMemory({ ...body, album_id: null });
+    return sendRequest({ ...body, album_id: null });
   }
+};
+
+/**
+ * An earlier attempt may have created the row, and a repeated create changes none of its fields but
+ * can lower its media_count, which could publish it to the old audience. So the create sends the
+ * highest count, and one update then sets the fields and the real count together.
+ */
+const createEditedMemory = async ({ memory, items, unsentChanges }, signal) => {
+  const maxCount = memory.type === 'note' ? 0 : MAX_ITEMS_PER_MEMORY;
+  await sendWithAlbumFallback(createMemory, { ...memory, media_count: maxCount }, signal);
+  throwIfAborted(signal);
+  const changes = { ...unsentChanges, media_count: items.length };
+  return sendWithAlbumFallback((body) => updateMemory(memory.id, body), changes, signal);
+};
+
+/** Returns the server's row, which lists the items that an earlier attempt stored. */
+const prepareMemory = async (queue, entry, signal) => {
+  if (entry.action === 'append') {
+    return getMemory(entry.memory.id);
+  }
+  if (!entry.unsentChanges) {
+    const body = { ...entry.memory, media_count: entry.items.length };
+    return sendWithAlbumFallback(createMemory, body, signal);
+  }
+  const memory = await createEditedMemory(entry, signal);
+  throwIfAborted(signal);
+  await queue.updateEntry(entry.id, () => ({ unsentChanges: null }));
+  return memory;
 };
 
 // An acknowledged item that a ready memory lacks was removed by an edit, and stays removed. One that
@@ -97,7 +121,7 @@ export const createEntrySender = ({ device, queue, onSent }) => {
   };
 
   return async (entry, { signal, onProgress }) => {
-    const memory = await createOrGetMemory(entry, signal);
+    const memory = await prepareMemory(queue, entry, signal);
     let position = getNextPosition(memory);
 
     for (const [index, item] of entry.items.entries()) {

@@ -1,3 +1,4 @@
+import { listSendableEntries } from './entryEdit';
 import { describeFailure, isPermanentFailure } from './failures';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -67,9 +68,9 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
     if (isStopped || activeAttempt) {
       return;
     }
-    const { entries, sentEntryCount } = store.getState();
-    const pendingEntries = entries.filter((entry) => !entry.failure);
-    if (pendingEntries.length === 0 && sentEntryCount > 0) {
+    const state = store.getState();
+    const pendingEntries = listSendableEntries(state);
+    if (pendingEntries.length === 0 && state.sentEntryCount > 0) {
       store.setState({ sentEntryCount: 0 });
     }
     const entry = pendingEntries.find(({ id }) => !retryTimers.has(id));
@@ -87,9 +88,8 @@ export const startQueueProcessor = ({ queue, sendEntry, isForeground }) => {
     }
   };
 
-  const handleQueueChange = ({ entries }) => {
-    const isActiveEntryQueued = entries.some((entry) => entry.id === activeAttempt?.entryId);
-    if (!isActiveEntryQueued) {
+  const handleQueueChange = (state) => {
+    if (!listSendableEntries(state).some(({ id }) => id === activeAttempt?.entryId)) {
       activeAttempt?.controller.abort();
     }
     processNextEntry();

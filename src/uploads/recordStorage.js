@@ -25,20 +25,24 @@ const draftSchema = z.looseObject({
   items: z.array(itemSchema),
 });
 
+const memorySchema = z.object({
+  id: z.string(),
+  child_id: z.string(),
+  type: z.string(),
+  story: z.string(),
+  taken_on: z.string(),
+  album_id: z.string().nullable(),
+  visibility: z.string(),
+});
+
 const entrySchema = z.object({
   id: z.string(),
   queuedAt: z.string(),
   // 'create' makes the memory. 'append' adds items to a memory that is already ready.
   action: z.enum(['create', 'append']),
-  memory: z.object({
-    id: z.string(),
-    child_id: z.string(),
-    type: z.string(),
-    story: z.string(),
-    taken_on: z.string(),
-    album_id: z.string().nullable(),
-    visibility: z.string(),
-  }),
+  memory: memorySchema,
+  // The fields of an edit that the server's row, if there is one, may lack. null without an edit.
+  unsentChanges: memorySchema.partial().nullable(),
   childName: z.string(),
   items: z.array(itemSchema),
   // The server keeps a memory's last item, so its removal waits until a new item is stored.

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { buildEditedEntry } from './entryEdit';
 import { createItemFiles } from './itemFiles';
 import { readRecords, removeAllRecords, removeRecord, writeRecords } from './recordStorage';
 import { extendHistory } from './uploadHistory';
@@ -11,13 +12,17 @@ const INITIAL_STATE = {
   entries: [],
   histories: [],
   unreadableRecordCount: 0,
-  // The processor sets the fields below. They are not persisted.
+  // The fields below are not persisted.
+  editedEntryId: null,
   activeEntryId: null,
   activeProgress: 0,
   sentEntryCount: 0,
 };
 
 const omitById = (records, id) => records.filter((record) => record.id !== id);
+
+const replaceById = (records, newRecord) =>
+  records.map((record) => (record.id === newRecord.id ? newRecord : record));
 
 /**
  * One user's drafts and unsent memories. A file is written before the record that refers to it
@@ -107,6 +112,7 @@ export const createUploadQueue = (device, userId) => {
       id: index === 0 ? draft.id : createUuid(),
       queuedAt: new Date(startTime + index).toISOString(),
       memory: { id: createUuid(), ...template.memory },
+      unsentChanges: null,
       items: itemLists[index],
       failure: null,
     }));
@@ -143,11 +149,30 @@ export const createUploadQueue = (device, userId) => {
       }
       const updatedEntry = { ...entry, ...getChanges(entry) };
       // The state changes first, so that a failure is shown even when the disk is full.
-      store.setState(({ entries }) => ({
-        entries: entries.map((other) => (other === entry ? updatedEntry : other)),
-      }));
+      store.setState(({ entries }) => ({ entries: replaceById(entries, updatedEntry) }));
       await writeRecords(userId, [{ entry: updatedEntry }]);
     });
+
+  /** Moves the changes and the items of the draft of `formKey` into an entry. A rejection loses neither. */
+  const submitEntryEdit = async (formKey, entryId) => {
+    await runExclusively(async () => {
+      const draft = findDraft(formKey);
+      if (!draft) {
+        return;
+      }
+      const entry = findEntry(entryId);
+      const editedEntry = buildEditedEntry(entry, draft);
+      // The same write empties the draft, so a crash cannot leave a file in both records.
+      const emptyDraft = { ...draft, changes: {}, removedMediaIds: [], items: [] };
+      await writeRecords(userId, [{ entry: editedEntry }, { draft: emptyDraft }]);
+      store.setState(({ drafts, entries }) => ({
+        drafts: replaceById(drafts, emptyDraft),
+        entries: replaceById(entries, editedEntry),
+      }));
+      await itemFiles.deleteItems(entry.items.filter((item) => !editedEntry.items.includes(item)));
+    });
+    await discardDraft(formKey);
+  };
 
   const removeEntry = (entryId) =>
     runExclusively(async () => {
@@ -205,6 +230,7 @@ export const createUploadQueue = (device, userId) => {
     discardDraft,
     submitDraft,
     updateEntry,
+    submitEntryEdit,
     removeEntry,
     completeEntry,
     retryEntry,

@@ -7,7 +7,7 @@ import { useUploadSummary } from '../../src/hooks/useUploadSummary';
 import { createFakeDevice } from '../support/fakes';
 import { startFakeMemoryServer } from '../support/fakes/memoryServer';
 import { renderAppHook } from '../support/renderScreen';
-import { enqueueMemory, openSharedQueue } from '../support/uploadQueue';
+import { createEditDraft, enqueueMemory, openSharedQueue } from '../support/uploadQueue';
 
 let device;
 let queue;
@@ -55,6 +55,15 @@ test('the summary counts sent memories in the overall progress', async () => {
   const { result } = await renderAppHook(useUploadSummary, { device });
 
   expect(result.current).toMatchObject({ title: 'Uploading 3 of 4 memories', progress: 0.625 });
+});
+
+test('the summary points to the drafts that hold entries back', async () => {
+  await createEditDraft(queue, entries[0], { changes: { story: 'Edited' } });
+  await queue.removeEntry(entries[1].id);
+
+  const { result } = await renderAppHook(useUploadSummary, { device });
+
+  expect(result.current.title).toBe('1 draft to finish');
 });
 
 test('nothing is sent while offline', async () => {

@@ -61,3 +61,16 @@ export const runProcessor = async (device, queue) => {
   await jest.runAllTimersAsync();
   stopProcessor();
 };
+
+/** Stores unsaved changes to a queued memory. */
+export const createEditDraft = async (queue, { memory }, { assets = [], ...values }) => {
+  const formKey = FORM_KEYS.edit(memory.id);
+  await queue.saveDraft(formKey, {
+    memoryId: memory.id,
+    changes: {},
+    removedMediaIds: [],
+    items: [],
+    ...values,
+  });
+  await addAssetsToDraft(queue, formKey, { assets, maxItemCount: 20 });
+};

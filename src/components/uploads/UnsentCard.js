@@ -25,6 +25,7 @@ const UnsentCard = ({
   story,
   items,
   discardTitle,
+  onEdit,
   onDiscard,
   children,
 }) => {
@@ -39,6 +40,7 @@ const UnsentCard = ({
   };
 
   const options = [
+    onEdit && { label: 'Edit memory', icon: 'pencil-outline', onPress: onEdit },
     items.length > 0 && {
       label: 'Save to phone',
       icon: 'tray-arrow-down',

@@ -1,5 +1,6 @@
 import ListSkeleton from '../../components/ListSkeleton';
 import EditMemoryForm from '../../components/memoryForm/EditMemoryForm';
+import QueuedMemoryForm from '../../components/memoryForm/QueuedMemoryForm';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
@@ -8,6 +9,7 @@ import QueueBoundary from '../../components/uploads/QueueBoundary';
 import { RADIUS } from '../../constants/theme';
 import { useChild } from '../../hooks/useChildren';
 import { useMemoryQuery } from '../../hooks/useMemories';
+import { useQueuedEntry } from '../../hooks/useUploadQueue';
 
 const TITLE = 'Edit memory';
 
@@ -19,8 +21,8 @@ const FormSkeleton = () => (
   </>
 );
 
-const EditMemoryScreen = ({ navigation, route }) => {
-  const memoryQuery = useMemoryQuery(route.params.memoryId);
+const SentMemoryEditor = ({ memoryId, onSaved }) => {
+  const memoryQuery = useMemoryQuery(memoryId);
   const memory = memoryQuery.data;
   const child = useChild(memory?.child_id);
 
@@ -36,14 +38,23 @@ const EditMemoryScreen = ({ navigation, route }) => {
     );
   }
 
+  return <EditMemoryForm title={TITLE} memory={memory} child={child} onSaved={onSaved} />;
+};
+
+const EditMemoryScreen = ({ navigation, route }) => {
+  const { memoryId } = route.params;
+  const entry = useQueuedEntry(memoryId);
+  const entryChild = useChild(entry?.memory.child_id);
+
+  const handleSaved = () => navigation.goBack();
+
   return (
     <QueueBoundary title={TITLE}>
-      <EditMemoryForm
-        title={TITLE}
-        memory={memory}
-        child={child}
-        onSaved={() => navigation.goBack()}
-      />
+      {entryChild ? (
+        <QueuedMemoryForm title={TITLE} entry={entry} child={entryChild} onSaved={handleSaved} />
+      ) : (
+        <SentMemoryEditor memoryId={memoryId} onSaved={handleSaved} />
+      )}
     </QueueBoundary>
   );
 };

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -40,6 +41,11 @@ const UnsentList = () => {
       ListHeaderComponent={
         <View style={styles.header}>
           <UploadSummaryCard />
+          {pendingEntries.length > 0 && (
+            <AppText variant="bodySmall" align="center">
+              Keep Dandle open while it uploads. If you leave, it carries on next time.
+            </AppText>
+          )}
           {unreadableRecordCount > 0 && (
             <Notice
               tone="warning"

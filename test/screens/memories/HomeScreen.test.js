@@ -135,13 +135,13 @@ test('offline, the tiles stay under a banner after a failed refresh', async () =
 });
 
 describe('a queued memory', () => {
-  test('shows as pending and opens the upload queue', async () => {
+  test('shows as pending and opens in its form', async () => {
     const { device, onNavigate } = await renderHome([]);
     await setQueueState(device, { entries: [buildQueuedPhoto()] });
 
     await pressButton('Photo, 10 May 2024, waiting to upload');
 
-    expect(onNavigate).toHaveBeenCalledWith('Uploads', undefined);
+    expect(onNavigate).toHaveBeenCalledWith('EditMemory', { memoryId: 'queued-1' });
   });
 
   test('that failed is pending again after Retry', async () => {

@@ -5,7 +5,13 @@ import { createFakeDevice } from '../../support/fakes';
 import { buildPickedPhoto, buildPickedVideo } from '../../support/fakes/media';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderScreen';
-import { createDraft, enqueueMemory, listEntries, openQueue } from '../../support/uploadQueue';
+import {
+  createDraft,
+  createEditDraft,
+  enqueueMemory,
+  listEntries,
+  openQueue,
+} from '../../support/uploadQueue';
 
 const refuseVideo = ({ items }) => ({ failure: { code: 'video_too_long', itemId: items[1].id } });
 const refuseAccess = () => ({ failure: { code: 'forbidden', itemId: null } });
@@ -97,4 +103,36 @@ test('reopens a draft in its form', async () => {
   await pressButton('Continue');
 
   expect(onNavigate).toHaveBeenCalledWith('AddMemory', undefined);
+});
+
+describe('a waiting memory with unsaved changes', () => {
+  let entry;
+  let view;
+
+  beforeEach(async () => {
+    const device = createFakeDevice();
+    const queue = await openQueue(device);
+    entry = await enqueueMemory(queue, { story: 'Dcuk' });
+    await createEditDraft(queue, entry, { changes: { story: 'Duck' } });
+    view = await renderScreen(UploadsScreen, { device });
+  });
+
+  test('says why it is not uploading', async () => {
+    expect(await screen.findByText('Being edited')).toBeOnTheScreen();
+  });
+
+  test('opens in its form', async () => {
+    await pressButton('Options for 22 March 2025');
+    await pressButton('Edit memory');
+
+    expect(view.onNavigate).toHaveBeenCalledWith('EditMemory', { memoryId: entry.memory.id });
+  });
+
+  test('is discarded with its changes', async () => {
+    await pressButton('Options for 22 March 2025');
+    await pressButton('Discard…');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('All safely uploaded')).toBeOnTheScreen();
+  });
 });

@@ -3,17 +3,19 @@ import { apiMock } from '../apiMock';
 const getMemoryId = (url) => /\/memories\/([^/]+)/.exec(url)[1];
 
 const updateUploadState = (memory) => {
-  if (memory.media.length >= memory.media_count) {
+  if (memory.media.length >= memory.media_count && memory.upload_state !== 'ready') {
     memory.upload_state = 'ready';
+    memory.firstVisibility = memory.visibility;
   }
 };
 
 /**
  * Answers the upload routes as the API does, through `apiMock` and `device.uploader`.
- * A stored item's `content` is the uri that its file was picked from.
+ * A stored item's `content` is the uri that its file was picked from. A memory's
+ * `firstVisibility` is the one with which it became ready.
  *
  * Replace `intercept(request, respond)` to fail a request before or after it is committed.
- * `request.name` is 'create', 'get', 'upload' or 'delete'; a response is `[status, body]`.
+ * `request.name` is 'create', 'update', 'get', 'upload' or 'delete'; a response is `[status, body]`.
  */
 export const startFakeMemoryServer = (device) => {
   const memories = new Map();
@@ -25,6 +27,11 @@ export const startFakeMemoryServer = (device) => {
     updateUploadState(memory);
     memories.set(memory.id, memory);
     return [201, memory];
+  };
+
+  const updateMemory = (memory, changes) => {
+    updateUploadState(Object.assign(memory, changes));
+    return [200, memory];
   };
 
   const addItem = (memory, item) => {
@@ -47,6 +54,12 @@ export const startFakeMemoryServer = (device) => {
   apiMock.onPost('/memories').reply(({ data }) => {
     const body = JSON.parse(data);
     return server.intercept({ name: 'create', body }, () => createMemory(body));
+  });
+  apiMock.onPatch(/^\/memories\//).reply(({ url, data }) => {
+    const body = JSON.parse(data);
+    return server.intercept({ name: 'update', body }, () =>
+      updateMemory(memories.get(getMemoryId(url)), body),
+    );
   });
   apiMock
     .onGet(/^\/memories\/[^/]+$/)

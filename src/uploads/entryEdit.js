@@ -1,0 +1,32 @@
+// An unsent memory is edited through the same draft as a sent one, so the draft stays valid if the
+// upload ends first.
+import { FORM_KEYS, hasDraftContent } from './drafts';
+
+/** The processor holds an entry back while its form is open or has unsaved changes. */
+export const isEntryHeld = ({ drafts, editedEntryId }, entry) =>
+  entry.id === editedEntryId ||
+  (entry.action === 'create' &&
+    drafts.some(
+      (draft) => draft.formKey === FORM_KEYS.edit(entry.memory.id) && hasDraftContent(draft),
+    ));
+
+export const listSendableEntries = (state) =>
+  state.entries.filter((entry) => !entry.failure && !isEntryHeld(state, entry));
+
+/** An item is compressed just before it is sent. After that, even an aborted upload can commit. */
+export const canRemoveItem = (entry, item) =>
+  item.compressedPath === null || item.id === entry.failure?.itemId;
+
+export const listKeptItems = (entry, draft) =>
+  entry.items.filter((item) => !draft.removedMediaIds.includes(item.id));
+
+export const buildEditedEntry = (entry, draft) => {
+  const memory = { ...entry.memory, ...draft.changes };
+  return {
+    ...entry,
+    memory: { ...memory, story: memory.story.trim() },
+    items: [...listKeptItems(entry, draft), ...draft.items],
+    unsentChanges: { ...entry.unsentChanges, ...draft.changes },
+    failure: null,
+  };
+};
