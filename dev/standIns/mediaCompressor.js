@@ -13,7 +13,12 @@ const encodeJpeg = async (source, { width, height, quality }) => {
 
 export const mediaCompressor = {
   resizeImage: async (uri, { maxEdgePx, quality }) => {
-    const bitmap = await createImageBitmap(await readBlob(uri));
+    const blob = await readBlob(uri);
+    const bitmap = await createImageBitmap(blob).catch(() => null);
+    // Chromium cannot decode HEIC or TIFF, so the preview leaves those to the server.
+    if (!bitmap) {
+      return { uri: URL.createObjectURL(blob), width: maxEdgePx, height: maxEdgePx };
+    }
     const scale = Math.min(1, maxEdgePx / Math.max(bitmap.width, bitmap.height));
     const width = Math.round(bitmap.width * scale);
     const height = Math.round(bitmap.height * scale);
