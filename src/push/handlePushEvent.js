@@ -13,10 +13,20 @@ import { recordBookKeys } from '../hooks/useRecordBook';
 import { refreshCurrentUser } from '../hooks/useUser';
 import { vaccinationKeys } from '../hooks/useVaccinations';
 import { reconcileVaccineReminders } from '../reminders/reconcileVaccineReminders';
+import { useSessionStore } from '../stores/sessionStore';
+import { getUploadQueue } from '../uploads/userQueues';
 import { alertNewNotifications, recordNewNotifications } from './alerts';
 import { storePushToken } from './pushToken';
 
 const invalidateKey = (queryKey) => queryClient.invalidateQueries({ queryKey });
+
+/** The sender fetches the memory that it creates, so that memory's event needs no request. */
+const isBeingCreated = (device, memoryId) => {
+  const { store } = getUploadQueue(device, useSessionStore.getState().user?.id);
+  const { entries, activeEntryId } = store.getState();
+  const activeEntry = entries.find(({ id }) => id === activeEntryId);
+  return activeEntry?.action === 'create' && activeEntry.memory.id === memoryId;
+};
 
 /** The work that each event type starts, as a list of promises. */
 const EVENT_HANDLERS = {
@@ -30,7 +40,10 @@ const EVENT_HANDLERS = {
   session_revocation: () => [refreshCurrentUser()],
   notification: ({ device }) => [refreshNotifications(), alertNewNotifications(device)],
   // Hiding or deleting a memory or a comment also changes the inbox.
-  memory: ({ childId, memoryId }) => [refreshMemory({ childId, memoryId }), refreshNotifications()],
+  memory: ({ device, childId, memoryId }) =>
+    isBeingCreated(device, memoryId)
+      ? []
+      : [refreshMemory({ childId, memoryId }), refreshNotifications()],
   child: ({ childId }) => [refreshChildren(), refreshChildData(childId)],
   membership: ({ childId }) => [
     refreshChildren(),

@@ -15,6 +15,7 @@ import { apiMock, getRequestBodies } from '../support/apiMock';
 import { buildNotification } from '../support/builders/sharing';
 import { mockNotifications } from '../support/mockRoutes';
 import { renderAppHook } from '../support/renderScreen';
+import { enqueueMemory, openSharedQueue } from '../support/uploadQueue';
 
 const sendEvent = (device, event) => act(() => device.pushService.send('user-1', event));
 
@@ -48,6 +49,20 @@ test.each(['child', 'membership'])('a %s event refetches the children', async (t
   await sendEvent(device, { type, child_id: 'child-1' });
 
   expect(queryClient.getQueryData(childKeys.list)).toEqual([]);
+});
+
+test.each([
+  ['that this phone is sending starts no request', true, false],
+  ['that waits in the queue fetches it', false, true],
+])('the event of a memory %s', async (_description, isActive, expectsRequests) => {
+  const { device } = await renderAppHook(useLiveUpdates);
+  const queue = await openSharedQueue(device);
+  const entry = await enqueueMemory(queue, { story: 'Park' });
+  queue.store.setState({ activeEntryId: isActive ? entry.id : null });
+
+  await sendEvent(device, { type: 'memory', child_id: 'child-1', memory_id: entry.memory.id });
+
+  expect(apiMock.history.get.length > 0).toBe(expectsRequests);
 });
 
 test('a notification event shows an alert', async () => {
