@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { MAX_ITEMS_PER_MEMORY } from '../constants/media';
 import { getDraftErrors } from '../schemas/memoryDraftSchema';
 import { showToast } from '../stores/toastStore';
-import { FORM_KEYS } from '../uploads/drafts';
+import { buildFieldChange, FORM_KEYS } from '../uploads/drafts';
 import { canRemoveItem, listKeptItems } from '../uploads/entryEdit';
 import { useDraftForm } from './useDraftForm';
 import { useUploadQueue } from './useUploadQueue';
@@ -21,13 +21,7 @@ export const useQueuedMemoryForm = ({ entry, onSaved }) => {
 
   const form = useDraftForm({
     formKey,
-    defaults: {
-      memoryId: memory.id,
-      baseStory: memory.story,
-      changes: {},
-      removedMediaIds: [],
-      items: [],
-    },
+    defaults: { memoryId: memory.id, changes: {}, removedMediaIds: [], items: [] },
     onSubmit: () => queue.submitEntryEdit(formKey, entry.id),
     onSaved,
   });
@@ -39,7 +33,7 @@ export const useQueuedMemoryForm = ({ entry, onSaved }) => {
   const errors = getDraftErrors(values);
 
   const changeField = (name, value) =>
-    form.updateDraft({ changes: { ...draft.changes, [name]: value } });
+    form.updateDraft(buildFieldChange(memory, draft, name, value));
 
   const removeItems = ([item]) =>
     draft.items.includes(item)

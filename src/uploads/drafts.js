@@ -10,6 +10,15 @@ export const hasDraftContent = ({ items, story = '', changes = {}, removedMediaI
   Object.keys(changes).length > 0 ||
   removedMediaIds.length > 0;
 
+/** Returns the values with which an edit draft sets the field `name` of `memory` to `value`. */
+export const buildFieldChange = (memory, draft, name, value) => {
+  const changes = { ...draft.changes, [name]: value };
+  if (value === memory[name]) {
+    delete changes[name];
+  }
+  return { changes, baseStory: 'story' in draft.changes ? draft.baseStory : memory.story };
+};
+
 export const isSplitDraft = (draft) => draft.isSplitByDay && draft.items.length > 0;
 
 // A camera that stops at the limit overshoots it by a few frames.

@@ -1,5 +1,5 @@
-// Each draft and each queue entry is one AsyncStorage value, keyed by its own random id. No write
-// can therefore replace a record that could not be read, and no value nears Android's 2 MB limit.
+// Each record is one AsyncStorage value, so none nears Android's 2 MB limit. A draft or a queue entry
+// is keyed by its own random id, so no write can replace one that could not be read.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 

@@ -29,8 +29,9 @@ const ActiveProgressBar = () => (
 const EntryCard = ({ entry }) => {
   const navigation = useNavigation();
   const queue = useUploadQueue();
-  const uploadState = useQueueState((state) => getUploadState(entry, state.activeEntryId));
-  const isHeld = useQueueState((state) => isEntryHeld(state, entry));
+  const uploadState = useQueueState((state) =>
+    isEntryHeld(state, entry) ? 'held' : getUploadState(entry, state.activeEntryId),
+  );
   const child = useChild(entry.memory.child_id);
   const isNewMemory = entry.action === 'create';
 
@@ -47,7 +48,7 @@ const EntryCard = ({ entry }) => {
     <UnsentCard
       title={formatDate(entry.memory.taken_on)}
       childName={entry.childName}
-      badge={BADGES[isHeld ? 'held' : uploadState]}
+      badge={BADGES[uploadState]}
       story={entry.memory.story}
       items={entry.items}
       discardTitle={isNewMemory ? 'Discard this memory?' : 'Discard what you added?'}

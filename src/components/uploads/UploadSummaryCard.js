@@ -8,19 +8,25 @@ import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
 
 /** The state of the whole upload queue in one line. It renders nothing while the queue is empty. */
-const UploadSummaryCard = ({ onPress, style }) => {
+const UploadSummaryCard = ({ progressHint, onPress, style }) => {
   const summary = useUploadSummary();
   if (!summary) {
     return null;
   }
+  const isUploading = summary.progress !== undefined;
 
   return (
     <Card label={summary.title} onPress={onPress} style={[styles.card, style]}>
       <Icon name={summary.icon} size={20} color={summary.tone} />
       <View style={styles.content}>
         <AppText variant="label">{summary.title}</AppText>
-        {summary.progress !== undefined && (
+        {isUploading && (
           <ProgressBar tone="primary" label="Overall progress" progress={summary.progress} />
+        )}
+        {isUploading && Boolean(progressHint) && (
+          <AppText variant="caption" color="textSecondary">
+            {progressHint}
+          </AppText>
         )}
       </View>
       {onPress && <Icon name="chevron-right" size={22} color="outlineStrong" />}

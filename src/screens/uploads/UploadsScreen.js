@@ -1,7 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -40,12 +39,7 @@ const UnsentList = () => {
       contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
       ListHeaderComponent={
         <View style={styles.header}>
-          <UploadSummaryCard />
-          {pendingEntries.length > 0 && (
-            <AppText variant="bodySmall" align="center">
-              Keep Dandle open while it uploads. If you leave, it carries on next time.
-            </AppText>
-          )}
+          <UploadSummaryCard progressHint="Keep Dandle open. If you leave, it carries on next time." />
           {unreadableRecordCount > 0 && (
             <Notice
               tone="warning"

@@ -13,7 +13,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import { renderScreen, waitUntilClosed } from '../../support/renderScreen';
+import { getCurrentRouteName, renderScreen, waitUntilClosed } from '../../support/renderScreen';
 import { enqueueMemory, listEntries, openQueue, openSharedQueue } from '../../support/uploadQueue';
 
 const SAVE_LABEL = 'Save and share with Family';
@@ -60,6 +60,16 @@ test('holds the entry back until the screen closes', async () => {
   await pressButton('Close');
 
   expect(listSendableEntries(queue.store.getState())).toHaveLength(1);
+});
+
+test('closes without a question after a change is undone', async () => {
+  await renderQueuedMemory();
+  await fillField('Story', 'Duck');
+  await fillField('Story', 'Dcuk');
+
+  await pressButton('Close');
+
+  expect(getCurrentRouteName()).toBe('Previous');
 });
 
 test('does not save an empty note', async () => {

@@ -33,6 +33,15 @@ test('says when nothing is waiting', async () => {
   expect(await screen.findByText('All safely uploaded')).toBeOnTheScreen();
 });
 
+test('says that uploading needs the app to be open', async () => {
+  const device = createFakeDevice();
+  await enqueueMemory(await openQueue(device), { story: 'Park' });
+
+  await renderScreen(UploadsScreen, { device });
+
+  expect(await screen.findByText(/Keep Dandle open/)).toBeOnTheScreen();
+});
+
 test('gives the reason for a refused item', async () => {
   await renderFailedEntry(refuseVideo);
 
