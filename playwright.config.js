@@ -8,13 +8,11 @@ const PHONES = {
   320: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } },
 };
 
-const screenshotProjects = Object.entries(PHONES).flatMap(([width, phone]) =>
-  ['light', 'dark'].map((colorScheme) => ({
-    name: `${colorScheme}-${width}`,
-    testDir: 'e2e/screenshots',
-    use: { ...phone, colorScheme, deviceScaleFactor: 2 },
-  })),
-);
+const screenshotProjects = Object.entries(PHONES).map(([width, phone]) => ({
+  name: `screenshots-${width}`,
+  testDir: 'e2e/screenshots',
+  use: { ...phone, deviceScaleFactor: 2 },
+}));
 
 const serverOptions = {
   reuseExistingServer: !process.env.CI,

@@ -1,6 +1,10 @@
 import { createPhoneNumber, enterCode, signIn } from '../support/accountSteps';
 import { callApi, createAccount, createEmail, createInvite } from '../support/api';
-import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
+import {
+  captureOnlineAndOffline,
+  captureScreenshot,
+  captureWithText,
+} from '../support/captureScreenshot';
 import { fillField, pressButton } from '../support/controls';
 import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
@@ -8,14 +12,14 @@ import { expect, test } from '../support/fixtures';
 test('sign in and sign up', async ({ openApp }) => {
   const page = await openApp();
   await expect(page.getByRole('button', { name: 'Use a phone code' })).toBeVisible();
-  await captureScreenshot(page, 'sign-in');
+  await captureOnlineAndOffline(page, 'sign-in');
 
   await signIn(page, createEmail());
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreenshot(page, 'sign-in-refused');
 
   await pressButton(page, 'Create an account');
-  await captureScreenshot(page, 'sign-up');
+  await captureOnlineAndOffline(page, 'sign-up');
 
   await pressButton(page, 'Create account');
   await captureScreenshot(page, 'sign-up-invalid');
@@ -34,26 +38,26 @@ test('phone code', async ({ openApp }) => {
   const page = await openApp();
   await pressButton(page, 'Use a phone code');
   await fillField(page, 'Mobile number', phone);
-  await captureScreenshot(page, 'phone-number');
+  await captureOnlineAndOffline(page, 'phone-number');
 
   await pressButton(page, 'Text me a code');
   await fillField(page, '6-digit code', '482');
-  await captureScreenshot(page, 'phone-code');
+  await captureOnlineAndOffline(page, 'phone-code');
 
   await enterCode(page, phone);
   await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();
-  await captureScreenshot(page, 'phone-display-name');
+  await captureOnlineAndOffline(page, 'phone-display-name');
 });
 
 test('password reset', async ({ openApp }) => {
   const page = await openApp();
   await pressButton(page, 'Forgot password?');
-  await captureScreenshot(page, 'password-forgotten');
+  await captureOnlineAndOffline(page, 'password-forgotten');
 
   await fillField(page, 'Email', createEmail());
   await pressButton(page, 'Email me a code');
   await fillField(page, '6-digit code', '482915');
-  await captureScreenshot(page, 'password-reset');
+  await captureOnlineAndOffline(page, 'password-reset');
 });
 
 test('an invite link opened while signed out', async ({ openApp }) => {

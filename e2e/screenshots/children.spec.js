@@ -1,10 +1,12 @@
-import { createAccount, getDemoAccount } from '../support/api';
+import { createAccount } from '../support/api';
 import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
-import { chooseRadio, fillField, openScreen, openTab, pressButton } from '../support/controls';
+import { chooseRadio, fillField, openScreen, pressButton } from '../support/controls';
 import { createParentWithChild, LONG_CHILD_NAME } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/states';
+import { openDemo } from './accounts';
+import { getScreenSteps } from './screens';
 
 test('add child', async ({ openApp }) => {
   const page = await openApp(await createAccount());
@@ -26,20 +28,12 @@ test('add child', async ({ openApp }) => {
   await goOffline(page);
   await pressButton(page, 'Start the album');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreenshot(page, 'child-add-offline');
+  await captureScreenshot(page, 'child-add-4-photo-offline');
 });
 
-test('switch and edit a child', async ({ openApp }) => {
-  const page = await openApp(await getDemoAccount('Mum'));
-  await pressButton(page, 'switch child');
-  await expect(page.getByRole('dialog')).toBeInViewport();
-  await captureScreenshot(page, 'child-switcher');
-
-  await pressButton(page.getByRole('dialog'), 'Dismiss');
-  await openTab(page, 'Settings');
-  await pressButton(page, '’s details');
-  await captureScreenshot(page, 'child-edit');
-
+test('leave Edit Child with an unsaved change', async ({ openApp }) => {
+  const page = await openDemo(openApp, 'parent');
+  await openScreen(page, ...getScreenSteps('child-edit'));
   await fillField(page, 'Name or nickname', 'Amelia');
   await pressButton(page, 'Back');
   await expect(page.getByRole('dialog')).toBeInViewport();

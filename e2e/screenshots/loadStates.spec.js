@@ -1,81 +1,101 @@
-import { getDemoAccount } from '../support/api';
-import { captureScreenshot } from '../support/captureScreenshot';
+import { callApi, createAccount, createChild, createInvite } from '../support/api';
+import { captureScreenshot, captureWithText, waitUntilLoaded } from '../support/captureScreenshot';
 import { getButton, openScreen } from '../support/controls';
 import { test } from '../support/fixtures';
-import { holdRequests } from '../support/states';
+import { openFirstPhoto } from '../support/memories';
+import { openConnectedApp } from '../support/sharingSteps';
+import { failStorageCalls, goOffline, holdRequests, holdStorageCalls } from '../support/states';
+import { createPopulatedFamily, deleteChild, openDemo } from './accounts';
+import { SCREEN_VIEWS } from './screens';
 
 const UNKNOWN_MEMORY_PATH = '/memories/00000000-0000-4000-8000-000000000000';
 
-/** Screens that a tab and buttons lead to: `[name, request path, tab name, ...button names]`. */
-const NESTED_SCREENS = [
-  ['albums', '/children/*/albums', 'Albums'],
-  ['album', '/children/*/memories?*album_id*', 'Albums', /^Days out/],
-  ['baby-book', '/children/*/record-answers', 'Baby book'],
-  ['growth', '/children/*/growth-entries', 'Baby book', /^Growth/],
-  ['vaccinations', '/children/*/vaccine-doses', 'Baby book', /^Vaccinations/],
-  ['schedule', '/children/*/vaccine-schedules', 'Baby book', /^Vaccinations/, 'from a schedule'],
-  ['family', '/children/*/memberships', 'Family'],
-  ['inbox', '/notifications?*', 'Home', 'Notifications'],
-  ['month-picker', '/children/*/month-counts', 'Home', 'Calendar', 'choose a month'],
-  ['search-results', '/memories?*', 'Home', /^Search$/, /^Search$/],
-  ['recently-deleted', '/children/*/deleted-memories*', 'Settings', 'Recently deleted'],
-  ['export', '/children/*/export', 'Settings', 'Export'],
-  ['delete-child', '/children/*/memberships', 'Settings', '’s details', 'Delete'],
-  ['delete-account', '/children/*/memberships', 'Settings', 'Delete account'],
-];
-
-/** Screens that the app starts on: `[name, request path, link path]`. */
+/** Screens that the app starts on. */
 const INITIAL_SCREENS = [
-  ['child-list', '/children', '/'],
-  ['home', '/children/*/memories*', '/'],
-  ['memory', UNKNOWN_MEMORY_PATH, UNKNOWN_MEMORY_PATH],
-  ['accept-invite', '/invites/*', '/invite/00000000'],
+  { name: 'child-list', path: '/', requestPath: '/children' },
+  { name: 'memory-link', path: UNKNOWN_MEMORY_PATH, requestPath: UNKNOWN_MEMORY_PATH },
+  { name: 'accept-invite', path: '/invite/00000000', requestPath: '/invites/*' },
 ];
 
-const PARENT = { displayName: 'Mum', nameSuffix: '' };
-const FOLLOWER = { displayName: 'Uncle Theo', nameSuffix: '-follower' };
-const FOLLOWER_SCREEN_NAMES = [
-  'albums',
-  'album',
-  'inbox',
-  'month-picker',
-  'search-results',
-  'home',
-  'memory',
-];
-
-const listViewers = (screenName) =>
-  FOLLOWER_SCREEN_NAMES.includes(screenName) ? [PARENT, FOLLOWER] : [PARENT];
-
-const captureLoadStates = async (page, name, { waitForRequest, failRequests }) => {
-  await waitForRequest();
+const captureLoadingAndError = async (page, name, failLoading) => {
   await captureScreenshot(page, `${name}-loading`);
 
-  await failRequests();
-  await getButton(page, 'Try again').waitFor();
+  await failLoading(page);
+  await getButton(page, 'Try again').last().waitFor();
   await captureScreenshot(page, `${name}-error`);
 };
 
-NESTED_SCREENS.forEach(([name, requestPath, ...controlNames]) => {
-  listViewers(name).forEach(({ displayName, nameSuffix }) => {
-    test(`${name}${nameSuffix} while loading and after a server error`, async ({ openApp }) => {
-      const page = await openApp(await getDemoAccount(displayName));
-      const heldRequests = await holdRequests(page, requestPath);
-      await openScreen(page, ...controlNames);
-      await captureLoadStates(page, `${name}${nameSuffix}`, heldRequests);
-    });
+const captureRequestStates = async (page, name, { waitForRequest, failRequests }) => {
+  await waitForRequest();
+  await captureLoadingAndError(page, name, failRequests);
+
+  await goOffline(page);
+  await page.unrouteAll();
+  // A click would first scroll the button into view.
+  await getButton(page, 'Try again').last().dispatchEvent('click');
+  await captureWithText(page, 'can’t reach Dandle', `${name}-error-offline`);
+};
+
+const openDemoWithHeldRequests = async (openApp, { role = 'parent', path, requestPath }) => {
+  let heldRequests;
+  const beforeLoad = async (newPage) => {
+    heldRequests = await holdRequests(newPage, requestPath);
+  };
+  const page = await openDemo(openApp, role, { path, beforeLoad });
+  return { page, heldRequests };
+};
+
+INITIAL_SCREENS.forEach((screen) => {
+  test(`${screen.name} while its request is pending, then fails`, async ({ openApp }) => {
+    const { page, heldRequests } = await openDemoWithHeldRequests(openApp, screen);
+    await captureRequestStates(page, screen.name, heldRequests);
   });
 });
 
-INITIAL_SCREENS.forEach(([name, requestPath, path]) => {
-  listViewers(name).forEach(({ displayName, nameSuffix }) => {
-    test(`${name}${nameSuffix} while loading and after a server error`, async ({ openApp }) => {
-      let heldRequests;
-      const beforeLoad = async (newPage) => {
-        heldRequests = await holdRequests(newPage, requestPath);
-      };
-      const page = await openApp(await getDemoAccount(displayName), { path, beforeLoad });
-      await captureLoadStates(page, `${name}${nameSuffix}`, heldRequests);
-    });
+SCREEN_VIEWS.filter((view) => view.requestPath).forEach((view) => {
+  test(`${view.name} while its request is pending, then fails`, async ({ openApp }) => {
+    const { page, heldRequests } = await openDemoWithHeldRequests(openApp, view);
+    await openScreen(page, ...view.steps);
+    await captureRequestStates(page, view.name, heldRequests);
   });
+});
+
+// Losing access to any child resets the cached data that is not keyed by another child.
+SCREEN_VIEWS.filter((view) => view.reloadPath).forEach(({ name, role, steps, reloadPath }) => {
+  test(`${name} while its reload is pending, then fails`, async ({ openApp }) => {
+    const viewer = (await createPopulatedFamily())[role];
+    const otherParent = await createAccount();
+    const otherChild = await createChild(otherParent);
+    const { code } = await createInvite(otherParent, otherChild);
+    await callApi(viewer, 'POST', `/invites/${code}/accept`);
+    const page = await openConnectedApp(openApp, viewer);
+    await openScreen(page, ...steps, waitUntilLoaded);
+
+    const heldRequests = await holdRequests(page, reloadPath);
+    await deleteChild(otherParent, otherChild);
+    await captureRequestStates(page, name, heldRequests);
+  });
+});
+
+SCREEN_VIEWS.filter((view) => view.readsStorage).forEach(({ name, role, steps }) => {
+  test(`${name} while the phone's storage opens, then fails`, async ({ openApp }) => {
+    const page = await openDemo(openApp, role, {
+      beforeLoad: (newPage) => newPage.addInitScript(holdStorageCalls, ['CacheStorage', 'open']),
+    });
+    await openScreen(page, ...steps);
+    await captureLoadingAndError(page, name, failStorageCalls);
+  });
+});
+
+test('comments while their request is pending, then fails', async ({ openApp }) => {
+  const { page, heldRequests } = await openDemoWithHeldRequests(openApp, {
+    requestPath: '/memories/*/comments*',
+  });
+  await openScreen(page, 'Home', openFirstPhoto);
+  await page.getByRole('progressbar', { name: 'Loading comments' }).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'memory-comments-loading');
+
+  await heldRequests.failRequests();
+  await getButton(page, 'Try again').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'memory-comments-error');
 });

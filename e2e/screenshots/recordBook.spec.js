@@ -1,8 +1,8 @@
-import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
+import { createMember, getSamplePhoto } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { chooseFiles } from '../support/chooseFiles';
 import { openTab, pressButton } from '../support/controls';
-import { createParentWithChild, LONG_CHILD_NAME } from '../support/families';
+import { createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { LONGEST_ANSWER, openQuestion, openScrapbook, saveAnswer } from '../support/recordBook';
 import { goOffline, goOnline, holdRequests } from '../support/states';
@@ -12,40 +12,15 @@ const captureNextPage = async (page, name) => {
   await captureScreenshot(page, name);
 };
 
-test('a half-filled book', async ({ openApp }) => {
-  const page = await openApp(await getDemoAccount('Mum'));
-  await openTab(page, 'Baby book');
-  await expect(page.getByRole('button', { name: 'Open scrapbook' })).toBeVisible();
-  await captureScreenshot(page, 'baby-book');
-
-  await pressButton(page, 'Arrival, ');
-  await captureScreenshot(page, 'record-section');
-
-  await pressButton(page, 'hold you for the first time');
-  await captureScreenshot(page, 'record-answer');
-
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Delete answer');
-  await expect(page.getByText('Delete this answer?')).toBeInViewport();
-  await captureScreenshot(page, 'record-answer-delete');
-});
-
-test('an empty book of a child with a long name', async ({ openApp }) => {
-  const { parent } = await createParentWithChild({ name: LONG_CHILD_NAME });
+test('the first answer', async ({ openApp }) => {
+  const { parent } = await createParentWithChild();
   const page = await openApp(parent);
   await openTab(page, 'Baby book');
-  await expect(page.getByText('0 / 52 answered')).toBeVisible();
-  await captureScreenshot(page, 'baby-book-empty');
-
   await page.getByRole('button', { name: 'Starting School' }).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'baby-book-sections');
 
   await pressButton(page, 'Open scrapbook');
-  await captureScreenshot(page, 'scrapbook-empty');
-
   await pressButton(page, 'Answer the first question');
-  await captureScreenshot(page, 'record-answer-empty');
-
   await pressButton(page, 'Save answer');
   await captureScreenshot(page, 'record-answer-invalid');
 
@@ -63,7 +38,7 @@ test('an offline draft and a conflict', async ({ openApp }) => {
   await goOffline(page);
   await page.getByLabel('Your answer').fill('“Duck”, in the bath, clear as day.');
   await pressButton(page, 'Save answer');
-  await captureScreenshot(page, 'record-answer-offline');
+  await captureScreenshot(page, 'record-answer-draft-offline');
 
   await pressButton(page, 'Back');
   await captureScreenshot(page, 'record-section-draft');

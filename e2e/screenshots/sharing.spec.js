@@ -7,7 +7,11 @@ import {
   getDemoAccount,
   getSamplePhoto,
 } from '../support/api';
-import { captureScreenshot, captureWithText } from '../support/captureScreenshot';
+import {
+  captureOnlineAndOffline,
+  captureScreenshot,
+  captureWithText,
+} from '../support/captureScreenshot';
 import { fillField, getButton, openTab, pressButton } from '../support/controls';
 import { downloadExport } from '../support/downloadExport';
 import {
@@ -17,12 +21,11 @@ import {
   LONG_DISPLAY_NAME,
 } from '../support/families';
 import { test } from '../support/fixtures';
-import { abortRequests, presetPermission } from '../support/states';
+import { presetPermission } from '../support/states';
 
 test('family', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
   await openTab(page, 'Family');
-  await captureWithText(page, 'Followers', 'family');
   await pressButton(page, 'Grandma, Family, change role');
   await captureWithText(page, 'What Grandma sees', 'family-role');
   await pressButton(page, 'Dismiss');
@@ -36,14 +39,12 @@ test('family with long names', async ({ openApp }) => {
   const page = await openApp(parent);
   await openTab(page, 'Family');
   await getButton(page, 'Leave this album').scrollIntoViewIfNeeded();
-  await captureScreenshot(page, 'family-long-names');
+  await captureScreenshot(page, 'family-end');
   await pressButton(page, 'Leave this album');
   await captureWithText(page, 'You’re the only parent here', 'family-last-parent');
-  await pressButton(page, 'Delete');
-  await captureWithText(page, 'Export a copy first', 'delete-child');
   const memberPage = await openApp(member);
   await openTab(memberPage, 'Following');
-  await captureWithText(memberPage, 'Unfollow', 'following-long-name');
+  await captureWithText(memberPage, 'Unfollow', 'following-long-names');
 });
 
 test('invite', async ({ openApp }) => {
@@ -54,7 +55,6 @@ test('invite', async ({ openApp }) => {
   });
   await openTab(page, 'Family');
   await pressButton(page, 'Invite');
-  await captureWithText(page, 'Co-parent', 'invite');
   await pressButton(page, 'Create and share invite');
   await captureWithText(page, 'Copy code', 'invite-ready');
   await pressButton(page, 'Done');
@@ -71,10 +71,11 @@ test('accept invite', async ({ openApp }) => {
   await pressButton(page, 'Enter another code');
   await fillField(page, 'Invite code', 'K7M2');
   await pressButton(page, 'Continue');
-  await captureWithText(page, '8 letters and numbers', 'accept-invite-code');
+  await captureWithText(page, '8 letters and numbers', 'invite-code-invalid');
   await fillField(page, 'Invite code', code);
   await pressButton(page, 'Continue');
-  await captureWithText(page, 'invited you', 'accept-invite');
+  await page.getByText('invited you').waitFor();
+  await captureOnlineAndOffline(page, 'accept-invite');
   const memberPage = await openApp(member, { path: `/invite/${code}` });
   await captureWithText(memberPage, 'already a member', 'accept-invite-member');
 });
@@ -82,17 +83,9 @@ test('accept invite', async ({ openApp }) => {
 test('following', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Grandma'));
   await openTab(page, 'Following');
-  await captureWithText(page, 'Unfollow', 'following');
+  await captureWithText(page, 'Unfollow', 'following-tab');
   await pressButton(page, 'Unfollow Mia');
   await captureWithText(page, 'Stop following', 'following-unfollow');
-});
-
-test('inbox', async ({ openApp }) => {
-  const page = await openApp(await getDemoAccount('Mum'));
-  // The demo family is shared, so its notifications stay unread.
-  await abortRequests(page, '/notifications/read');
-  await pressButton(page, 'Notifications');
-  await captureWithText(page, 'liked your', 'inbox');
 });
 
 test('inbox of a new follower', async ({ openApp }) => {
@@ -113,7 +106,6 @@ test('export', async ({ openApp }) => {
   const page = await openApp(await getDemoAccount('Mum'));
   await openTab(page, 'Settings');
   await pressButton(page, 'Export');
-  await captureWithText(page, 'yours to keep', 'export');
   const pageUrl = await downloadExport(page);
   await captureWithText(page, 'Your browser is downloading', 'export-started');
   await page.goto(pageUrl);

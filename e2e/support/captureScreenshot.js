@@ -1,4 +1,5 @@
-import { test } from './fixtures';
+import { expect } from './fixtures';
+import { goOffline, goOnline } from './states';
 
 const TRANSITION_DURATION_MS = 600;
 
@@ -11,17 +12,39 @@ export const waitForImages = async (page) => {
   );
 };
 
-/** Writes screenshots/<project>/<name>.png once transitions have ended and images have loaded. */
+export const waitUntilLoaded = (page) =>
+  expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
+
+const setColorScheme = async (page, colorScheme) => {
+  await page.emulateMedia({ colorScheme });
+  // The next frame reports the change to the app, which has rendered it by the following idle period.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+  );
+};
+
+/** Writes screenshots/<theme>-<width>/<name>.png once transitions have ended and images have loaded. */
 export const captureScreenshot = async (page, name) => {
   await waitForImages(page);
-  await page.screenshot({
-    path: `screenshots/${test.info().project.name}/${name}.png`,
-    animations: 'disabled',
-  });
+  for (const colorScheme of ['light', 'dark']) {
+    await setColorScheme(page, colorScheme);
+    await page.screenshot({
+      path: `screenshots/${colorScheme}-${page.viewportSize().width}/${name}.png`,
+      animations: 'disabled',
+    });
+  }
 };
 
 /** Waits until `text` is on the screen, then captures it. */
 export const captureWithText = async (page, text, name) => {
   await page.getByText(text).last().waitFor();
   await captureScreenshot(page, name);
+};
+
+/** Captures the screen as `name`, then without a connection as `<name>-offline`. */
+export const captureOnlineAndOffline = async (page, name) => {
+  await captureScreenshot(page, name);
+  await goOffline(page);
+  await captureScreenshot(page, `${name}-offline`);
+  await goOnline(page);
 };

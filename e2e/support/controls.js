@@ -21,10 +21,14 @@ export const chooseMenuOption = async (page, menuName, optionName) => {
   await getSheetButton(page, optionName).click();
 };
 
-/** Opens the tab `tabName`, then presses each of `buttonNames` in order. */
-export const openScreen = async (page, tabName, ...buttonNames) => {
-  await openTab(page, tabName);
-  for (const buttonName of buttonNames) {
-    await pressButton(page, buttonName);
+/** Each step is the name of a button to press, or a function of the page. */
+export const runSteps = async (page, steps) => {
+  for (const step of steps) {
+    await (typeof step === 'function' ? step(page) : pressButton(page, step));
   }
+};
+
+export const openScreen = async (page, tabName, ...steps) => {
+  await openTab(page, tabName);
+  await runSteps(page, steps);
 };

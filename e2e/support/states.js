@@ -10,21 +10,40 @@ export const abortRequests = (page, path, routeOptions) =>
   page.route(`${API_URL}${path}`, (route) => route.abort(), routeOptions);
 
 /**
- * Leaves each request to `path` pending.
+ * Leaves each request to `path` pending, if `isHeld(request)` is true.
  * `waitForRequest` waits for the first. `failRequests` answers all, and later ones, with status 500.
  */
-export const holdRequests = async (page, path) => {
+export const holdRequests = async (page, path, isHeld = () => true) => {
   const heldRoutes = [];
-  await page.route(`${API_URL}${path}`, (route) => heldRoutes.push(route));
+  const routeRequests = (handler) =>
+    page.route(`${API_URL}${path}`, (route, request) =>
+      isHeld(request) ? handler(route) : route.fallback(),
+    );
+  await routeRequests((route) => heldRoutes.push(route));
 
   const waitForRequest = () => expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
 
   const failRequests = async () => {
-    await page.route(`${API_URL}${path}`, respondWithServerError);
+    await routeRequests(respondWithServerError);
     await Promise.all(heldRoutes.map(respondWithServerError));
   };
   return { waitForRequest, failRequests };
 };
+
+export const holdWriteRequests = (page) =>
+  holdRequests(page, '/**', (request) => request.method() !== 'GET');
+
+/**
+ * Runs in the page, and leaves calls to a method of the files stand-in's Cache Storage pending.
+ * @param {['CacheStorage', 'open'] | ['Cache', 'put']} method
+ */
+export const holdStorageCalls = ([className, methodName]) => {
+  const { promise, reject } = Promise.withResolvers();
+  window[className].prototype[methodName] = () => promise;
+  window.failStorageCalls = () => reject(new Error(`${className}.${methodName} failed`));
+};
+
+export const failStorageCalls = (page) => page.evaluate(() => window.failStorageCalls());
 
 export const goOffline = (page) => page.context().setOffline(true);
 
