@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useRetryUpload, useUploadProgress } from '../../hooks/useUploadQueue';
-import AppText from '../AppText';
 import Icon from '../Icon';
 import MediaPill from '../media/MediaPill';
 import ProgressBar from '../ProgressBar';
@@ -22,10 +21,10 @@ const UploadProgress = ({ memoryId }) => {
 
   return (
     <View style={styles.progress}>
-      <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {`${Math.round(progress * 100)}%`}
-      </AppText>
-      <ProgressBar progress={progress} label="Upload progress" />
+      <Icon name="cloud-upload-outline" size={16} color="accent" />
+      <View style={styles.progressBar}>
+        <ProgressBar progress={progress} label="Upload progress" />
+      </View>
     </View>
   );
 };
@@ -36,14 +35,16 @@ const RetryButton = ({ memoryId }) => {
 
   return (
     <Touchable aria-label="Retry upload" onPress={() => retryUpload(memoryId)} style={styles.retry}>
-      <Icon name="refresh" color="onError" />
+      <View style={styles.retryDisc}>
+        <Icon name="refresh" size={22} color="onError" />
+      </View>
     </Touchable>
   );
 };
 
 const STATE_COMPONENTS = { pending: PendingMark, uploading: UploadProgress, failed: RetryButton };
 
-/** The state of a queued memory, centred on its tile. */
+/** The state of a queued memory, centred on its tile. It fits between the smallest tile's marks. */
 const UploadOverlay = ({ tile }) => {
   const styles = useThemedStyles(createStyles);
   const StateComponent = STATE_COMPONENTS[tile.upload_state];
@@ -60,16 +61,20 @@ const createStyles = ({ colors }) =>
     overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
     pending: { position: 'relative', minHeight: 28, paddingHorizontal: 10 },
     progress: {
-      width: 80,
+      width: 84,
+      height: 28,
+      flexDirection: 'row',
+      alignItems: 'center',
       gap: SPACING.xs,
-      padding: SPACING.sm,
-      borderRadius: RADIUS.control,
+      paddingHorizontal: 10,
+      borderRadius: RADIUS.round,
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
-    retry: {
-      width: MIN_TOUCH_SIZE,
-      height: MIN_TOUCH_SIZE,
+    progressBar: { flex: 1 },
+    retry: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: SPACING.xs },
+    retryDisc: {
+      flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.round,

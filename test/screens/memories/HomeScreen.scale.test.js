@@ -108,7 +108,7 @@ test('upload progress re-renders the progress mark of its tile and nothing else 
 
   await setQueueState(device, { activeProgress: 0.4 });
 
-  expect(screen.getByText('40%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Upload progress')).toHaveAccessibilityValue({ now: 40 });
   expect(listRenderedTileIds()).toEqual([]);
 });
 
