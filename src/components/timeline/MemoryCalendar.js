@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useDayCountsQuery } from '../../hooks/useMemories';
@@ -83,6 +84,7 @@ const MemoryCalendar = ({ childId, initialMonth, selectedDate, onSelect }) => {
           </AppText>
           <Icon name={isPickingMonth ? 'chevron-up' : 'chevron-down'} size={20} color="primary" />
         </Touchable>
+        {dayCountsQuery.isPending && <ActivityIndicator aria-label="Loading days" size={18} />}
         <RoundIconButton
           variant="plain"
           icon="chevron-left"
@@ -97,6 +99,9 @@ const MemoryCalendar = ({ childId, initialMonth, selectedDate, onSelect }) => {
           onPress={() => shiftMonth(1)}
         />
       </View>
+      {!isPickingMonth && dayCountsQuery.isLoadingError && (
+        <QueryErrorNotice error={dayCountsQuery.error} onRetry={dayCountsQuery.refetch} />
+      )}
       {isPickingMonth ? (
         <MonthPicker childId={childId} selectedMonth={month} onSelect={showMonth} />
       ) : (
@@ -111,9 +116,6 @@ const MemoryCalendar = ({ childId, initialMonth, selectedDate, onSelect }) => {
           theme={CALENDAR_THEME}
           onDayPress={({ dateString }) => onSelect(dateString)}
         />
-      )}
-      {!isPickingMonth && dayCountsQuery.isLoadingError && (
-        <QueryErrorNotice error={dayCountsQuery.error} onRetry={dayCountsQuery.refetch} />
       )}
     </>
   );
