@@ -13,7 +13,7 @@ import Skeleton from '../Skeleton';
 import AuthorAvatar, { AUTHOR_AVATAR_SIZE } from './AuthorAvatar';
 
 const CommentSkeleton = () => (
-  <View style={styles.row}>
+  <View accessible role="progressbar" aria-label="Loading comments" style={styles.row}>
     <Skeleton width={AUTHOR_AVATAR_SIZE} height={AUTHOR_AVATAR_SIZE} radius={RADIUS.round} />
     <Skeleton width="60%" height={AUTHOR_AVATAR_SIZE} />
   </View>

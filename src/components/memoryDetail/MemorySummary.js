@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { VISIBILITIES } from '../../constants/visibility';
 import { useQueuedItemCount } from '../../hooks/useUploadQueue';
-import { formatAge } from '../../utils/ages';
+import { formatAgePhrase } from '../../utils/ages';
 import { formatCount } from '../../utils/counts';
 import { formatDate } from '../../utils/dates';
 import { formatAddedBy } from '../../utils/memoryLabels';
@@ -31,7 +31,7 @@ const MemorySummary = ({ memory, child }) => {
           {child.role === 'parent' && <Badge label={visibility.label} icon={visibility.icon} />}
         </View>
         <AppText variant="bodySmall" color="textSecondary">
-          {`${formatAge(child, memory.taken_on)} · ${formatAddedBy(memory.author)}`}
+          {`${formatAgePhrase(child, memory.taken_on)} · ${formatAddedBy(memory.author)}`}
         </AppText>
       </View>
       {memory.type !== 'note' && memory.story !== '' && (

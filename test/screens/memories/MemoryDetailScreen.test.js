@@ -30,7 +30,7 @@ test('shows the date, age, author, audience and story', async () => {
   await renderMemoryDetail({ story: 'A real smile.' });
 
   expect(screen.getByRole('heading', { name: '10 May 2024' })).toBeOnTheScreen();
-  expect(screen.getByText('8 weeks · added by Mum')).toBeOnTheScreen();
+  expect(screen.getByText('8 weeks old · added by Mum')).toBeOnTheScreen();
   expect(screen.getByText('Family')).toBeOnTheScreen();
   expect(screen.getByText('A real smile.')).toBeOnTheScreen();
 });
