@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
@@ -9,6 +9,8 @@ import Illustration from './Illustration';
 /** An illustration, a title, one sentence and one action, centred in the available space. */
 const EmptyState = ({ illustration, title, message, actionLabel, onAction, children }) => {
   const isShortWindow = useIsShortWindow();
+  // The window sets the width, so that it is the same on screens with and without padding.
+  const width = useWindowDimensions().width - 2 * SPACING.xl;
 
   return (
     <ScrollView
@@ -17,7 +19,7 @@ const EmptyState = ({ illustration, title, message, actionLabel, onAction, child
       contentContainerStyle={styles.container}
     >
       <Illustration name={illustration} width={isShortWindow ? 200 : 310} />
-      <View style={styles.text}>
+      <View style={[styles.text, { width }]}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -27,7 +29,7 @@ const EmptyState = ({ illustration, title, message, actionLabel, onAction, child
           </AppText>
         )}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, { width }]}>
         {Boolean(actionLabel) && <Button label={actionLabel} onPress={() => onAction()} />}
         {children}
       </View>
@@ -41,10 +43,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    paddingVertical: SPACING.lg,
   },
-  text: { width: '100%', maxWidth: 300, gap: SPACING.sm },
-  actions: { width: '100%', maxWidth: 294, gap: SPACING.sm, marginTop: SPACING.sm },
+  text: { maxWidth: 300, gap: SPACING.sm },
+  actions: { maxWidth: 294, gap: SPACING.sm, marginTop: SPACING.sm },
 });
 
 export default EmptyState;

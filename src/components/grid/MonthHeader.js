@@ -6,6 +6,8 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
+const bindNumbersToUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
+
 const MonthHeader = ({ month, age, onPress }) => {
   const title = (
     <AppText role="heading" variant="titleSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -35,7 +37,7 @@ const MonthHeader = ({ month, age, onPress }) => {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.age}
       >
-        {age}
+        {age && bindNumbersToUnits(age)}
       </AppText>
     </View>
   );

@@ -17,6 +17,7 @@ const DeletedMemoryCard = ({ tile, today }) => {
   const restoreMutation = useRestoreMemoryMutation();
   const eraseMutation = useEraseMemoryMutation(tile.child_id);
   const eraseSheet = useDisclosure();
+  const isRestoring = restoreMutation.isPending || restoreMutation.isSuccess;
 
   return (
     <Card style={styles.card}>
@@ -37,16 +38,18 @@ const DeletedMemoryCard = ({ tile, today }) => {
             variant="tonal"
             label="Restore"
             aria-label={`Restore ${formatTileLabel(tile)}`}
-            loading={restoreMutation.isPending || restoreMutation.isSuccess}
+            loading={isRestoring}
             onPress={() => restoreMutation.mutate(tile.id)}
           />
-          <Button
-            compact
-            variant="dangerText"
-            label="Erase"
-            aria-label={`Erase ${formatTileLabel(tile)}`}
-            onPress={eraseSheet.open}
-          />
+          {!isRestoring && (
+            <Button
+              compact
+              variant="dangerText"
+              label="Erase"
+              aria-label={`Erase ${formatTileLabel(tile)}`}
+              onPress={eraseSheet.open}
+            />
+          )}
         </View>
       </View>
       <MutationConfirmSheet
