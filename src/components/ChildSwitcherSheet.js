@@ -25,9 +25,9 @@ const ChildSwitcherSheet = ({ visible, onDismiss, parentsOnly = false }) => {
       left: <ChildAvatar child={child} />,
     }));
 
-  const openScreen = (routeName) => {
+  const openScreen = (routeName, params) => {
     onDismiss();
-    navigation.navigate(routeName);
+    navigation.navigate(routeName, params);
   };
 
   return (
@@ -40,6 +40,13 @@ const ChildSwitcherSheet = ({ visible, onDismiss, parentsOnly = false }) => {
       onSelect={selectChild}
     >
       <ListCard>
+        {selectedChild?.role === 'parent' && (
+          <ListRow
+            icon="pencil-outline"
+            title={`Edit ${selectedChild.name}’s details`}
+            onPress={() => openScreen('EditChild', { childId: selectedChild.id })}
+          />
+        )}
         <ListRow
           icon="plus"
           tone="accent"
