@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { OFFLINE_MESSAGES } from '../constants/offlineMessages';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsReconnecting } from '../hooks/useIsReconnecting';
@@ -10,7 +11,7 @@ import Icon from './Icon';
 const RECONNECTING_MESSAGE = 'Reconnecting to Dandle. Showing what’s saved on this phone.';
 
 /** Shows `message` while the phone is offline, and its own text while only the server is. */
-const OfflineBanner = ({ message = 'You’re offline. Changes need a connection.' }) => {
+const OfflineBanner = ({ message = OFFLINE_MESSAGES.editing, style }) => {
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const isReconnecting = useIsReconnecting();
@@ -20,7 +21,7 @@ const OfflineBanner = ({ message = 'You’re offline. Changes need a connection.
   }
 
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View accessible role="status" aria-live="polite" style={[styles.banner, style]}>
       <Icon name="cloud-off-outline" size={20} color="inverseOnSurface" />
       <AppText
         variant="labelMedium"

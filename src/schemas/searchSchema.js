@@ -13,10 +13,10 @@ const getDateBounds = ({ dateMode, date, startDate, endDate }) =>
     range: { from: startDate ?? undefined, to: endDate ?? undefined },
   })[dateMode];
 
-// A range with an open end has nothing to compare.
+// A range without a start has nothing to compare.
 const createRangeCheck = (isValidRange) => (values) => {
-  const { from, to } = getDateBounds(values);
-  return !from || !to || isValidRange(from, to);
+  const { from, to = values.today } = getDateBounds(values);
+  return !from || isValidRange(from, to);
 };
 
 /** Parses the search form into the query parameters of GET /memories. */
@@ -26,6 +26,7 @@ export const searchSchema = z
     childIds: z.array(z.string()),
     albumId: z.string().nullable(),
     dateMode: z.enum(['any', 'day', 'range']),
+    today: z.iso.date(),
     date: z.iso.date(),
     startDate: z.iso.date().nullable(),
     endDate: z.iso.date().nullable(),

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { SPACING } from '../../constants/theme';
 import Screen from '../Screen';
 import StepHeading from '../StepHeading';
@@ -21,7 +22,7 @@ const AccountFormScreen = ({
     background="gradient"
     onLeadingPress={onBack}
     headerRight={headerRight}
-    offlineMessage="You’re offline. Connect to carry on."
+    offlineMessage={OFFLINE_MESSAGES.onlineOnly}
     contentStyle={styles.inset}
     footerStyle={styles.inset}
     footer={<SubmitButton label={submitLabel} mutation={mutation} onPress={onSubmit} />}

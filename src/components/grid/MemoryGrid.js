@@ -21,6 +21,7 @@ import TileList from './TileList';
 const MemoryGrid = ({
   list,
   emptyState,
+  errorAction,
   hasMonthHeaders = true,
   onTilePress,
   ...tileListProps
@@ -34,6 +35,7 @@ const MemoryGrid = ({
     return (
       <QueryBoundary
         query={list.query}
+        errorAction={errorAction}
         skeleton={<MemoryGridSkeleton hasMonthHeader={hasMonthHeaders} />}
       >
         {() => (

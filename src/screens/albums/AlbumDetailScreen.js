@@ -8,6 +8,7 @@ import HeaderTitle from '../../components/HeaderTitle';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import UnavailableState from '../../components/UnavailableState';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useAlbumsQuery } from '../../hooks/useAlbums';
 import { useChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
@@ -25,6 +26,7 @@ const AlbumDetail = ({ album, navigation }) => {
 
   return (
     <Screen
+      offlineMessage={OFFLINE_MESSAGES.viewing}
       scroll={false}
       headerLeft={
         <HeaderTitle

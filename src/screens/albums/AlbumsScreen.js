@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useAlbumsQuery } from '../../hooks/useAlbums';
 import { useSelectedChild } from '../../hooks/useChildren';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -34,6 +35,7 @@ const AlbumsScreen = ({ navigation }) => {
 
   return (
     <Screen
+      offlineMessage={OFFLINE_MESSAGES.viewing}
       title="Albums"
       headerRight={<ChildSwitcherButton />}
       onRefresh={albumsQuery.refetch}

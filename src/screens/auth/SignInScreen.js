@@ -8,9 +8,11 @@ import PendingInviteCard from '../../components/auth/PendingInviteCard';
 import PhoneCodeButton from '../../components/auth/PhoneCodeButton';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import SubmitButton from '../../components/SubmitButton';
 import Touchable from '../../components/Touchable';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useAuthMethods, useSignInMutation } from '../../hooks/useAuth';
 import { useMutationForm } from '../../hooks/useMutationForm';
@@ -45,6 +47,7 @@ const SignInScreen = ({ navigation }) => {
       contentStyle={[styles.content, { paddingTop: insets.top + SPACING.sm }]}
     >
       <BrandHeading hasNotice={isSessionExpired || hasPendingInvite} />
+      <OfflineBanner message={OFFLINE_MESSAGES.onlineOnly} style={styles.offlineBanner} />
       {isSessionExpired && (
         <Notice message="You’ve been signed out. Your drafts and unsent memories are safe." />
       )}
@@ -83,6 +86,7 @@ const SignInScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  offlineBanner: { marginHorizontal: 0, marginVertical: 0 },
   forgotPassword: { alignSelf: 'flex-end', marginTop: -SPACING.md, marginBottom: -SPACING.sm },
   signUp: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },

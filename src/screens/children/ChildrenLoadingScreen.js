@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import LogoDisc from '../../components/LogoDisc';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useChildrenQuery } from '../../hooks/useChildren';
 
 /** Shown after sign-in until the list of children, which decides the first screen, has loaded. */
@@ -15,7 +16,7 @@ const ChildrenLoadingScreen = () => {
 
   if (query.isError) {
     return (
-      <Screen leading="none">
+      <Screen offlineMessage={OFFLINE_MESSAGES.onlineOnly} leading="none">
         <ErrorState error={query.error} onRetry={query.refetch}>
           <Button variant="text" label="Settings" onPress={() => navigation.navigate('Settings')} />
         </ErrorState>

@@ -7,6 +7,7 @@ import Notice from '../../components/Notice';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import StepHeading from '../../components/StepHeading';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useDevice } from '../../context/DeviceContext';
 import { useChild } from '../../hooks/useChildren';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -56,7 +57,7 @@ const ExportChildScreen = ({ route }) => {
   );
 
   return (
-    <Screen title="Export" footer={footer}>
+    <Screen offlineMessage={OFFLINE_MESSAGES.onlineOnly} title="Export" footer={footer}>
       <QueryBoundary
         query={summaryQuery}
         skeleton={

@@ -4,6 +4,7 @@ import NotificationList from '../../components/inbox/NotificationList';
 import ListSkeleton from '../../components/ListSkeleton';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { SPACING } from '../../constants/theme';
 import { useNotificationsQuery } from '../../hooks/useNotifications';
 
@@ -11,7 +12,7 @@ const InboxScreen = () => {
   const notificationsQuery = useNotificationsQuery();
 
   return (
-    <Screen title="Notifications" scroll={false}>
+    <Screen offlineMessage={OFFLINE_MESSAGES.viewing} title="Notifications" scroll={false}>
       <QueryBoundary
         query={notificationsQuery}
         skeleton={<ListSkeleton rowCount={5} style={styles.skeleton} />}

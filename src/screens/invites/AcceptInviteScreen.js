@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import InviteCodeForm from '../../components/invites/InviteCodeForm';
 import InvitePreview from '../../components/invites/InvitePreview';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { formatInviteCode } from '../../utils/invites';
 
 const AcceptInviteScreen = ({ navigation, route }) => {
@@ -18,7 +19,12 @@ const AcceptInviteScreen = ({ navigation, route }) => {
   };
 
   return (
-    <Screen leading="close" background="gradient" contentStyle={styles.content}>
+    <Screen
+      offlineMessage={OFFLINE_MESSAGES.onlineOnly}
+      leading="close"
+      background="gradient"
+      contentStyle={styles.content}
+    >
       {code ? (
         <InvitePreview key={code} code={code} onChangeCode={() => setCode(undefined)} />
       ) : (

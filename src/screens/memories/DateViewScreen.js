@@ -5,6 +5,7 @@ import HeaderTitle from '../../components/HeaderTitle';
 import Screen from '../../components/Screen';
 import CalendarButton from '../../components/timeline/CalendarButton';
 import DayStrip from '../../components/timeline/DayStrip';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
 import { formatAge } from '../../utils/ages';
@@ -22,6 +23,7 @@ const DateViewScreen = ({ navigation, route }) => {
 
   return (
     <Screen
+      offlineMessage={OFFLINE_MESSAGES.viewing}
       scroll={false}
       headerLeft={
         <HeaderTitle

@@ -15,6 +15,7 @@ import MonthPicker from '../../components/timeline/MonthPicker';
 import OnThisDayCard from '../../components/timeline/OnThisDayCard';
 import TimelineEmptyState from '../../components/timeline/TimelineEmptyState';
 import UploadStatusBanner from '../../components/uploads/UploadStatusBanner';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { SPACING } from '../../constants/theme';
 import { useSelectedChild } from '../../hooks/useChildren';
 import { useChildMemoryList } from '../../hooks/useMemoryList';
@@ -23,6 +24,8 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useToday } from '../../hooks/useToday';
 import { getMonthEnd, getMonthOf } from '../../utils/dates';
 
+const ADD_LABEL = 'Add a memory';
+
 const ChildTimeline = ({ child, navigation }) => {
   const styles = useThemedStyles(createStyles);
   const today = useToday();
@@ -30,7 +33,8 @@ const ChildTimeline = ({ child, navigation }) => {
   const [pressedMonth, setPressedMonth] = useState();
   const list = useChildMemoryList(child.id, { to: startMonth && getMonthEnd(startMonth) });
   const onThisDay = useOnThisDay(child);
-  const isEmpty = list.query.data !== undefined && list.tiles.length === 0;
+  // The empty and error states have an add button of their own.
+  const hasGrid = list.tiles.length > 0 || list.query.isPending;
 
   const showLatest = () => setStartMonth(undefined);
   const closeMonthPicker = () => setPressedMonth(undefined);
@@ -65,13 +69,10 @@ const ChildTimeline = ({ child, navigation }) => {
         </>
       }
       offlineMessage={
-        child.can_add
-          ? 'You’re offline. New memories will upload later.'
-          : 'You’re offline. Showing saved memories.'
+        child.can_add ? 'You’re offline. New memories will upload later.' : OFFLINE_MESSAGES.viewing
       }
       floatingAction={
-        child.can_add &&
-        !isEmpty && <FloatingAddButton label="Add a memory" onPress={handleAddPress} />
+        child.can_add && hasGrid && <FloatingAddButton label={ADD_LABEL} onPress={handleAddPress} />
       }
     >
       <UploadStatusBanner />
@@ -89,6 +90,11 @@ const ChildTimeline = ({ child, navigation }) => {
             <EmptyState illustration="calendar" title="Nothing this far back" />
           ) : (
             <TimelineEmptyState child={child} onAddPress={handleAddPress} />
+          )
+        }
+        errorAction={
+          child.can_add && (
+            <Button compact variant="text" label={ADD_LABEL} onPress={handleAddPress} />
           )
         }
         onMonthPress={setPressedMonth}
@@ -118,8 +124,9 @@ const createStyles = ({ shadows }) =>
   StyleSheet.create({
     latestButton: {
       position: 'absolute',
-      bottom: SPACING.xl,
-      alignSelf: 'center',
+      bottom: 22,
+      left: SPACING.lg,
+      maxWidth: '65%',
       ...shadows.raised,
     },
   });

@@ -1,21 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
 
 import MediaViewer from '../../components/memoryDetail/MediaViewer';
+import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
-import UnavailableState from '../../components/UnavailableState';
+import Skeleton from '../../components/Skeleton';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useMemoryQuery } from '../../hooks/useMemories';
 
 const MediaViewerScreen = ({ navigation, route }) => {
   const { memoryId, mediaIndex } = route.params;
-  const { data: memory, refetch } = useMemoryQuery(memoryId);
+  const memoryQuery = useMemoryQuery(memoryId);
   const isFocused = useIsFocused();
 
-  // The viewer opens on a cached memory, which leaves the cache only when access to it ends.
-  if (!memory) {
+  if (!memoryQuery.data) {
     return (
-      <Screen scroll={false} leading="close">
-        <UnavailableState />
+      <Screen offlineMessage={OFFLINE_MESSAGES.onlineOnly} leading="close">
+        <QueryBoundary query={memoryQuery} skeleton={<Skeleton style={styles.skeleton} />} />
       </Screen>
     );
   }
@@ -24,13 +26,17 @@ const MediaViewerScreen = ({ navigation, route }) => {
     <>
       {isFocused && <StatusBar style="light" />}
       <MediaViewer
-        memory={memory}
+        memory={memoryQuery.data}
         initialIndex={mediaIndex}
         onClose={() => navigation.goBack()}
-        onPlaybackError={refetch}
+        onPlaybackError={memoryQuery.refetch}
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1 },
+});
 
 export default MediaViewerScreen;

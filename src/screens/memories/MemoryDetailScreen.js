@@ -6,6 +6,7 @@ import MemoryDetailPlaceholder from '../../components/memoryDetail/MemoryDetailP
 import OverlayHeader from '../../components/memoryDetail/OverlayHeader';
 import Screen from '../../components/Screen';
 import UnavailableState from '../../components/UnavailableState';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { applyMemoryRemoval, findCachedTile } from '../../hooks/memoryCache';
 import { useChild } from '../../hooks/useChildren';
 import { useMemoryQuery } from '../../hooks/useMemories';
@@ -25,7 +26,7 @@ const MemoryDetailScreen = ({ route }) => {
 
   if (isForbidden || (error && !cachedCopy)) {
     return (
-      <Screen scroll={false}>
+      <Screen offlineMessage={OFFLINE_MESSAGES.onlineOnly} scroll={false}>
         {isForbidden ? (
           <UnavailableState message="This memory has been deleted, or it’s no longer shared with you." />
         ) : (

@@ -2,6 +2,7 @@ import EmptyState from '../../components/EmptyState';
 import MemoryGrid from '../../components/grid/MemoryGrid';
 import HeaderTitle from '../../components/HeaderTitle';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useAlbumsOfChildren } from '../../hooks/useAlbums';
 import { useCachedChildren } from '../../hooks/useChildren';
 import { useSearchResultList } from '../../hooks/useMemoryList';
@@ -26,7 +27,7 @@ const SearchResultsScreen = ({ navigation, route }) => {
   return (
     <Screen
       scroll={false}
-      offlineMessage="You’re offline. Searching needs a connection."
+      offlineMessage={OFFLINE_MESSAGES.searching}
       headerLeft={
         <HeaderTitle
           title="Results"

@@ -9,6 +9,7 @@ import ChildFilter from '../../components/search/ChildFilter';
 import SectionTitle from '../../components/SectionTitle';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useAlbumsOfChildren } from '../../hooks/useAlbums';
 import { useCachedChildren, useSelectedChild } from '../../hooks/useChildren';
 import { useToday } from '../../hooks/useToday';
@@ -37,7 +38,7 @@ const SearchScreen = ({ navigation }) => {
   const searchedChildren = getSearchedChildren(children, values.childIds);
   const albums = useAlbumsOfChildren(searchedChildren.map((child) => child.id));
   const albumId = albums.some(({ id }) => id === values.albumId) ? values.albumId : null;
-  const { data: filters, error } = searchSchema.safeParse({ ...values, albumId });
+  const { data: filters, error } = searchSchema.safeParse({ ...values, albumId, today });
   const fieldErrors = error ? z.flattenError(error).fieldErrors : {};
 
   const changeValues = (changes) => setValues((current) => ({ ...current, ...changes }));
@@ -58,7 +59,7 @@ const SearchScreen = ({ navigation }) => {
   return (
     <Screen
       title="Search"
-      offlineMessage="You’re offline. Searching needs a connection."
+      offlineMessage={OFFLINE_MESSAGES.searching}
       footer={<Button icon="magnify" label="Search" disabled={!filters} onPress={handleSearch} />}
     >
       <TextField

@@ -11,6 +11,7 @@ import SectionRow from '../../components/recordBook/SectionRow';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import VaccinationSummaryCard from '../../components/vaccinations/VaccinationSummaryCard';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { SPACING } from '../../constants/theme';
 import { useHasAnswerDraft } from '../../hooks/useAnswerDraft';
 import { refreshChildData, useSelectedChild } from '../../hooks/useChildren';
@@ -36,7 +37,12 @@ const BabyBookScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title="Baby book" headerRight={<ChildSwitcherButton />} onRefresh={handleRefresh}>
+    <Screen
+      offlineMessage={OFFLINE_MESSAGES.viewing}
+      title="Baby book"
+      headerRight={<ChildSwitcherButton />}
+      onRefresh={handleRefresh}
+    >
       {recordBookQuery.data ? (
         <ScrapbookCard
           child={child}

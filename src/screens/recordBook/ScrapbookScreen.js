@@ -5,6 +5,7 @@ import PdfExportSheet from '../../components/scrapbook/PdfExportSheet';
 import ScrapbookPager from '../../components/scrapbook/ScrapbookPager';
 import ScrapbookSkeleton from '../../components/scrapbook/ScrapbookSkeleton';
 import Screen from '../../components/Screen';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useChild } from '../../hooks/useChildren';
 import { useRecordBookQuery } from '../../hooks/useRecordBook';
 import { useScrapbookExport } from '../../hooks/useScrapbookExport';
@@ -24,6 +25,7 @@ const ScrapbookScreen = ({ navigation, route }) => {
 
   return (
     <Screen
+      offlineMessage={OFFLINE_MESSAGES.viewing}
       title="Scrapbook"
       background="gradient"
       scroll={false}

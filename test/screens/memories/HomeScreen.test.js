@@ -104,6 +104,15 @@ describe('with nothing to show', () => {
     expect(screen.getByText(/When Mia’s parents share/)).toBeOnTheScreen();
   });
 
+  test('a memory can be added after a failed load', async () => {
+    apiMock.onGet(TIMELINE_PATH).replyOnce(500);
+    const { onNavigate } = await renderHome([]);
+
+    await pressButton('Add a memory');
+
+    expect(onNavigate).toHaveBeenCalledWith('AddMemory', { childId: 'child-1' });
+  });
+
   test('a failed load can be tried again', async () => {
     apiMock.onGet(TIMELINE_PATH).replyOnce(500);
     await renderHome([buildTile()]);
@@ -121,6 +130,23 @@ test.each([
   await renderHome([buildTile()], { children: [buildChild({ role: 'friend', can_add: canAdd })] });
 
   expect(screen.queryAllByRole('button', { name: 'Add a memory' })).toHaveLength(expectedCount);
+});
+
+test('the child switcher opens the details of a parent’s child', async () => {
+  const { onNavigate } = await renderHome([]);
+  await pressButton('Mia, switch child');
+
+  await pressButton('Edit Mia’s details');
+
+  expect(onNavigate).toHaveBeenCalledWith('EditChild', { childId: 'child-1' });
+});
+
+test('the child switcher offers a follower no editing', async () => {
+  await renderHome([], AS_FOLLOWER);
+
+  await pressButton('Mia, switch child');
+
+  expect(screen.queryByText('Edit Mia’s details')).toBeNull();
 });
 
 test('offline, the tiles stay under a banner after a failed refresh', async () => {

@@ -74,3 +74,14 @@ test('Close returns to the memory', async () => {
 
   await waitUntilClosed();
 });
+
+test.each([
+  [403, 'No longer available'],
+  [500, 'This didn’t load'],
+])('an uncached memory that returns status=%i shows "%s"', async (status, expectedTitle) => {
+  apiMock.onGet('/memories/memory-1').reply(status);
+
+  await renderScreen(MediaViewerScreen, { params: { memoryId: 'memory-1', mediaIndex: 0 } });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
