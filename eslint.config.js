@@ -20,6 +20,10 @@ const NATIVE_MODULE_IMPORTS = {
   ],
   message: 'Use an adapter from src/device through useDevice().',
 };
+const INTERFACE_IMPORTS = {
+  group: ['**/components/**', '**/screens/**'],
+  message: 'Hooks and logic cannot depend on components or screens.',
+};
 
 const restrictImports = (files, patterns) => ({
   files,
@@ -43,7 +47,11 @@ module.exports = defineConfig([
     ['App.js', 'index.js', 'src/**'],
     [AXIOS_IMPORTS, DEV_IMPORTS, NATIVE_MODULE_IMPORTS],
   ),
-  restrictImports(['src/api/**'], [DEV_IMPORTS, NATIVE_MODULE_IMPORTS]),
+  restrictImports(
+    ['src/{constants,hooks,push,reminders,schemas,scrapbook,services,stores,uploads,utils}/**'],
+    [AXIOS_IMPORTS, DEV_IMPORTS, INTERFACE_IMPORTS, NATIVE_MODULE_IMPORTS],
+  ),
+  restrictImports(['src/api/**'], [DEV_IMPORTS, INTERFACE_IMPORTS, NATIVE_MODULE_IMPORTS]),
   restrictImports(['src/device/**'], [AXIOS_IMPORTS, DEV_IMPORTS]),
   {
     files: ['App.js', 'index.js', 'src/**'],

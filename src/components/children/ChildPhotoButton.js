@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useSinglePhotoPicker } from '../../hooks/useSinglePhotoPicker';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import ChildAvatar from '../ChildAvatar';
 import Icon from '../Icon';
+import PhotoPickerSheets from '../PhotoPickerSheets';
 import Touchable from '../Touchable';
 
 /** A large avatar that opens the photo picker. `localUri` is a picked photo that is not saved yet. */
@@ -15,11 +16,7 @@ const ChildPhotoButton = ({ child, localUri, size, isSaving = false, onPick, onR
   const styles = useThemedStyles(createStyles);
   const hasPhoto = Boolean(localUri ?? child.photo);
   const label = hasPhoto ? 'Change photo' : 'Add a photo';
-  const { openPhotoPicker, photoPickerSheets } = useSinglePhotoPicker({
-    title: label,
-    onPick: ({ uri }) => onPick(uri),
-    onRemove: hasPhoto ? onRemove : undefined,
-  });
+  const picker = useDisclosure();
 
   return (
     <>
@@ -27,7 +24,7 @@ const ChildPhotoButton = ({ child, localUri, size, isSaving = false, onPick, onR
         aria-label={label}
         aria-busy={isSaving}
         disabled={isSaving}
-        onPress={openPhotoPicker}
+        onPress={picker.open}
         style={styles.ring}
       >
         {localUri ? (
@@ -46,7 +43,13 @@ const ChildPhotoButton = ({ child, localUri, size, isSaving = false, onPick, onR
           )}
         </View>
       </Touchable>
-      {photoPickerSheets}
+      <PhotoPickerSheets
+        visible={picker.visible}
+        onDismiss={picker.close}
+        title={label}
+        onPick={({ uri }) => onPick(uri)}
+        onRemove={hasPhoto ? onRemove : undefined}
+      />
     </>
   );
 };

@@ -1,10 +1,11 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useSinglePhotoPicker } from '../../hooks/useSinglePhotoPicker';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import PhotoPickerSheets from '../PhotoPickerSheets';
 import Touchable from '../Touchable';
 import FramedPhoto from './FramedPhoto';
 
@@ -14,18 +15,14 @@ const HORIZONTAL_INSET = 96;
 const AnswerPhotoField = ({ photo, onPick, onRemove }) => {
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
-  const { openPhotoPicker, photoPickerSheets } = useSinglePhotoPicker({
-    title: 'Photo for this page',
-    onPick,
-    onRemove: photo ? onRemove : undefined,
-  });
+  const picker = useDisclosure();
   const label = photo ? 'Change photo' : 'Add a photo';
 
   return (
     <>
       <Touchable
         aria-label={label}
-        onPress={openPhotoPicker}
+        onPress={picker.open}
         style={[styles.field, !photo && styles.empty]}
       >
         {photo ? (
@@ -42,7 +39,13 @@ const AnswerPhotoField = ({ photo, onPick, onRemove }) => {
           {label}
         </AppText>
       </Touchable>
-      {photoPickerSheets}
+      <PhotoPickerSheets
+        visible={picker.visible}
+        onDismiss={picker.close}
+        title="Photo for this page"
+        onPick={onPick}
+        onRemove={photo ? onRemove : undefined}
+      />
     </>
   );
 };

@@ -1,21 +1,19 @@
-import OptionSheet from '../components/OptionSheet';
-import PickerPermissionSheet from '../components/PickerPermissionSheet';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { PHOTO_CAMERA, PHOTO_LIBRARY } from '../constants/mediaSources';
 import { useDevice } from '../context/DeviceContext';
+import { useAssetPicker } from '../hooks/useAssetPicker';
 import { showToast } from '../stores/toastStore';
 import { compressImage } from '../uploads/compressItem';
-import { useAssetPicker } from './useAssetPicker';
-import { useDisclosure } from './useDisclosure';
+import OptionSheet from './OptionSheet';
+import PickerPermissionSheet from './PickerPermissionSheet';
 
 /**
  * Lets the user take or choose one photo. `onPick` receives `{ uri, width, height }` of a resized
- * copy in the cache directory. `onRemove` adds a Remove option. Render `photoPickerSheets`.
+ * copy in the cache directory. `onRemove` adds a Remove option.
  */
-export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
+const PhotoPickerSheets = ({ onPick, onRemove, ...sheetProps }) => {
   const { files, mediaCompressor } = useDevice();
   const { pickAssets, permissionSheetProps } = useAssetPicker();
-  const sourceSheet = useDisclosure();
 
   const pickPhoto = async (mediaSource) => {
     const [asset] = await pickAssets(mediaSource, 1);
@@ -42,18 +40,12 @@ export const useSinglePhotoPicker = ({ title, onPick, onRemove }) => {
     });
   }
 
-  return {
-    openPhotoPicker: sourceSheet.open,
-    photoPickerSheets: (
-      <>
-        <OptionSheet
-          visible={sourceSheet.visible}
-          onDismiss={sourceSheet.close}
-          title={title}
-          options={options}
-        />
-        <PickerPermissionSheet {...permissionSheetProps} />
-      </>
-    ),
-  };
+  return (
+    <>
+      <OptionSheet options={options} {...sheetProps} />
+      <PickerPermissionSheet {...permissionSheetProps} />
+    </>
+  );
 };
+
+export default PhotoPickerSheets;
