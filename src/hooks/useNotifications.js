@@ -8,13 +8,13 @@ import {
   markNotificationRead,
 } from '../services/notificationService';
 
-const notificationKeys = {
+export const notificationKeys = {
   all: ['notifications'],
   list: ['notifications', 'list'],
-  unreadCount: ['notifications', 'unreadCount'],
+  unreadCount: ['notifications', 'unread-count'],
 };
 
-export const refreshNotifications = () =>
+const refreshNotifications = () =>
   queryClient.invalidateQueries({ queryKey: notificationKeys.all });
 
 const flattenPages = ({ pages }) => pages.flatMap(({ items }) => items);

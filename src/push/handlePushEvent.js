@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
+import { throttleInvalidation } from '../api/throttleInvalidation';
 import { refreshMemory } from '../hooks/memoryCache';
 import { albumKeys } from '../hooks/useAlbums';
 import { refreshChildData, refreshChildren } from '../hooks/useChildren';
@@ -8,7 +9,7 @@ import { growthKeys } from '../hooks/useGrowth';
 import { inviteKeys } from '../hooks/useInvites';
 import { membershipKeys } from '../hooks/useMemberships';
 import { memoryKeys } from '../hooks/useMemories';
-import { refreshNotifications } from '../hooks/useNotifications';
+import { notificationKeys } from '../hooks/useNotifications';
 import { recordBookKeys } from '../hooks/useRecordBook';
 import { refreshCurrentUser } from '../hooks/useUser';
 import { vaccinationKeys } from '../hooks/useVaccinations';
@@ -38,12 +39,15 @@ const EVENT_HANDLERS = {
     storePushToken(device),
   ],
   session_revocation: () => [refreshCurrentUser()],
-  notification: ({ device }) => [refreshNotifications(), alertNewNotifications(device)],
+  notification: ({ device }) => [
+    throttleInvalidation(notificationKeys.all),
+    alertNewNotifications(device),
+  ],
   // Hiding or deleting a memory or a comment also changes the inbox.
   memory: ({ device, childId, memoryId }) =>
     isBeingCreated(device, memoryId)
       ? []
-      : [refreshMemory({ childId, memoryId }), refreshNotifications()],
+      : [refreshMemory({ childId, memoryId }), throttleInvalidation(notificationKeys.all)],
   child: ({ childId }) => [refreshChildren(), refreshChildData(childId)],
   membership: ({ childId }) => [
     refreshChildren(),
