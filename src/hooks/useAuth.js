@@ -14,7 +14,7 @@ import { startSession } from '../stores/sessionStore';
 
 const METHODS_RETRY_INTERVAL_MS = 10_000;
 
-const authKeys = { methods: ['authMethods'] };
+const authKeys = { methods: ['auth-methods'] };
 
 /** Returns the server's optional methods. Each counts as not offered until the server answers. */
 export const useAuthMethods = () =>

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
 
-const PERMISSION_KEY = ['notificationPermission'];
+const PERMISSION_KEY = ['notification-permission'];
 
 /** `status` is 'granted', 'denied' or 'undetermined', and undefined while it loads. */
 export const useNotificationPermission = () => {

@@ -67,7 +67,7 @@ export const useCreateDoseMutation = (childId) =>
 const useDoseMutation = (childId, mutationFn) =>
   useMutation({ mutationFn, onSuccess: useRefreshDoses(childId) });
 
-export const useSaveDoseMutation = (childId) =>
+export const useUpdateDoseMutation = (childId) =>
   useDoseMutation(childId, ({ id, ...changes }) => updateVaccineDose(id, changes));
 
 export const useDeleteDoseMutation = (childId) => useDoseMutation(childId, deleteVaccineDose);

@@ -4,7 +4,7 @@ import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { getReminderId, planReminders, REMINDER_TYPE } from './planReminders';
 
-const PENDING_DOSES_KEY = ['pendingVaccineDoses'];
+const PENDING_DOSES_KEY = ['pending-vaccine-doses'];
 
 let latestRun = Promise.resolve();
 

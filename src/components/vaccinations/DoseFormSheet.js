@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
-import { useCreateDoseMutation, useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { useCreateDoseMutation, useUpdateDoseMutation } from '../../hooks/useVaccinations';
 import { useReminderPermissionPrompt } from '../../hooks/useVaccineReminders';
 import { createVaccineDoseSchema, getDoseFormValues } from '../../schemas/vaccineDoseSchema';
 import FormDateField from '../FormDateField';
@@ -19,7 +19,7 @@ const DoseFormSheet = ({ childId, dose, onDismiss }) => {
   const today = useToday();
   const promptForPermission = useReminderPermissionPrompt();
   const createMutation = useCreateDoseMutation(childId);
-  const updateMutation = useSaveDoseMutation(childId);
+  const updateMutation = useUpdateDoseMutation(childId);
   const saveMutation = dose ? updateMutation : createMutation;
   const {
     control,

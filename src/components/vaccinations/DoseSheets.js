@@ -1,5 +1,5 @@
 import { useToday } from '../../hooks/useToday';
-import { useDeleteDoseMutation, useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { useDeleteDoseMutation, useUpdateDoseMutation } from '../../hooks/useVaccinations';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { formatDoseDate } from '../../utils/vaccineDoses';
@@ -62,7 +62,7 @@ const DeleteDoseSheet = ({ dose, onDismiss }) => {
 
 /** Shows sheet, which is null or `{ name: 'menu' | 'form' | 'markGiven' | 'delete', dose }`. */
 const DoseSheets = ({ childId, sheet, onChange }) => {
-  const undoMutation = useSaveDoseMutation(childId);
+  const undoMutation = useUpdateDoseMutation(childId);
   if (!sheet) {
     return null;
   }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useToday } from '../../hooks/useToday';
-import { useSaveDoseMutation } from '../../hooks/useVaccinations';
+import { useUpdateDoseMutation } from '../../hooks/useVaccinations';
 import { showToast } from '../../stores/toastStore';
 import DateField from '../DateField';
 import Sheet from '../Sheet';
@@ -12,7 +12,7 @@ const MarkGivenSheet = ({ dose, onUndo, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const [givenOn, setGivenOn] = useState(today);
-  const saveMutation = useSaveDoseMutation(dose.child_id);
+  const saveMutation = useUpdateDoseMutation(dose.child_id);
 
   const handleSaved = () => {
     haptics.playSuccess();
