@@ -2,11 +2,14 @@ import { useWritableChildren } from '../../hooks/useChildren';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
 import QueueBoundary from '../uploads/QueueBoundary';
+import MemoryFormSkeleton from './MemoryFormSkeleton';
 
 /** Renders its screen once the conditions of `useNewMemoryForm` hold. */
 const NewMemoryBoundary = ({ title, children }) =>
   useWritableChildren().length > 0 ? (
-    <QueueBoundary title={title}>{children}</QueueBoundary>
+    <QueueBoundary title={title} leading="close" skeleton={<MemoryFormSkeleton />}>
+      {children}
+    </QueueBoundary>
   ) : (
     <Screen title={title}>
       <EmptyState

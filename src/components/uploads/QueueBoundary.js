@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
 import { useQueueState, useUploadQueue } from '../../hooks/useUploadQueue';
-import ErrorState from '../ErrorState';
+import EmptyState from '../EmptyState';
 import ListSkeleton from '../ListSkeleton';
 import Screen from '../Screen';
 
 /** Renders its screen once the stored drafts and queue entries have loaded. */
-const QueueBoundary = ({ title, children }) => {
+const QueueBoundary = ({ skeleton = <ListSkeleton />, children, ...screenProps }) => {
   const queue = useUploadQueue();
   const isOpen = useQueueState((state) => state.isOpen);
   const openError = useQueueState((state) => state.openError);
@@ -19,8 +19,18 @@ const QueueBoundary = ({ title, children }) => {
     return children;
   }
   return (
-    <Screen title={title}>
-      {openError ? <ErrorState error={openError} onRetry={queue.open} /> : <ListSkeleton />}
+    <Screen {...screenProps}>
+      {openError ? (
+        <EmptyState
+          illustration="error"
+          title="This didn’t open"
+          message="Dandle couldn’t read the drafts on this phone. Nothing has been deleted."
+          actionLabel="Try again"
+          onAction={queue.open}
+        />
+      ) : (
+        skeleton
+      )}
     </Screen>
   );
 };

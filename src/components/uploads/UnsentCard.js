@@ -36,7 +36,7 @@ const UnsentCard = ({
 
   const handleCopyStory = async () => {
     await clipboard.copyText(story);
-    showToast('Story copied');
+    showToast('Text copied');
   };
 
   const options = [
@@ -47,7 +47,7 @@ const UnsentCard = ({
       onPress: () => saveToPhone(items),
     },
     Boolean(story) && {
-      label: 'Copy the story',
+      label: 'Copy the text',
       icon: 'content-copy',
       tone: 'note',
       onPress: handleCopyStory,

@@ -1,25 +1,15 @@
-import ListSkeleton from '../../components/ListSkeleton';
 import EditMemoryForm from '../../components/memoryForm/EditMemoryForm';
+import MemoryFormSkeleton from '../../components/memoryForm/MemoryFormSkeleton';
 import QueuedMemoryForm from '../../components/memoryForm/QueuedMemoryForm';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
-import Skeleton from '../../components/Skeleton';
 import UnavailableState from '../../components/UnavailableState';
 import QueueBoundary from '../../components/uploads/QueueBoundary';
-import { RADIUS } from '../../constants/theme';
 import { useChild } from '../../hooks/useChildren';
 import { useMemoryQuery } from '../../hooks/useMemories';
 import { useQueuedEntry } from '../../hooks/useUploadQueue';
 
 const TITLE = 'Edit memory';
-
-const FormSkeleton = () => (
-  <>
-    <Skeleton height={140} radius={RADIUS.card} />
-    <Skeleton height={120} radius={RADIUS.card} />
-    <ListSkeleton rowCount={3} />
-  </>
-);
 
 const SentMemoryEditor = ({ memoryId, onSaved }) => {
   const memoryQuery = useMemoryQuery(memoryId);
@@ -29,7 +19,7 @@ const SentMemoryEditor = ({ memoryId, onSaved }) => {
   if (!child || !memory.can_edit || memoryQuery.error?.status === 403) {
     return (
       <Screen title={TITLE} leading="close">
-        <QueryBoundary query={memoryQuery} skeleton={<FormSkeleton />}>
+        <QueryBoundary query={memoryQuery} skeleton={<MemoryFormSkeleton />}>
           {() => (
             <UnavailableState message="Only a parent, or whoever added it, can edit this memory." />
           )}
@@ -49,7 +39,7 @@ const EditMemoryScreen = ({ navigation, route }) => {
   const handleSaved = () => navigation.goBack();
 
   return (
-    <QueueBoundary title={TITLE}>
+    <QueueBoundary title={TITLE} leading="close" skeleton={<MemoryFormSkeleton />}>
       {entryChild ? (
         <QueuedMemoryForm title={TITLE} entry={entry} child={entryChild} onSaved={handleSaved} />
       ) : (

@@ -88,7 +88,7 @@ test('copies the story', async () => {
   const { device } = await renderFailedEntry(refuseAccess);
 
   await pressButton('Options for 22 March 2025');
-  await pressButton('Copy the story');
+  await pressButton('Copy the text');
 
   expect(device.clipboard.copyText).toHaveBeenCalledWith('Park');
 });
