@@ -24,6 +24,8 @@ class Settings(DatabaseSettings):
     smtp_url: SmtpUrl | None = Field(default=None, repr=False)
     mail_from: str | None = Field(default=None, pattern=".@.")
     sms_gateway_url: HttpUrl | None = Field(default=None, repr=False)
+    ios_app_url: HttpUrl | None = None
+    android_app_url: HttpUrl | None = None
     database_pool_size: int = Field(default=10, ge=1)
 
     @model_validator(mode="after")

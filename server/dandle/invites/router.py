@@ -73,9 +73,9 @@ async def decline_invite(code: InviteCode, db: PrivilegedDbSession, user: Curren
 
 @router.get("/invite/{code}", responses=INVITE_PAGE_RESPONSES)
 async def get_invite_page(
-    code: InviteCode, db: PrivilegedDbSession, limiter: RequestRateLimiter
+    code: InviteCode, db: PrivilegedDbSession, limiter: RequestRateLimiter, settings: AppSettings
 ) -> HTMLResponse:
     """The web page behind an invite's link, which opens the app and shows the code."""
     await limiter.count_address_attempt(INVITE_LOOKUPS_BY_ADDRESS)
     is_valid = await acceptance_service.is_valid_code(db, code=code)
-    return render_invite_page(code if is_valid else None)
+    return render_invite_page(code if is_valid else None, settings=settings)

@@ -9,6 +9,21 @@ async def test_page_links_to_the_app(anonymous, code):
     assert f'href="dandle://invite/{code}"' in response.text
 
 
+@pytest.mark.parametrize("setting_name", ["ios_app_url", "android_app_url"])
+async def test_page_links_to_the_configured_download(anonymous, code, settings, setting_name):
+    setattr(settings, setting_name, "https://apps.example/dandle")
+
+    response = await anonymous.get(f"/invite/{code}")
+
+    assert 'href="https://apps.example/dandle"' in response.text
+
+
+async def test_page_without_download_urls_refers_to_the_inviter(anonymous, code):
+    response = await anonymous.get(f"/invite/{code}")
+
+    assert "can tell you where to get the app" in response.text
+
+
 async def test_page_shows_the_code(anonymous, code):
     response = await anonymous.get(f"/invite/{code.lower()}")
 

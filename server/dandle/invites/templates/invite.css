@@ -7,6 +7,8 @@
   --text-secondary: #5b6580;
   --primary: #2368b8;
   --on-primary: #ffffff;
+  --primary-container: #e3eefb;
+  --on-primary-container: #1d589c;
   --note-container: #ecebfc;
   --on-note-container: #5b4fc4;
   --berry: #b8235f;
@@ -25,6 +27,8 @@
     --text-secondary: #b0b8d2;
     --primary: #8dbbf5;
     --on-primary: #0e2340;
+    --primary-container: #213a5e;
+    --on-primary-container: #b4d3fa;
     --note-container: #322f5e;
     --on-note-container: #c9c3fc;
     --berry: #ff7fab;
@@ -116,6 +120,12 @@ a {
   font-weight: 700;
   text-decoration: none;
   outline-offset: 3px;
+}
+
+a.secondary {
+  margin-top: 0;
+  background: var(--primary-container);
+  color: var(--on-primary-container);
 }
 
 a:active {

@@ -26,8 +26,15 @@
       </section>
       <section>
         <h2>New to Dandle?</h2>
+        {% if ios_app_url %}
+        <a class="secondary" href="{{ ios_app_url }}">Get it for iPhone</a>
+        {% endif %} {% if android_app_url %}
+        <a class="secondary" href="{{ android_app_url }}">Get it for Android</a>
+        {% endif %} {% if not (ios_app_url and android_app_url) %}
+        <p>The person who invited you can tell you where to get the app for your phone.</p>
+        {% endif %}
         <p>
-          Install the app on your phone and sign up. Then tap <b>I have an invite code</b> and
+          Once it’s installed, open this link again. Or sign up, tap <b>I have an invite code</b> and
           enter:
         </p>
         <code translate="no">{{ code[:4] }}-{{ code[4:] }}</code>
