@@ -64,6 +64,7 @@ async def create_child(
     if await db.scalar(select(func.is_unclaimed_child(payload.id))):
         db.add(Membership(child_id=payload.id, user_id=creator_id, role=Role.PARENT, can_add=True))
         await db.flush()
+        await publish_child_change(db, child_id=payload.id, resource="child")
     else:
         await lock_row_in_scope(db, Child, payload.id, created_by=creator_id)
         changes = ChildUpdate(**payload.model_dump(exclude={"id"}))

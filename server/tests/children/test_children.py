@@ -110,6 +110,12 @@ async def test_update_changes_only_the_given_fields(parent, child):
     assert response.json() == child | {"name": "Mia Rose"}
 
 
+async def test_creation_reaches_the_open_apps_of_the_creator(parent, push_service):
+    await parent.post("/children", json={"name": "Leo", "birth_date": "2024-03-14"})
+
+    assert get_recipient_ids(push_service, "child") == {parent.id}
+
+
 async def test_update_reaches_the_open_apps_of_members(parent, friend, child, push_service):
     await parent.patch(f"/children/{child['id']}", json={"name": "Mia Rose"})
 
