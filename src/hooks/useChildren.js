@@ -7,6 +7,7 @@ import { useDevice } from '../context/DeviceContext';
 import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
 import { eraseChildDrafts } from '../stores/eraseDrafts';
 import { useSelectedChildStore } from '../stores/selectedChildStore';
+import { dismissToast, showToast } from '../stores/toastStore';
 import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { useCreateMutation } from './useCreateMutation';
 import { useCurrentUser } from './useUser';
@@ -17,9 +18,29 @@ export const childKeys = {
   detail: (childId) => ['child', childId],
 };
 
+const includesChild = (children, child) => children?.some(({ id }) => id === child.id);
+
+// The user's own removal of a child updates the cache directly, and has a message of its own.
+const fetchChildrenAndReportRemoval = async () => {
+  const cachedChildren = queryClient.getQueryData(childKeys.list) ?? [];
+  const children = await listChildren();
+  const removedChild = cachedChildren.find(
+    (child) =>
+      !includesChild(children, child) &&
+      includesChild(queryClient.getQueryData(childKeys.list), child),
+  );
+  if (removedChild) {
+    showToast(`${removedChild.name}’s album is no longer available to you.`, {
+      actionLabel: 'OK',
+      onAction: dismissToast,
+    });
+  }
+  return children;
+};
+
 export const childrenQueryOptions = queryOptions({
   queryKey: childKeys.list,
-  queryFn: listChildren,
+  queryFn: fetchChildrenAndReportRemoval,
   meta: { persist: true },
 });
 
@@ -31,7 +52,7 @@ export const refreshChildData = (childId) =>
 /** Adds `child` to the cached list, or replaces its earlier version. */
 export const applyChildChange = (child) =>
   queryClient.setQueryData(childKeys.list, (children = []) =>
-    children.some(({ id }) => id === child.id)
+    includesChild(children, child)
       ? children.map((cachedChild) => (cachedChild.id === child.id ? child : cachedChild))
       : [...children, child],
   );
