@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useDevice } from '../../context/DeviceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
@@ -25,7 +27,7 @@ import SubmitButton from '../SubmitButton';
 import MeasurementFields from './MeasurementFields';
 
 /** Edits entry, or adds a measurement when entry is undefined. */
-const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
+const GrowthEntrySheet = ({ child, entry, hasBirthEntry, unitSystem, onDismiss }) => {
   const { haptics } = useDevice();
   const today = useToday();
   const deletePrompt = useDisclosure();
@@ -36,6 +38,7 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
   const {
     control,
     handleSubmit,
+    setValue,
     trigger,
     formState: { isDirty, isSubmitted, dirtyFields },
   } = useForm({
@@ -45,6 +48,7 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
     ),
   });
   const values = useWatch({ control });
+  const isBirthDateOffered = !entry && !hasBirthEntry && values.measured_on !== child.birth_date;
 
   // An edit revalidates only its own field, but it can resolve another field's error too.
   useEffect(() => {
@@ -81,6 +85,15 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
           minimumDate={child.birth_date}
           maximumDate={today}
         />
+        {isBirthDateOffered && (
+          <Button
+            compact
+            variant="text"
+            label="These are from birth"
+            onPress={() => setValue('measured_on', child.birth_date)}
+            style={styles.birthDateButton}
+          />
+        )}
         <SubmitButton label="Save" mutation={saveMutation} onPress={handleSave} />
         {entry && (
           <Button variant="dangerText" label="Delete measurement" onPress={deletePrompt.open} />
@@ -101,5 +114,13 @@ const GrowthEntrySheet = ({ child, entry, unitSystem, onDismiss }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  birthDateButton: {
+    alignSelf: 'flex-start',
+    marginVertical: -SPACING.sm,
+    marginLeft: -SPACING.xs,
+  },
+});
 
 export default GrowthEntrySheet;

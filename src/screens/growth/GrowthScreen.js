@@ -85,6 +85,7 @@ const ChildGrowth = ({ child, onEditChild }) => {
         <GrowthEntrySheet
           child={child}
           entry={form.entry}
+          hasBirthEntry={entriesQuery.data?.some((entry) => entry.measured_on === child.birth_date)}
           unitSystem={unitSystem}
           onDismiss={() => setForm(null)}
         />

@@ -99,6 +99,20 @@ test('a failed save shows the cause and keeps the typed weight', async () => {
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('8,2');
 });
 
+test('a measurement from birth is saved with the birth date', async () => {
+  apiMock.onPost(ENTRIES_PATH).reply(201, buildGrowthEntry());
+  await renderGrowth({ entries: [] });
+  await pressButton('Add a measurement');
+  await fillField('Weight', '3.4');
+
+  await pressButton('These are from birth');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', ENTRIES_PATH)).toMatchObject([{ measured_on: '2024-03-14' }]),
+  );
+});
+
 test('editing the height in inches leaves the stored weight unrounded', async () => {
   apiMock.onPatch('/growth-entries/entry-1').reply(200, buildGrowthEntry());
   await renderGrowth({ user: { unit_system: 'imperial' } });
