@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   },
   leadingButton: { marginLeft: -2 },
   main: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  actions: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   narrowActions: { gap: 0 },
 });
 

@@ -12,6 +12,9 @@ export const FLOATING_BUTTON_CLEARANCE = 88;
 /** The largest text scale. iOS goes up to 3.6, at which one word of a title exceeds the window. */
 export const MAX_FONT_SCALE = 2;
 
+/** Titles stop growing at this size, so that their longest words stay on one line. */
+export const MAX_SCALED_FONT_SIZE = 34;
+
 /** The largest text scale for text inside a control of fixed size, such as a tab or a header. */
 export const COMPACT_FONT_SCALE = 1.3;
 

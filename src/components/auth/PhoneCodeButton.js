@@ -4,7 +4,7 @@ import { useAuthMethods } from '../../hooks/useAuth';
 import Button from '../Button';
 
 /** Starts a sign-in or sign-up by text message. Renders nothing unless the server offers that. */
-const PhoneCodeButton = ({ compact }) => {
+const PhoneCodeButton = (buttonProps) => {
   const navigation = useNavigation();
   const methods = useAuthMethods();
 
@@ -13,11 +13,11 @@ const PhoneCodeButton = ({ compact }) => {
   }
   return (
     <Button
-      compact={compact}
       variant="secondary"
       icon="cellphone-message"
       label="Use a phone code"
       onPress={() => navigation.navigate('PhoneNumber')}
+      {...buttonProps}
     />
   );
 };

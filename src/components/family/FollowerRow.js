@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROLES } from '../../constants/roles';
 import { SPACING } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useUpdateMembershipMutation } from '../../hooks/useMemberships';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/getErrorMessage';
@@ -20,6 +21,7 @@ const ROLE_OPTIONS = ['family', 'friend'].map((role) => ({ value: role, ...ROLES
 
 /** A follower of `child`, with their role, whether they can add memories, and Remove. */
 const FollowerRow = ({ child, membership }) => {
+  const hasAvatar = !useIsLargeText();
   const rolePicker = useDisclosure();
   const removal = useDisclosure();
   const updateMutation = useUpdateMembershipMutation(child.id, membership.id);
@@ -37,7 +39,7 @@ const FollowerRow = ({ child, membership }) => {
           onPress={rolePicker.open}
           style={styles.identity}
         >
-          <Avatar name={name} size={AVATAR_SIZE} />
+          {hasAvatar && <Avatar name={name} size={AVATAR_SIZE} />}
           <View style={styles.text}>
             <AppText variant="bodyStrong">{name}</AppText>
             <View style={styles.role}>
@@ -63,7 +65,7 @@ const FollowerRow = ({ child, membership }) => {
         label={`${name} can add memories`}
         value={canAdd}
         onValueChange={(value) => handleChange({ can_add: value })}
-        style={styles.switchRow}
+        style={hasAvatar && styles.switchRow}
       />
       <OptionSheet
         visible={rolePicker.visible}

@@ -37,7 +37,13 @@ const InviteCard = ({ child, invite }) => {
         >
           {formattedCode}
         </AppText>
-        <AppText selectable variant="caption" color="textSecondary" align="center">
+        <AppText
+          selectable
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={styles.url}
+        >
           {invite.url}
         </AppText>
       </View>
@@ -84,6 +90,7 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.background,
     },
     code: { letterSpacing: 3 },
+    url: { alignSelf: 'stretch' },
     copyButtons: { flexDirection: 'row', gap: SPACING.sm },
     copyButton: { flex: 1 },
   });

@@ -4,7 +4,7 @@ import { ActivityIndicator, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useSaveToPhone } from '../../hooks/useSaveToPhone';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatDate } from '../../utils/dates';
@@ -58,7 +58,12 @@ const MediaViewer = ({ memory, initialIndex, onClose, onPlaybackError }) => {
     <SafeAreaView style={styles.viewer}>
       <View style={styles.bar}>
         <ViewerButton icon="close" label="Close" onPress={onClose} />
-        <AppText role="heading" variant="bodyStrong" color="onOverlay">
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          color="onOverlay"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatDate(memory.taken_on)}
         </AppText>
         {isSaving ? (

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { buildCover, formatScrapbookTitle } from '../../utils/recordBook';
 import AppText from '../AppText';
@@ -17,11 +18,12 @@ const MAX_PHOTO_WIDTH = 104;
 const ScrapbookCard = ({ child, entries, onOpen }) => {
   const styles = useThemedStyles(createStyles);
   const windowWidth = useWindowDimensions().width;
+  const isLargeText = useIsLargeText();
   const { photo, isNameLong } = buildCover(child, entries);
   const width = Math.min(windowWidth * PHOTO_TO_WINDOW_WIDTH_RATIO, MAX_PHOTO_WIDTH);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isLargeText && styles.inlineCard]}>
       <PhotoFrame compact tiltDegrees={-4}>
         {photo ? (
           <AnswerPhoto isThumbnail photo={photo} style={[styles.photo, { width }]} />
@@ -31,7 +33,7 @@ const ScrapbookCard = ({ child, entries, onOpen }) => {
           </View>
         )}
       </PhotoFrame>
-      <View style={styles.details}>
+      <View style={isLargeText ? styles.stackedDetails : styles.inlineDetails}>
         <AppText role="heading" variant="titleSmall">
           {isNameLong ? 'Scrapbook' : formatScrapbookTitle(child)}
         </AppText>
@@ -44,10 +46,12 @@ const ScrapbookCard = ({ child, entries, onOpen }) => {
 
 const createStyles = ({ art }) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    card: { alignItems: 'center', gap: SPACING.lg },
+    inlineCard: { flexDirection: 'row' },
     photo: { aspectRatio: 0.94 },
     logo: { alignItems: 'center', justifyContent: 'center', backgroundColor: art.roseTint },
-    details: { flex: 1 },
+    inlineDetails: { flex: 1 },
+    stackedDetails: { alignSelf: 'stretch' },
     button: { marginTop: SPACING.md },
   });
 

@@ -79,7 +79,7 @@ const MemoryCalendar = ({ childId, initialMonth, selectedDate, onSelect }) => {
           onPress={() => setIsPickingMonth(!isPickingMonth)}
           style={styles.title}
         >
-          <AppText variant="bodyStrong" color="primary">
+          <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatMonth(month)}
           </AppText>
           <Icon name={isPickingMonth ? 'chevron-up' : 'chevron-down'} size={20} color="primary" />

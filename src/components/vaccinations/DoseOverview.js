@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 
 import { VACCINE_STATUSES } from '../../constants/vaccineStatuses';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToday } from '../../hooks/useToday';
 import {
   findNextDose,
@@ -18,11 +19,12 @@ import ReminderNotice from './ReminderNotice';
 
 const DoseRow = ({ dose, today, onPress }) => {
   const { label, tone, icon } = VACCINE_STATUSES[dose.status];
+  const isLargeText = useIsLargeText();
   const dateText = formatDoseDate(dose, today);
 
   return (
     <ListRow
-      icon={icon}
+      icon={isLargeText ? undefined : icon}
       tone={tone}
       title={dose.name}
       subtitle={dateText}

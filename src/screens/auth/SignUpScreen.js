@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import {
   DisplayNameField,
   EmailField,
@@ -32,7 +34,7 @@ const SignUpScreen = ({ route }) => {
       submitLabel="Create account"
       mutation={signUpMutation}
       onSubmit={submitForm}
-      headerRight={<PhoneCodeButton compact />}
+      headerRight={<PhoneCodeButton compact style={styles.phoneCodeButton} />}
     >
       <DisplayNameField control={control} {...getNextFieldProps('email')} />
       <EmailField control={control} {...getNextFieldProps('password')} />
@@ -40,5 +42,9 @@ const SignUpScreen = ({ route }) => {
     </AccountFormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  phoneCodeButton: { flexShrink: 1 },
+});
 
 export default SignUpScreen;
