@@ -1,11 +1,21 @@
+import { createPhoneAccount } from '../support/accountSteps';
 import {
   captureOnlineAndOffline,
   captureScreenshot,
   captureWithText,
 } from '../support/captureScreenshot';
-import { getButton, openScreen, openTab, pressButton } from '../support/controls';
+import {
+  fillField,
+  getButton,
+  openScreen,
+  openTab,
+  pressButton,
+  runSteps,
+} from '../support/controls';
 import { test } from '../support/fixtures';
-import { createEmptyFamily, openDemo } from './accounts';
+import { openConnectedApp } from '../support/sharingSteps';
+import { createEmptyFamily, createPopulatedFamily, deleteChild, openDemo } from './accounts';
+import { getScreenSteps } from './screens';
 
 test('signing out', async ({ openApp }) => {
   const page = await openDemo(openApp, 'parent');
@@ -32,4 +42,29 @@ test('deleting the account of a last parent', async ({ openApp }) => {
   const page = await openApp(parent);
   await openScreen(page, 'Settings', 'Delete account');
   await captureWithText(page, 'Invite a co-parent', 'delete-account-last-parent');
+});
+
+test('adding an email address to a phone account', async ({ openApp }) => {
+  const page = await openApp(await createPhoneAccount());
+  await pressButton(page, 'Settings');
+  await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'settings-phone-account');
+
+  await pressButton(page, 'Add an email');
+  await captureOnlineAndOffline(page, 'add-email');
+});
+
+test('drafts for a child that has been deleted', async ({ openApp }) => {
+  const { parent, child } = await createPopulatedFamily();
+  const page = await openConnectedApp(openApp, parent);
+  await openScreen(page, ...getScreenSteps('record-answer'));
+  await fillField(page, 'Your answer', 'We had a list of twelve names, and she was none of them.');
+  await deleteChild(parent, child);
+  await page.getByText('No longer available', { exact: true }).last().waitFor();
+  await page.reload();
+  await runSteps(page, ['Settings', 'Unsent drafts']);
+  await captureOnlineAndOffline(page, 'unsent-drafts');
+
+  await runSteps(page, ['Options for Baby book answer', 'Discard…', /^Discard$/]);
+  await captureWithText(page, 'Nothing left here', 'unsent-drafts-empty');
 });

@@ -13,12 +13,14 @@ import {
   chooseMenuOption,
   chooseRadio,
   fillField,
+  getButton,
   openScreen,
   pressButton,
+  runSteps,
 } from '../support/controls';
 import { LONG_CHILD_NAME, setCanAdd } from '../support/families';
 import { test } from '../support/fixtures';
-import { goOffline, goOnline, holdRequests } from '../support/states';
+import { goOffline, goOnline, holdRequests, presetPermission } from '../support/states';
 import { DAMAGED_VIDEO, fillNewMemory, pressSave, saveNewMemory } from '../support/uploadSteps';
 
 const STORY = 'Found one leaf and carried it all the way home.';
@@ -126,6 +128,40 @@ test('Import by day', async ({ openApp }) => {
     await getSamplePhoto(),
   ]);
   await captureWithText(page, '8 photos', 'import-review');
+});
+
+test('Import of photos that were imported before', async ({ openApp }) => {
+  const photos = await getPhotos([22, 14, 10]);
+  const page = await openApp(parent);
+  await saveNewMemory(page, { files: [photos[0]] });
+  await getButton(page, 'Photo, 22 March 2025').waitFor();
+
+  await openScreen(page, 'Settings', 'Import from camera roll');
+  await chooseFiles(page, [photos[0]]);
+  await captureWithText(page, 'Nothing new', 'import-only-duplicates');
+  await chooseFiles(page, photos.slice(1), 'Add more');
+  await captureWithText(page, '2 memories', 'import-some-duplicates');
+});
+
+test('Edit Memory before the upload', async ({ openApp }) => {
+  const page = await openApp(parent);
+  await holdRequests(page, '/memories');
+  await saveNewMemory(page, { files: await getPhotos([22, 22]), story: STORY });
+  await page.getByTestId('memory-tile').click();
+  await captureWithText(page, '2 of 20', 'edit-memory-queued');
+
+  await fillField(page, 'Story', 'It was an oak leaf.');
+  await runSteps(page, ['Close', 'Keep as a draft', '1 draft to finish']);
+  await captureWithText(page, 'Being edited', 'uploads-being-edited');
+});
+
+['granted', 'denied'].forEach((status) => {
+  test(`A recording over the limit with the save permission ${status}`, async ({ openApp }) => {
+    const page = await openApp(parent, { beforeLoad: presetPermission('save', status) });
+    await fillNewMemory(page, { type: 'Video' });
+    await chooseFiles(page, [await getSampleVideo({ duration_s: 185 })], 'Record a video');
+    await captureWithText(page, '3 minutes', `add-memory-long-recording-${status}`);
+  });
 });
 
 test('Uploads', async ({ openApp }) => {

@@ -41,3 +41,12 @@ export const createConfirmedAccount = async () => {
   const user = await callApi(account, 'POST', '/me/email-confirmation/verify', { code });
   return { ...account, user };
 };
+
+export const createPhoneAccount = async () => {
+  const phone = createPhoneNumber();
+  await callApi(null, 'POST', '/auth/code/request', { phone });
+  const code = await getLastCode(phone);
+  const account = await callApi(null, 'POST', '/auth/code/verify', { phone, code });
+  const user = await callApi(account, 'PATCH', '/me', { display_name: 'Grandpa Joe' });
+  return { ...account, user };
+};

@@ -52,7 +52,7 @@ export const goOnline = (page) => page.context().setOffline(false);
 /**
  * Returns a `beforeLoad` function for `openApp` that sets a stand-in's permission.
  * @param {'camera' | 'library' | 'notifications' | 'save'} name
- * @param {'denied' | 'undetermined'} status
+ * @param {'denied' | 'granted' | 'undetermined'} status
  */
 export const presetPermission = (name, status) => (page) =>
   page.addInitScript(

@@ -2,7 +2,7 @@ import { SCREENS } from '../../e2e/screenshots/screens';
 import { STACK_ROUTES } from '../../src/navigation/stackRoutes';
 
 // The demo family cannot open these routes, so e2e/screenshots/settings.spec.js captures them.
-const SEPARATELY_CAPTURED_ROUTES = ['ConfirmEmail'];
+const SEPARATELY_CAPTURED_ROUTES = ['AddEmail', 'ConfirmEmail', 'OrphanedDrafts'];
 
 test('every stack route is listed for the screenshots', () => {
   const listedRoutes = [
