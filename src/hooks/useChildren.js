@@ -6,8 +6,8 @@ import { ChildrenContext } from '../context/ChildrenContext';
 import { useDevice } from '../context/DeviceContext';
 import { createChild, deleteChild, listChildren, updateChild } from '../services/childService';
 import { eraseChildDrafts } from '../stores/eraseDrafts';
+import { acknowledgeChildRemoval, reportChildRemoval } from '../stores/removedChildStore';
 import { useSelectedChildStore } from '../stores/selectedChildStore';
-import { dismissToast, showToast } from '../stores/toastStore';
 import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { useCreateMutation } from './useCreateMutation';
 import { useCurrentUser } from './useUser';
@@ -18,29 +18,26 @@ export const childKeys = {
   detail: (childId) => ['child', childId],
 };
 
-const includesChild = (children, child) => children?.some(({ id }) => id === child.id);
+const includesChild = (children, child) => children.some(({ id }) => id === child.id);
 
-// The user's own removal of a child updates the cache directly, and has a message of its own.
-const fetchChildrenAndReportRemoval = async () => {
-  const cachedChildren = queryClient.getQueryData(childKeys.list) ?? [];
+const getCachedChildren = () => queryClient.getQueryData(childKeys.list) ?? [];
+
+const fetchChildren = async () => {
+  const childrenBeforeRequest = getCachedChildren();
   const children = await listChildren();
-  const removedChild = cachedChildren.find(
-    (child) =>
-      !includesChild(children, child) &&
-      includesChild(queryClient.getQueryData(childKeys.list), child),
+  // A child that the user added or left during the request is in only one of the two snapshots.
+  const removedChild = getCachedChildren().find(
+    (child) => includesChild(childrenBeforeRequest, child) && !includesChild(children, child),
   );
   if (removedChild) {
-    showToast(`${removedChild.name}’s album is no longer available to you.`, {
-      actionLabel: 'OK',
-      onAction: dismissToast,
-    });
+    reportChildRemoval(removedChild.name);
   }
   return children;
 };
 
 export const childrenQueryOptions = queryOptions({
   queryKey: childKeys.list,
-  queryFn: fetchChildrenAndReportRemoval,
+  queryFn: fetchChildren,
   meta: { persist: true },
 });
 
@@ -57,10 +54,14 @@ export const applyChildChange = (child) =>
       : [...children, child],
   );
 
-export const applyChildRemoval = (childId) =>
+/** Updates the cache after the user has left or deleted `childId`. */
+export const applyChildRemoval = (childId) => {
   queryClient.setQueryData(childKeys.list, (children) =>
     children?.filter(({ id }) => id !== childId),
   );
+  // The live update's refetch can finish before the response arrives.
+  acknowledgeChildRemoval();
+};
 
 export const useChildrenQuery = () => useQuery(childrenQueryOptions);
 

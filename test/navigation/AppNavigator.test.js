@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { applyChildRemoval } from '../../src/hooks/useChildren';
+import { applyChildRemoval, refreshChildren } from '../../src/hooks/useChildren';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { useRemovedChildStore } from '../../src/stores/removedChildStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
 import { apiMock } from '../support/apiMock';
 import { buildChild, buildUser } from '../support/builders/accounts';
 import { buildSession } from '../support/builders/auth';
@@ -40,14 +42,60 @@ test.each([
   expect(tabs.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
 });
 
-test('an open screen becomes unavailable when access to its child ends', async () => {
-  await renderApp({ children: [buildChild(), buildChild({ id: 'child-2', name: 'Noah' })] });
-  await screen.findAllByRole('tab');
-  await act(async () => navigationRef.navigate('EditChild', { childId: 'child-2' }));
+describe('when access to a child ends', () => {
+  const REMOVAL_MESSAGE = /^Noah’s album has been deleted/;
 
-  await act(async () => applyChildRemoval('child-2'));
+  const removeAccess = () => {
+    apiMock.onGet('/children').reply(200, { items: [buildChild()] });
+    return act(refreshChildren);
+  };
 
-  expect(await findHeading('No longer available')).toBeOnTheScreen();
+  const openChildDetails = () =>
+    act(async () => navigationRef.navigate('EditChild', { childId: 'child-2' }));
+
+  beforeEach(async () => {
+    await renderApp({ children: [buildChild(), buildChild({ id: 'child-2', name: 'Noah' })] });
+    await screen.findAllByRole('tab');
+  });
+
+  test('a sheet above the tabs names the child', async () => {
+    await removeAccess();
+
+    expect(await screen.findByText(REMOVAL_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('a user who left gets no sheet', async () => {
+    await act(async () => applyChildRemoval('child-2'));
+
+    await removeAccess();
+
+    expect(screen.queryByText(REMOVAL_MESSAGE)).toBeNull();
+  });
+
+  test('sign-out clears the name of the child', async () => {
+    await removeAccess();
+
+    await act(async () => useSessionStore.setState({ status: 'signedOut', user: null }));
+
+    expect(useRemovedChildStore.getState().childName).toBeNull();
+  });
+
+  test('an open screen becomes unavailable', async () => {
+    await openChildDetails();
+
+    await removeAccess();
+
+    expect(await findHeading('No longer available')).toBeOnTheScreen();
+  });
+
+  test('an unavailable screen leads to Home', async () => {
+    await openChildDetails();
+    await removeAccess();
+
+    await pressButton('Go to Home');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  });
 });
 
 test('a failed list of children offers a retry, not Add Child', async () => {
