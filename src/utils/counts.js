@@ -15,3 +15,12 @@ export const formatNameList = (names, totalCount = names.length) => {
     ? `${shownNames.join(', ')} and ${formatCount(otherCount, 'other')}`
     : shownNames.join(' and ');
 };
+
+/** '2 photos and 1 video'. A count of zero is omitted, so two give an empty string. */
+export const formatMediaCounts = (photoCount, videoCount) =>
+  [
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+    videoCount > 0 && formatCount(videoCount, 'video'),
+  ]
+    .filter(Boolean)
+    .join(' and ');

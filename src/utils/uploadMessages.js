@@ -1,16 +1,10 @@
 import { VISIBILITIES } from '../constants/visibility';
-import { formatCount } from './counts';
+import { formatCount, formatMediaCounts } from './counts';
 
 /** '3 photos', '1 video' or '3 photos and 1 video' */
 export const formatItemCounts = (items) => {
   const videoCount = items.filter((item) => item.kind === 'video').length;
-  const photoCount = items.length - videoCount;
-  return [
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-    videoCount > 0 && formatCount(videoCount, 'video'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+  return formatMediaCounts(items.length - videoCount, videoCount);
 };
 
 export const formatSaveLabel = (visibility) =>

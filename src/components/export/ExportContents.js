@@ -1,4 +1,4 @@
-import { formatCount, formatMemoryCount } from '../../utils/counts';
+import { formatMediaCounts, formatMemoryCount } from '../../utils/counts';
 import { formatByteCount } from '../../utils/formatByteCount';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
@@ -9,7 +9,9 @@ const ExportContents = ({ summary }) => (
     <ListRow
       icon="image-multiple-outline"
       tone="accent"
-      title={`${formatCount(summary.photo_count, 'photo')} and ${formatCount(summary.video_count, 'video')}`}
+      title={
+        formatMediaCounts(summary.photo_count, summary.video_count) || 'No photos or videos yet'
+      }
       subtitle={`${formatByteCount(summary.media_bytes)}, sorted by year and month`}
     />
     <ListRow

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { VISIBILITIES } from '../../constants/visibility';
 import { useQueuedItemCount } from '../../hooks/useUploadQueue';
 import { formatAgePhrase } from '../../utils/ages';
@@ -10,8 +10,9 @@ import { formatDate } from '../../utils/dates';
 import { formatAddedBy } from '../../utils/memoryLabels';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import Button from '../Button';
+import Icon from '../Icon';
 import Notice from '../Notice';
+import Touchable from '../Touchable';
 
 const MemorySummary = ({ memory, child }) => {
   const navigation = useNavigation();
@@ -38,15 +39,16 @@ const MemorySummary = ({ memory, child }) => {
         <AppText selectable>{memory.story}</AppText>
       )}
       {memory.album_title !== null && (
-        <Button
-          compact
-          variant="text"
-          icon="image-album"
-          label={memory.album_title}
+        <Touchable
           aria-label={`Album, ${memory.album_title}`}
           onPress={handleAlbumPress}
           style={styles.album}
-        />
+        >
+          <Icon name="image-album" size={20} color="primary" />
+          <AppText variant="label" color="primary" style={styles.albumTitle}>
+            {memory.album_title}
+          </AppText>
+        </Touchable>
       )}
       {queuedItemCount > 0 && (
         <Notice
@@ -68,7 +70,15 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  album: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -SPACING.md },
+  album: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  albumTitle: { flex: 1 },
 });
 
 export default MemorySummary;

@@ -9,9 +9,11 @@ import NotificationSection from '../../components/settings/NotificationSection';
 import UnitSection from '../../components/settings/UnitSection';
 import { useNeedsEmailConfirmation } from '../../hooks/useAccount';
 import { useCachedChildren } from '../../hooks/useChildren';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useCurrentUser } from '../../hooks/useUser';
 
 const SettingsScreen = ({ navigation }) => {
+  const isNarrowWindow = useIsNarrowWindow();
   const user = useCurrentUser();
   const needsEmailConfirmation = useNeedsEmailConfirmation();
   const children = useCachedChildren() ?? [];
@@ -23,7 +25,7 @@ const SettingsScreen = ({ navigation }) => {
         <ListRow
           left={<Avatar name={user.display_name} size={48} />}
           title={user.display_name}
-          titleVariant="titleSmall"
+          titleVariant={isNarrowWindow ? 'bodyStrong' : 'titleSmall'}
           subtitle={user.email ?? user.phone}
           label={`${user.display_name}, edit your profile`}
           onPress={() => navigation.navigate('Profile')}
