@@ -154,6 +154,7 @@ test('a removed member loses the child at once', async ({ openApp }) => {
   await pressButton(parentPage, 'Remove from album');
 
   await expect(parentPage.getByText('No followers yet')).toBeVisible();
+  await expect(memberPage.getByText('Mia’s album has been deleted, or')).toBeVisible();
   await expect(memberPage.getByRole('button', { name: 'Zoe, switch child' })).toBeVisible();
 });
 

@@ -77,6 +77,7 @@ test('growth from empty to the first measurement', async ({ openApp }) => {
   const page = await openHealthScreen(await openApp(parent), 'Growth');
   await getButton(page, 'Add a measurement').click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('3.42');
+  await captureScreenshot(page, 'growth-form-first');
   await getButton(page, 'Save').click();
   await captureWithText(page, 'History', 'growth-first-entry');
   await chooseRadio(page, 'Height');

@@ -35,7 +35,7 @@ SCREEN_VIEWS.filter((view) => view.needsChild).forEach(({ name, role, steps }) =
     await captureScreenshot(page, `${name}-long-names`);
 
     await deleteChild(family.parent, family.child);
-    await captureWithText(page, 'no longer available', `${name}-unavailable`);
+    await captureWithText(page, 'No longer available', `${name}-unavailable`);
   });
 });
 
