@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { navigationRef } from '../navigation/navigationRef';
 import { dismissToast, useToastStore } from '../stores/toastStore';
 
@@ -43,7 +43,14 @@ const ToastHost = () => {
       key={toastCount}
       visible
       duration={toast.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-      action={toast.onAction && { label: toast.actionLabel, onPress: () => toast.onAction() }}
+      action={
+        toast.onAction && {
+          label: toast.actionLabel,
+          maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+          onPress: () => toast.onAction(),
+        }
+      }
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       onDismiss={dismissToast}
       wrapperStyle={{ bottom }}
       style={styles.toast}
