@@ -16,7 +16,7 @@ const addPhotoMemory = async (page, sceneIndex, expectedState) => {
   await getButton(page, 'Add a memory').click();
   await chooseFiles(page, [
     await getSamplePhoto({ scene_index: sceneIndex }),
-    await getSamplePhoto(),
+    await getSamplePhoto({ scene_index: sceneIndex + 10 }),
   ]);
   await page.getByText('2 of 20').waitFor();
   await getButton(page, /^Save and share/).click();
