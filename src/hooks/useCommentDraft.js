@@ -36,14 +36,18 @@ export const useCommentDraft = (memoryId) => {
   });
 
   // After a lost response, the list is what shows that the server has stored the draft.
-  const isListed = comments.some(
-    (comment) => comment.id === draft?.commentId && hasSameText(draft, comment),
-  );
+  const storedComment = comments.find(({ id }) => id === draft?.commentId);
   useEffect(() => {
-    if (isListed) {
-      discardCommentDraft(draft).catch(showStorageErrorToast);
+    if (!storedComment) {
+      return;
     }
-  }, [isListed, draft]);
+    if (hasSameText(draft, storedComment)) {
+      discardCommentDraft(draft).catch(showStorageErrorToast);
+    } else {
+      // Sending under the same id would replace a comment that the user can see is published.
+      setCommentDraftId(draft, null).catch(showStorageErrorToast);
+    }
+  }, [storedComment, draft]);
 
   const setText = (text) => {
     const { child_id: childId } = queryClient.getQueryData(memoryKeys.detail(memoryId));

@@ -84,6 +84,17 @@ describe('after a lost response', () => {
     expect(new Set(getSentIds()).size).toBe(2);
   });
 
+  test('other text gets a new id once the first comment appears in the list', async () => {
+    await fillField('Add a comment', 'And that hat!');
+    mockComments([buildComment({ id: firstId, body: 'Best day yet.' })]);
+    await act(() => refreshMemory({ memoryId: 'memory-1', childId: 'child-1' }));
+    await screen.findByText('Best day yet.');
+
+    await pressButton('Send comment');
+
+    expect(new Set(getSentIds()).size).toBe(2);
+  });
+
   test('the draft and its error are cleared when the comment appears in the list', async () => {
     mockComments([buildComment({ id: firstId, body: 'Best day yet.' })]);
 
