@@ -85,7 +85,7 @@ async def list_memories(
     )
     rows = await db.execute(
         select(Memory.__table__, select_author(Memory.author_id))
-        .where(Memory.id.in_(memory_ids), IS_PUBLISHED)
+        .where(Memory.id.in_(memory_ids), Memory.child_id == child_id, IS_PUBLISHED)
         .order_by(*OLDEST_FIRST)
     )
     return [

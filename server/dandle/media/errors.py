@@ -33,10 +33,6 @@ class LastMediaItemError(ConflictError):
     code = "last_media_item"
 
 
-class NoteHasNoMediaError(ConflictError):
-    code = "note_has_no_media"
-
-
 @contextmanager
 def translate_decoder_errors() -> Iterator[None]:
     """Decoders raise many exception types for damaged input.

@@ -47,4 +47,5 @@ async def upload_media_item(
     "/memories/{memory_id}/media/{media_id}", status_code=204, dependencies=[DeletesFiles]
 )
 async def delete_media_item(memory_id: UUID, media_id: UUID, db: UserDbSession) -> None:
+    """Removing the last item makes the memory a note, and is refused if it has no story."""
     await service.delete_media_item(db, memory_id=memory_id, media_id=media_id)

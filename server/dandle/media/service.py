@@ -7,18 +7,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dandle.errors import ForbiddenError
-from dandle.media.errors import NoteHasNoMediaError
 from dandle.media.models import MediaItem, MediaKind
 from dandle.media.processing import StoredMedia
-from dandle.memberships.access import IS_OWN_ACTIVE_MEMBERSHIP, validate_can_add
-from dandle.memberships.models import Membership
-from dandle.memories.access import LOCK_MEMORY, lock_editable_memory
-from dandle.memories.models import Memory, MemoryType
+from dandle.memberships.access import require_can_add
+from dandle.memories.access import lock_editable_memory
 from dandle.memories.upload_state import reconcile_with_media_items
 
-SELECT_TYPE_AND_MEMBERSHIP = LOCK_MEMORY.with_only_columns(Memory.type, Membership).where(
-    Membership.child_id == Memory.child_id, IS_OWN_ACTIVE_MEMBERSHIP
-)
 NEXT_POSITION = (
     select(func.coalesce(func.max(MediaItem.position) + 1, 0))
     .where(MediaItem.memory_id == bindparam("target_memory_id"))
@@ -38,13 +32,8 @@ INSERT_MEDIA_ITEM = (
 
 
 async def require_can_add_media(db: AsyncSession, *, memory_id: UUID) -> None:
-    row = (await db.execute(SELECT_TYPE_AND_MEMBERSHIP, {"memory_id": memory_id})).first()
-    if row is None:
-        raise ForbiddenError(f"memory_id={memory_id} is not editable by the caller")
-    memory_type, membership = row
-    validate_can_add(membership)
-    if memory_type == MemoryType.NOTE:
-        raise NoteHasNoMediaError(f"memory_id={memory_id} has type=note")
+    memory = await lock_editable_memory(db, memory_id=memory_id)
+    await require_can_add(db, child_id=memory.child_id)
 
 
 async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:

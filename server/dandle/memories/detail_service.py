@@ -13,7 +13,7 @@ from dandle.media.models import MediaItem
 from dandle.media.serialization import MEDIA_ITEM_ORDER, build_media_item_read
 from dandle.media.signing import MediaUrlSigner
 from dandle.memories.access import IS_CALLER_PARENT
-from dandle.memories.authors import select_author
+from dandle.memories.authors import build_membership_check, select_author
 from dandle.memories.models import Memory
 from dandle.memories.schemas import MemoryRead
 from dandle.memories.tiles import SELECT_TILES, build_tile_fields
@@ -25,6 +25,7 @@ SELECT_LIKER_NAMES = (
     select(User.display_name)
     .join(Like)
     .where(Like.memory_id == Memory.id, Like.user_id != CALLER_ID)
+    .where(build_membership_check(Like.user_id))
     .order_by(Like.created_at.desc())
     .limit(LIKER_NAME_COUNT)
 )

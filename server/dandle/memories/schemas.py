@@ -37,6 +37,11 @@ class MemoryCreate(CreateModel):
 
 
 class MemoryUpdate(BaseModel):
+    child_id: UUID = Field(
+        default=OMITTED,
+        description="Moves the memory, for a parent of both children. It leaves its album unless"
+        " `album_id` names an album of the new child.",
+    )
     story: Story = OMITTED
     expected_story: Story = Field(
         default=OMITTED,
@@ -48,12 +53,15 @@ class MemoryUpdate(BaseModel):
     album_id: UUID | None = OMITTED
     visibility: Visibility = OMITTED
     media_count: MediaCount = Field(
-        default=OMITTED, description="Has an effect only until the memory is ready."
+        default=OMITTED, exclude=True, description="Has an effect only until the memory is ready."
     )
 
 
 class AuthorRead(BaseModel):
-    """id and display_name are null after the account is deleted."""
+    """id and display_name are null after the account is deleted.
+
+    display_name is also null if the memory has moved to a child that the user never joined.
+    """
 
     id: UUID | None
     display_name: str | None

@@ -31,13 +31,15 @@ class StoryChangedError(ConflictError):
     code = "story_changed"
 
 
-def validate_content(memory: Memory | MemoryCreate) -> None:
-    if memory.type != MemoryType.NOTE:
-        if memory.media_count == 0:
-            raise FieldError("media_count", f"media_count must be at least 1 for a {memory.type}")
-    elif memory.media_count > 0:
+def validate_media_count(payload: MemoryCreate) -> None:
+    if payload.type == MemoryType.NOTE and payload.media_count > 0:
         raise FieldError("media_count", "media_count must be 0 for a note")
-    elif not memory.story:
+    if payload.type != MemoryType.NOTE and payload.media_count == 0:
+        raise FieldError("media_count", f"media_count must be at least 1 for a {payload.type}")
+
+
+def validate_story(memory: Memory | MemoryCreate) -> None:
+    if memory.type == MemoryType.NOTE and not memory.story:
         raise FieldError("story", "story must not be empty for a note")
 
 
@@ -77,20 +79,19 @@ async def create_memory(
 
     An upload queue can repeat the call days later, when replacing values would undo later edits.
     """
-    validate_content(payload)
+    validate_media_count(payload)
+    validate_story(payload)
     validate_taken_on(payload.taken_on, today=today)
     if await db.get(Memory, payload.id) is None:
         await insert_memory(db, payload=payload, author_id=author_id, today=today)
 
-    memory = await lock_row_in_scope(
-        db, Memory, payload.id, child_id=payload.child_id, author_id=author_id
-    )
+    # child_id is not part of the scope, because the memory can have moved since the first call.
+    memory = await lock_row_in_scope(db, Memory, payload.id, author_id=author_id)
     if memory.upload_state != UploadState.READY:
         if payload.media_count < memory.media_count:
             await require_can_add(db, child_id=memory.child_id)
-            memory.media_count = payload.media_count
-            validate_content(memory)
-        await reconcile_with_media_items(db, memory=memory)
+        expected_count = min(payload.media_count, memory.media_count)
+        await reconcile_with_media_items(db, memory=memory, expected_count=expected_count)
 
 
 def require_expected_story(memory: Memory, changes: MemoryUpdate) -> None:
@@ -111,14 +112,19 @@ async def update_memory(
         await require_can_add(db, child_id=memory.child_id)
     if changes.taken_on not in (None, memory.taken_on):
         validate_taken_on(changes.taken_on, today=today)
-    if changes.album_id is not None and changes.album_id != memory.album_id:
-        await require_album(db, album_id=changes.album_id, child_id=memory.child_id)
-    if changes.visibility not in (None, memory.visibility):
+    is_moved = changes.child_id not in (None, memory.child_id)
+    if is_moved or changes.visibility not in (None, memory.visibility):
         await require_parent(db, child_id=memory.child_id)
         # Reaches the members who are about to lose access.
         await publish_memory_change(db, memory_id=memory_id)
+    if is_moved:
+        await require_parent(db, child_id=changes.child_id)
+        memory.child_id = changes.child_id
+        memory.album_id = None
+    if changes.album_id is not None and changes.album_id != memory.album_id:
+        await require_album(db, album_id=changes.album_id, child_id=memory.child_id)
 
     apply_changes(memory, changes)
-    validate_content(memory)
+    validate_story(memory)
     memory.normalized_story = normalize_text(memory.story)
-    await reconcile_with_media_items(db, memory=memory)
+    await reconcile_with_media_items(db, memory=memory, expected_count=changes.media_count)

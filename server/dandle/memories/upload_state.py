@@ -15,10 +15,17 @@ from dandle.notifications.service import notify_new_memory
 SELECT_MEDIA_KINDS = select(MediaItem.kind).where(MediaItem.memory_id == bindparam("memory_id"))
 
 
-async def reconcile_with_media_items(db: AsyncSession, *, memory: Memory) -> None:
-    """Call after each change to memory or to its items, while its row is locked."""
+async def reconcile_with_media_items(
+    db: AsyncSession, *, memory: Memory, expected_count: int | None = None
+) -> None:
+    """Call after each change to memory or to its items, while its row is locked.
+
+    expected_count replaces the media_count of a memory that is not ready.
+    """
     kinds = (await db.scalars(SELECT_MEDIA_KINDS, {"memory_id": memory.id})).all()
     was_ready = memory.upload_state == UploadState.READY
+    if expected_count is not None:
+        memory.media_count = expected_count
     if not was_ready and len(kinds) < memory.media_count:
         memory.upload_state = UploadState.UPLOADING if kinds else UploadState.PENDING
         return
@@ -26,7 +33,7 @@ async def reconcile_with_media_items(db: AsyncSession, *, memory: Memory) -> Non
     validate_item_count(memory, item_count=len(kinds))
     memory.upload_state = UploadState.READY
     memory.media_count = len(kinds)
-    memory.type = derive_type(kinds, declared_type=memory.type)
+    memory.type = derive_type(kinds, current_type=memory.type)
     memory.updated_at = get_current_time()
     await db.flush()
     if not was_ready:
@@ -37,13 +44,15 @@ async def reconcile_with_media_items(db: AsyncSession, *, memory: Memory) -> Non
 def validate_item_count(memory: Memory, *, item_count: int) -> None:
     if item_count > MAX_MEDIA_COUNT:
         raise TooManyMediaItemsError(f"memory_id={memory.id} already has {MAX_MEDIA_COUNT} items")
-    if item_count == 0 and memory.type != MemoryType.NOTE:
-        raise LastMediaItemError(f"memory_id={memory.id} must keep at least one item")
+    if item_count == 0 and not memory.story:
+        raise LastMediaItemError(f"memory_id={memory.id} has no story, so it must keep an item")
 
 
-def derive_type(kinds: Sequence[MediaKind], *, declared_type: MemoryType) -> MemoryType:
+def derive_type(kinds: Sequence[MediaKind], *, current_type: MemoryType) -> MemoryType:
+    if not kinds:
+        return MemoryType.NOTE
     if set(kinds) == {MediaKind.IMAGE}:
         return MemoryType.PHOTO
     if set(kinds) == {MediaKind.VIDEO}:
         return MemoryType.VIDEO
-    return declared_type
+    return current_type

@@ -1,5 +1,16 @@
-from tests.support.memories import create_memory, create_photo_memory, get_memory, upload_media
-from tests.support.responses import get_error, get_ids
+import pytest
+
+from tests.support.image_files import build_jpeg
+from tests.support.locks import race_requests
+from tests.support.memories import (
+    create_memory,
+    create_photo_memory,
+    get_memory,
+    patch_memory,
+    upload_media,
+)
+from tests.support.notifications import get_recipient_ids
+from tests.support.responses import get_error, get_ids, get_sorted_status_codes
 from tests.support.video_files import build_video
 
 
@@ -25,10 +36,43 @@ async def test_twenty_first_item_is_refused(parent, child):
     assert len((await get_memory(parent, memory))["media"]) == 20
 
 
-async def test_note_takes_no_item(parent, child):
-    response = await upload_media(parent, await create_memory(parent, child))
+@pytest.mark.parametrize(
+    ("build_file", "expected_type"), [(build_jpeg, "photo"), (build_video, "video")]
+)
+async def test_note_takes_the_type_of_its_first_item(build_file, expected_type, parent, child):
+    memory = await create_memory(parent, child)
 
-    assert get_error(response) == (409, "note_has_no_media")
+    await upload_media(parent, memory, build_file())
+
+    updated_memory = await get_memory(parent, memory)
+    assert (updated_memory["type"], updated_memory["media_count"]) == (expected_type, 1)
+
+
+async def test_refused_file_leaves_a_note_unchanged(parent, child):
+    memory = await create_memory(parent, child)
+
+    await upload_media(parent, memory, b"not an image")
+
+    assert await get_memory(parent, memory) == memory
+
+
+@pytest.mark.usefixtures("family")
+async def test_first_item_of_a_note_notifies_nobody(parent, child, push_service):
+    memory = await create_memory(parent, child)
+    push_service.sent_events.clear()
+
+    (await upload_media(parent, memory)).raise_for_status()
+
+    assert get_recipient_ids(push_service, "notification") == set()
+
+
+async def test_repeated_create_keeps_the_item_that_a_note_gained(parent, child):
+    memory = await create_memory(parent, child)
+    await upload_media(parent, memory)
+
+    repeated_memory = await create_memory(parent, child, id=memory["id"])
+
+    assert (repeated_memory["type"], repeated_memory["media_count"]) == ("photo", 1)
 
 
 async def test_removing_an_item_lowers_media_count(parent, child):
@@ -50,8 +94,39 @@ async def test_removing_an_item_can_be_repeated(parent, child):
     assert response.status_code == 204
 
 
-async def test_last_item_cannot_be_removed(parent, child):
+async def test_removing_the_last_item_makes_a_note(parent, child):
+    memory = await create_photo_memory(parent, child, story="First steps")
+
+    await delete_first_item(parent, memory)
+
+    expected_fields = {"type": "note", "media_count": 0, "story_excerpt": "First steps"}
+    assert (await get_memory(parent, memory)).items() >= expected_fields.items()
+
+
+async def test_late_media_count_has_no_effect_on_a_memory_that_became_a_note(parent, child):
     memory = await create_photo_memory(parent, child)
+    await delete_first_item(parent, memory)
+
+    response = await patch_memory(parent, memory, media_count=1)
+
+    assert response.json().items() >= {"type": "note", "media_count": 0}.items()
+
+
+async def test_story_and_last_item_cannot_be_removed_concurrently(parent, child, database):
+    memory = await create_photo_memory(parent, child)
+
+    responses = await race_requests(
+        database,
+        delete_first_item(parent, memory),
+        patch_memory(parent, memory, story=""),
+        written_table="memories",
+    )
+
+    assert get_sorted_status_codes(responses) in ([204, 422], [200, 409])
+
+
+async def test_last_item_of_a_memory_without_a_story_cannot_be_removed(parent, child):
+    memory = await create_photo_memory(parent, child, story="")
 
     response = await delete_first_item(parent, memory)
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.children import create_child
+
 
 @pytest.fixture
 def actors(co_parent, family, friend, contributor, removed_member, stranger):
@@ -11,3 +13,16 @@ def actors(co_parent, family, friend, contributor, removed_member, stranger):
         "removed_member": removed_member,
         "stranger": stranger,
     }
+
+
+@pytest.fixture
+async def sibling(parent):
+    """A second child of parent. No other member of child belongs to it."""
+    return await create_child(parent, name="Leo")
+
+
+@pytest.fixture
+async def sibling_follower(create_actor, sibling):
+    actor = await create_actor("Godmother")
+    await actor.join_child(sibling, role="family")
+    return actor

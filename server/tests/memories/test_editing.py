@@ -102,6 +102,22 @@ async def test_lowering_media_count_completes_the_memory(parent, child):
     assert response.json()["upload_state"] == "ready"
 
 
+async def test_media_count_of_zero_completes_the_memory_as_a_note(parent, child):
+    memory = await create_memory(parent, child, media_count=1, story="")
+
+    response = await patch_memory(parent, memory, media_count=0, story="First steps")
+
+    assert response.json().items() >= {"type": "note", "upload_state": "ready"}.items()
+
+
+async def test_media_count_of_zero_needs_a_story(parent, child):
+    memory = await create_memory(parent, child, media_count=1, story="")
+
+    response = await patch_memory(parent, memory, media_count=0)
+
+    assert get_error(response) == (409, "last_media_item")
+
+
 @pytest.mark.parametrize(
     "changes", [{"story": " "}, {"story": None}, {"taken_on": None}, {"taken_on": "2099-01-01"}]
 )

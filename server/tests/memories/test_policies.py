@@ -20,6 +20,7 @@ INSERT_LIKE = "INSERT INTO likes VALUES (:memory_id, :user_id, now())"
 INSERT_COMMENT = (
     "INSERT INTO comments VALUES (gen_random_uuid(), :memory_id, :user_id, 'Hi', now())"
 )
+MOVE_MEMORIES = "UPDATE memories SET child_id = :child_id"
 SELECT_VISIBLE_ROWS = """
     SELECT ARRAY(SELECT visibility FROM memories ORDER BY 1) AS memory_visibilities,
         ARRAY(SELECT title FROM albums ORDER BY 1) AS album_titles,
@@ -138,7 +139,6 @@ async def test_removed_author_restores_no_memory(contributor, child, execute_own
     [
         ("visibility = 'family'", "only a parent can change visibility"),
         ("author_id = NULL", "permission denied"),
-        ("child_id = child_id", "permission denied"),
         ("deleted_at = now()", "permission denied"),
     ],
 )
@@ -165,6 +165,63 @@ async def test_memory_cannot_reference_the_album_of_another_child(parent, child)
 
     with pytest.raises(IntegrityError, match="foreign key"):
         await parent.execute_sql("UPDATE memories SET album_id = :id", id=album["id"])
+
+
+async def test_parent_of_both_children_moves_a_memory(parent, contributor, child, sibling):
+    await create_memory(contributor, child)
+
+    assert (await parent.execute_sql(MOVE_MEMORIES, child_id=sibling["id"])).rowcount == 1
+
+
+async def test_parent_cannot_move_a_memory_to_another_family(co_parent, child, sibling):
+    await create_memory(co_parent, child)
+
+    with expect_refusal("only a parent of both children"):
+        await co_parent.execute_sql(MOVE_MEMORIES, child_id=sibling["id"])
+
+
+@pytest.mark.parametrize(
+    "membership", [{"role": "family", "can_add": True}, {"role": "parent", "status": "removed"}]
+)
+async def test_move_needs_an_active_parent_of_the_new_child(membership, co_parent, child, sibling):
+    await create_memory(co_parent, child)
+    await co_parent.join_child(sibling, **membership)
+
+    with expect_refusal("only a parent of both children"):
+        await co_parent.execute_sql(MOVE_MEMORIES, child_id=sibling["id"])
+
+
+async def test_follower_cannot_move_their_memory_to_their_own_child(contributor, child):
+    await create_memory(contributor, child)
+    own_child = await create_child(contributor)
+
+    with expect_refusal("only a parent of both children"):
+        await contributor.execute_sql(MOVE_MEMORIES, child_id=own_child["id"])
+
+
+async def test_moved_memory_cannot_keep_its_album(parent, child, sibling):
+    await create_memory(parent, child, album_id=(await create_album(parent, child))["id"])
+
+    with pytest.raises(IntegrityError, match="foreign key"):
+        await parent.execute_sql(MOVE_MEMORIES, child_id=sibling["id"])
+
+
+@pytest.mark.usefixtures("memory_ids")
+async def test_move_hides_every_row_from_a_follower_of_the_old_child(parent, family, sibling):
+    await parent.execute_sql(f"{MOVE_MEMORIES}, album_id = NULL", child_id=sibling["id"])
+
+    assert (await family.execute_sql(SELECT_VISIBLE_ROWS)).one() == ([], [], [0, 0, 0])
+
+
+async def test_move_reveals_no_user_to_a_follower_of_the_new_child(
+    parent, contributor, child, sibling, sibling_follower
+):
+    await create_memory(contributor, child)
+
+    await parent.execute_sql(MOVE_MEMORIES, child_id=sibling["id"])
+
+    result = await sibling_follower.execute_sql("SELECT display_name FROM users ORDER BY 1")
+    assert result.scalars().all() == ["Godmother", "Mum"]
 
 
 async def test_follower_cannot_insert_an_album(contributor, child):

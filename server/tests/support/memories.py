@@ -56,6 +56,11 @@ async def set_visibility(actor, memory, visibility):
     (await patch_memory(actor, memory, visibility=visibility)).raise_for_status()
 
 
+async def move_memory(actor, memory, child, **changes):
+    response = await patch_memory(actor, memory, child_id=child["id"], **changes)
+    return response.raise_for_status().json()
+
+
 async def like_memory(actor, memory):
     (await actor.put(f"/memories/{memory['id']}/like")).raise_for_status()
 

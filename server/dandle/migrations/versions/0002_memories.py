@@ -135,8 +135,8 @@ def create_memory_policies() -> None:
     # deleted_at changes only through soft_delete_memory and restore_memory.
     grant_to_restricted_role("""
         SELECT, INSERT, DELETE,
-        UPDATE (type, story, normalized_story, taken_on, album_id, visibility, upload_state,
-            media_count, updated_at)
+        UPDATE (child_id, type, story, normalized_story, taken_on, album_id, visibility,
+            upload_state, media_count, updated_at)
         ON memories
     """)
     op.execute(f"""
@@ -158,6 +158,12 @@ def create_memory_functions() -> None:
     op.execute(f"""
         -- A policy cannot compare the old row with the new one.
         CREATE FUNCTION check_memory_change() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+            IF NEW.child_id <> OLD.child_id
+                AND NOT get_child_ids('parent') @> ARRAY[OLD.child_id, NEW.child_id]
+            THEN
+                RAISE insufficient_privilege
+                    USING MESSAGE = 'only a parent of both children can change child_id';
+            END IF;
             IF NEW.visibility <> OLD.visibility
                 AND NEW.child_id <> ALL (get_child_ids('parent'))
             THEN
@@ -170,7 +176,8 @@ def create_memory_functions() -> None:
             END IF;
             RETURN NEW;
         END $$;
-        CREATE TRIGGER check_change BEFORE INSERT OR UPDATE OF visibility, album_id ON memories
+        CREATE TRIGGER check_change
+            BEFORE INSERT OR UPDATE OF child_id, visibility, album_id ON memories
             FOR EACH ROW WHEN (get_current_user_id() IS NOT NULL)
             EXECUTE FUNCTION check_memory_change();
 

@@ -14,11 +14,14 @@ def upgrade() -> None:
     create_audience_function()
     create_new_memory_function()
     create_reaction_function()
+    create_move_trigger()
 
 
 def downgrade() -> None:
     op.execute("""
-        DROP FUNCTION create_reaction_notification, create_memory_notifications, get_viewer_ids;
+        DROP TRIGGER move_notifications ON memories;
+        DROP FUNCTION move_memory_notifications, create_reaction_notification,
+            create_memory_notifications, get_viewer_ids;
         DROP TABLE notification_memories, notifications;
     """)
 
@@ -165,10 +168,32 @@ def create_reaction_function() -> None:
                         WHERE memory_id = target_memory_id AND actor_id = get_current_user_id()
                             AND comment_id IS NOT DISTINCT FROM target_comment_id
                     )
+                -- Waits for a concurrent move, so that child_id is the memory's current one.
+                FOR SHARE OF memories
                 RETURNING id, user_id
             )
             INSERT INTO notification_memories (notification_id, memory_id, user_id)
             SELECT id, target_memory_id, user_id FROM notification
             RETURNING user_id
         $$;
+    """)
+
+
+def create_move_trigger() -> None:
+    op.execute("""
+        -- Keeps each notification on the same child as its memories. A moved memory leaves its
+        -- batches, and takes the notifications of its likes and comments with it.
+        CREATE FUNCTION move_memory_notifications() RETURNS trigger
+        LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp
+        AS $$ BEGIN
+            DELETE FROM notification_memories USING notifications
+            WHERE memory_id = NEW.id AND id = notification_id AND kind = 'new_memory';
+
+            UPDATE notifications SET child_id = NEW.child_id FROM notification_memories
+            WHERE memory_id = NEW.id AND id = notification_id;
+            RETURN NULL;
+        END $$;
+        CREATE TRIGGER move_notifications AFTER UPDATE OF child_id ON memories
+            FOR EACH ROW WHEN (NEW.child_id <> OLD.child_id)
+            EXECUTE FUNCTION move_memory_notifications();
     """)
