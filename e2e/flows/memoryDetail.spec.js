@@ -1,13 +1,22 @@
-import { callApi, createMemory, getSamplePhoto, getSampleVideo } from '../support/api';
+import {
+  callApi,
+  createChild,
+  createMember,
+  createMemory,
+  getSamplePhoto,
+  getSampleVideo,
+} from '../support/api';
+import { chooseFiles } from '../support/chooseFiles';
 import {
   chooseMenuOption,
+  chooseRadio,
   getButton,
   getHeading,
   getSheetButton,
   openScreen,
   openTab,
 } from '../support/controls';
-import { createParentWithChild } from '../support/families';
+import { createFamily, createParentWithChild } from '../support/families';
 import { expect, test } from '../support/fixtures';
 import { getTiles } from '../support/memories';
 
@@ -63,6 +72,50 @@ test('the full-screen viewer moves from a photo to a video that can seek', async
   const getSeekableSeconds = () =>
     page.locator('video').evaluate(({ seekable }) => seekable.length && seekable.end(0));
   await expect.poll(getSeekableSeconds).toBeCloseTo(60, 0);
+});
+
+test('a parent moves a memory to the other twin, and each follower sees it live', async ({
+  openApp,
+}) => {
+  const { parent, child, member } = await createFamily();
+  const twin = await createChild(parent, { name: 'Leo' });
+  const twinFollower = await createMember(parent, twin, { displayName: 'Godmother' });
+  const memory = await createMemory(parent, child, { visibility: 'family' });
+  await callApi(member, 'POST', `/memories/${memory.id}/comments`, { body: 'Best day yet.' });
+  const twinFollowerPage = await openApp(twinFollower);
+  const memberPage = await openApp(member);
+  await getTiles(memberPage).click();
+  const page = await openApp(parent);
+  await getTiles(page).click();
+
+  await chooseMenuOption(page, 'More options', 'Edit memory');
+  await getButton(page, 'Save to Mia').click();
+  await chooseRadio(page, 'Leo');
+  await getButton(page, 'Move and share with Leo’s Family').click();
+
+  await expect(getHeading(memberPage, 'No longer available')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getHeading(page, 'No memories yet')).toBeVisible();
+  await getTiles(twinFollowerPage).click();
+  await expect(twinFollowerPage.getByText('Best day yet.')).toBeVisible();
+  await expect(twinFollowerPage.getByText('Grandma')).toHaveCount(0);
+});
+
+test('a note gains a photo, and is a note again without it', async ({ openApp }) => {
+  const { page } = await openMemory(openApp);
+
+  await chooseMenuOption(page, 'More options', 'Edit memory');
+  await getButton(page, 'Add photos or videos').click();
+  await chooseFiles(page, [await getSamplePhoto()]);
+  await getButton(page, 'Save changes').click();
+  await expect(getButton(page, 'Photo 1 of 1, view full screen')).toBeVisible();
+
+  await chooseMenuOption(page, 'More options', 'Edit memory');
+  await getButton(page, 'Remove photo 1').click();
+  await getButton(page, 'Save changes').click();
+  await getSheetButton(page, 'Remove and save').click();
+  await getButton(page, 'Back').click();
+  await expect(getTiles(page)).toHaveAccessibleName('Note, 10 May 2024, A day to remember');
 });
 
 test('Undo brings a deleted memory back', async ({ openApp }) => {

@@ -55,15 +55,22 @@ export const storeMemory = (memory) => {
   );
 };
 
-/** Updates the cache after a memory was created, edited or restored. */
-export const applyMemoryChange = (memory) => {
+const removeFromChildLists = (childId, memoryId) =>
+  updateLists(memoryKeys.lists(childId), (pages) => removeTile(pages, memoryId));
+
+/** Updates the cache after a memory was created, edited, restored or moved from `previousChildId`. */
+export const applyMemoryChange = (memory, previousChildId = memory.child_id) => {
   storeMemory(memory);
   invalidateDerivedQueries(memory.child_id);
+  if (previousChildId !== memory.child_id) {
+    removeFromChildLists(previousChildId, memory.id);
+    invalidateDerivedQueries(previousChildId);
+  }
 };
 
 /** Updates the cache after a memory was deleted or hidden from the user. */
 export const applyMemoryRemoval = (memory) => {
-  updateLists(memoryKeys.lists(memory.child_id), (pages) => removeTile(pages, memory.id));
+  removeFromChildLists(memory.child_id, memory.id);
   updateLists(memoryKeys.searches, (pages) => removeTile(pages, memory.id));
   queryClient.resetQueries({ queryKey: memoryKeys.detail(memory.id) });
   invalidateDerivedQueries(memory.child_id);
@@ -72,7 +79,7 @@ export const applyMemoryRemoval = (memory) => {
 /** Refetches one memory that changed on the server, with its likes and comments. */
 export const refreshMemory = async ({ memoryId, childId }) => {
   try {
-    applyMemoryChange(await getMemory(memoryId));
+    applyMemoryChange(await getMemory(memoryId), childId);
     queryClient.invalidateQueries({ queryKey: memoryKeys.comments(memoryId) });
     queryClient.invalidateQueries({ queryKey: memoryKeys.likers(memoryId) });
   } catch (error) {

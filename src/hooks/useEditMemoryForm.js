@@ -1,5 +1,5 @@
 import { MAX_ITEMS_PER_MEMORY } from '../constants/media';
-import { getDraftErrors } from '../schemas/memoryDraftSchema';
+import { showToast } from '../stores/toastStore';
 import { FORM_KEYS } from '../uploads/drafts';
 import { buildAppendTemplate } from '../uploads/entryTemplates';
 import {
@@ -12,6 +12,7 @@ import {
 import { mergeTexts } from '../utils/text';
 import { applyMemoryChange } from './memoryCache';
 import { useDraftForm } from './useDraftForm';
+import { useMemoryFields } from './useMemoryFields';
 import { useQueuedItemCount, useUploadQueue } from './useUploadQueue';
 
 const isStoryChangedError = (error) => error?.code === 'story_changed';
@@ -22,7 +23,7 @@ const sendChangesAndCacheConflict = async (memory, draft) => {
     return await sendMemoryChanges(memory, draft);
   } catch (error) {
     if (isStoryChangedError(error)) {
-      applyMemoryChange(error.body.current_memory);
+      applyMemoryChange(error.body.current_memory, memory.child_id);
     }
     throw error;
   }
@@ -39,19 +40,19 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
 
   const handleSubmit = async (draft) => {
     const replacedMediaId = getReplacedMediaId(memory, draft);
+    const childName = draft.childName ?? child.name;
     const editedMemory = await sendChangesAndCacheConflict(memory, draft);
     if (draft.items.length > 0) {
       await queue.submitDraft(formKey, (storedDraft) => [
-        buildAppendTemplate(storedDraft, {
-          memory: editedMemory,
-          childName: child.name,
-          replacedMediaId,
-        }),
+        buildAppendTemplate(storedDraft, { memory: editedMemory, childName, replacedMediaId }),
       ]);
     } else {
       await queue.discardDraft(formKey);
     }
-    applyMemoryChange(editedMemory);
+    applyMemoryChange(editedMemory, memory.child_id);
+    if ('child_id' in draft.changes) {
+      showToast(`Moved to ${childName}’s album`);
+    }
   };
 
   const form = useDraftForm({
@@ -63,24 +64,15 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
 
   const { draft } = form;
   const keptMedia = listKeptMedia(memory, draft);
-  const values = { ...memory, ...draft.changes, items: [...keptMedia, ...draft.items] };
-  const errors = getDraftErrors(values);
+  const fields = useMemoryFields({ memory, form, keptItems: keptMedia });
+  const errors = { ...fields.errors };
   if (exposesReplacedItem(memory, draft)) {
     errors.visibility =
-      'Save the new photos first, then share this with more people once they’ve uploaded.';
+      'Save the new photos first, then move this or share it with more people once they’ve uploaded.';
   }
   if (hasStoryConflict(memory, draft)) {
     errors.conflict = 'The story has changed. Keep both, then take out what you don’t want.';
   }
-
-  const changeField = (name, value) => {
-    const changes = { ...draft.changes, [name]: value };
-    if (value === memory[name]) {
-      delete changes[name];
-    }
-    const baseStory = 'story' in draft.changes ? draft.baseStory : memory.story;
-    form.updateDraft({ changes, baseStory });
-  };
 
   const mergeStories = () =>
     form.updateDraft({
@@ -98,12 +90,11 @@ export const useEditMemoryForm = ({ memory, child, onSaved }) => {
 
   return {
     ...form,
-    values,
+    ...fields,
     errors,
     saveError: isStoryChangedError(form.saveError) ? null : form.saveError,
-    itemCount: values.items.length + queuedItemCount,
+    itemCount: fields.values.items.length + queuedItemCount,
     removedMedia: memory.media.filter((item) => draft.removedMediaIds.includes(item.id)),
-    changeField,
     mergeStories,
     removeItem,
     pickItems: (mediaSource) =>

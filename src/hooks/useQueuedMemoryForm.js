@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
 import { MAX_ITEMS_PER_MEMORY } from '../constants/media';
-import { getDraftErrors } from '../schemas/memoryDraftSchema';
 import { showToast } from '../stores/toastStore';
-import { buildFieldChange, FORM_KEYS } from '../uploads/drafts';
+import { FORM_KEYS } from '../uploads/drafts';
 import { canRemoveItem, listKeptItems } from '../uploads/entryEdit';
 import { useDraftForm } from './useDraftForm';
+import { useMemoryFields } from './useMemoryFields';
 import { useUploadQueue } from './useUploadQueue';
 
 /** The draft form of a memory that is still in the queue. The entry is not sent while it is mounted. */
@@ -29,11 +29,7 @@ export const useQueuedMemoryForm = ({ entry, onSaved }) => {
   const { draft } = form;
   // Once the draft is submitted, the entry has its items too.
   const keptItems = listKeptItems(entry, draft).filter((item) => !draft.items.includes(item));
-  const values = { ...memory, ...draft.changes, items: [...keptItems, ...draft.items] };
-  const errors = getDraftErrors(values);
-
-  const changeField = (name, value) =>
-    form.updateDraft(buildFieldChange(memory, draft, name, value));
+  const fields = useMemoryFields({ memory, form, keptItems });
 
   const removeItems = ([item]) =>
     draft.items.includes(item)
@@ -51,16 +47,15 @@ export const useQueuedMemoryForm = ({ entry, onSaved }) => {
   };
 
   const validateAndSubmit = () => {
-    if (Object.keys(errors).length === 0) {
+    if (Object.keys(fields.errors).length === 0) {
       form.submitDraft();
     }
   };
 
   return {
     ...form,
-    values,
-    errors,
-    changeField,
+    ...fields,
+    itemCount: fields.values.items.length,
     removeItem,
     removeItems,
     pickItems: (mediaSource) =>

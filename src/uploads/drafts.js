@@ -19,6 +19,16 @@ export const buildFieldChange = (memory, draft, name, value) => {
   return { changes, baseStory: 'story' in draft.changes ? draft.baseStory : memory.story };
 };
 
+/** Returns the values with which an edit draft gives `memory` to `child`. An album has one child. */
+export const buildChildChange = (memory, draft, child) => {
+  const changes = { ...draft.changes, child_id: child.id, album_id: null };
+  if (child.id === memory.child_id) {
+    delete changes.child_id;
+    delete changes.album_id;
+  }
+  return { changes, childName: child.name };
+};
+
 export const isSplitDraft = (draft) => draft.isSplitByDay && draft.items.length > 0;
 
 // A camera that stops at the limit overshoots it by a few frames.

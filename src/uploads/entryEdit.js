@@ -1,6 +1,7 @@
 // An unsent memory is edited through the same draft as a sent one, so the draft stays valid if the
 // upload ends first.
 import { FORM_KEYS, hasDraftContent } from './drafts';
+import { getMemoryType } from './entryTemplates';
 
 /** The processor holds an entry back while its form is open or has unsaved changes. */
 export const isEntryHeld = ({ drafts, editedEntryId }, entry) =>
@@ -22,10 +23,12 @@ export const listKeptItems = (entry, draft) =>
 
 export const buildEditedEntry = (entry, draft) => {
   const memory = { ...entry.memory, ...draft.changes };
+  const items = [...listKeptItems(entry, draft), ...draft.items];
   return {
     ...entry,
-    memory: { ...memory, story: memory.story.trim() },
-    items: [...listKeptItems(entry, draft), ...draft.items],
+    childName: draft.childName ?? entry.childName,
+    memory: { ...memory, type: getMemoryType(items), story: memory.story.trim() },
+    items,
     unsentChanges: { ...entry.unsentChanges, ...draft.changes },
     failure: null,
   };

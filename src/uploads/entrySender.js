@@ -34,8 +34,10 @@ const sendWithAlbumFallback = async (sendRequest, body, signal) => {
  * highest count, and one update then sets the fields and the real count together.
  */
 const createEditedMemory = async ({ memory, items, unsentChanges }, signal) => {
-  const maxCount = memory.type === 'note' ? 0 : MAX_ITEMS_PER_MEMORY;
-  await sendWithAlbumFallback(createMemory, { ...memory, media_count: maxCount }, signal);
+  // A note cannot be created with that count. The update's count of 0 makes the row a note.
+  const type = memory.type === 'note' ? 'photo' : memory.type;
+  const unfinishedMemory = { ...memory, type, media_count: MAX_ITEMS_PER_MEMORY };
+  await sendWithAlbumFallback(createMemory, unfinishedMemory, signal);
   throwIfAborted(signal);
   const changes = { ...unsentChanges, media_count: items.length };
   return sendWithAlbumFallback((body) => updateMemory(memory.id, body), changes, signal);

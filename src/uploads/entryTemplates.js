@@ -3,7 +3,7 @@ import { FOLLOWER_VISIBILITY } from '../constants/visibility';
 import { resolveTakenOn } from './captureDate';
 import { groupItemsByDay } from './dayGroups';
 
-const getMemoryType = (items) => {
+export const getMemoryType = (items) => {
   if (items.length === 0) {
     return 'note';
   }

@@ -8,16 +8,22 @@ export const listKeptMedia = (memory, { removedMediaIds, items }) => {
   return memory.media.filter((item) => !draftIds.includes(item.id));
 };
 
-/** The server refuses to remove a memory's last item, so the queue removes it after an upload. */
-export const getReplacedMediaId = (memory, draft) =>
-  listKeptMedia(memory, draft).length === 0 ? (memory.media[0]?.id ?? null) : null;
+const removesEveryItem = (memory, draft) =>
+  memory.media.length > 0 && listKeptMedia(memory, draft).length === 0;
+
+/** A memory without a story must keep an item, so the queue removes the last one after an upload. */
+export const getReplacedMediaId = (memory, draft) => {
+  const hasStory = (draft.changes.story ?? memory.story).trim() !== '';
+  return removesEveryItem(memory, draft) && !hasStory ? memory.media[0].id : null;
+};
 
 /** Whether saving would show a removed item to new people until its replacement has uploaded. */
 export const exposesReplacedItem = (memory, draft) => {
   const currentRoles = VISIBILITIES[memory.visibility].roles;
   const nextRoles = VISIBILITIES[draft.changes.visibility ?? memory.visibility].roles;
   const isWidened = nextRoles.some((role) => !currentRoles.includes(role));
-  return isWidened && getReplacedMediaId(memory, draft) !== null;
+  const isMoved = 'child_id' in draft.changes;
+  return (isWidened || isMoved) && getReplacedMediaId(memory, draft) !== null;
 };
 
 /** Whether saving would overwrite a story that someone else wrote after this edit began. */
@@ -36,9 +42,16 @@ export const sendMemoryChanges = async (memory, draft) => {
     return memory;
   }
 
+  const storyChange = 'story' in draft.changes && {
+    story: draft.changes.story,
+    expected_story: draft.baseStory,
+  };
+  // The server removes the last item only if it already holds a story.
+  if (storyChange && removesEveryItem(memory, draft) && replacedMediaId === null) {
+    await updateMemory(memory.id, storyChange);
+  }
   for (const mediaId of mediaIds) {
     await deleteMediaItem(memory.id, mediaId);
   }
-  const precondition = 'story' in draft.changes && { expected_story: draft.baseStory };
-  return updateMemory(memory.id, { ...draft.changes, ...precondition });
+  return updateMemory(memory.id, { ...draft.changes, ...storyChange });
 };

@@ -45,7 +45,7 @@ const entrySchema = z.object({
   unsentChanges: memorySchema.partial().nullable(),
   childName: z.string(),
   items: z.array(itemSchema),
-  // The server keeps a memory's last item, so its removal waits until a new item is stored.
+  // A memory without a story keeps its last item, so the removal waits until a new item is stored.
   replacedMediaId: z.string().nullable(),
   failure: z.object({ code: z.string(), itemId: z.string().nullable() }).nullable(),
 });

@@ -205,8 +205,7 @@ export const createUploadQueue = (device, userId) => {
     const { memory, items, failure } = findEntry(entryId);
     const remainingItems = omitById(items, failure.itemId);
     await updateEntry(entryId, () => ({
-      // The server has already fixed the type of memory.id, so the note needs a new id.
-      memory: remainingItems.length > 0 ? memory : { ...memory, id: createUuid(), type: 'note' },
+      memory: remainingItems.length > 0 ? memory : { ...memory, type: 'note' },
       items: remainingItems,
       failure: null,
     }));

@@ -116,6 +116,44 @@ describe('the old audience never sees', () => {
 
     expect(listRows()).toMatchObject(EXPECTED_ROWS);
   });
+
+  test('an unfinished memory that becomes a note', async () => {
+    const entry = await enqueueMemory(queue, { story: 'Private', assets: [LEAF] });
+    await runWithLostResponses('create');
+    await editEntry(entry, { ...NARROWING, removedMediaIds: [entry.items[0].id] });
+
+    await runProcessor(device, queue);
+
+    expect(listRows()).toMatchObject(EXPECTED_ROWS);
+  });
+
+  test('an unfinished memory that moves to another child', async () => {
+    await editEntry(await enqueueHalfSentMemory(), { changes: { child_id: 'child-2' } });
+
+    await runProcessor(device, await openQueue(device));
+
+    expect(listRows()).toMatchObject([{ upload_state: 'ready', firstChildId: 'child-2' }]);
+  });
+});
+
+test('a retry does not undo a move that another phone made', async () => {
+  const entry = await enqueueHalfSentMemory();
+  await editEntry(entry, { changes: { story: 'Duck' } });
+  server.memories.get(entry.memory.id).child_id = 'child-2';
+
+  await runProcessor(device, queue);
+
+  expect(listRows()).toMatchObject([{ upload_state: 'ready', child_id: 'child-2' }]);
+});
+
+test('adds an item to a note that the server already holds', async () => {
+  const entry = await enqueueMemory(queue, { story: 'Duck' });
+  await runWithLostResponses('create');
+  await editEntry(entry, { assets: [DUCK] });
+
+  await runProcessor(device, queue);
+
+  expect(listServerMemories(server)).toMatchObject([{ story: 'Duck', contents: ['duck.jpg'] }]);
 });
 
 test('updates a note that the server already holds, without a duplicate', async () => {

@@ -7,10 +7,11 @@ import ItemsField from './ItemsField';
 import StoryField from './StoryField';
 import VisibilityRow from './VisibilityRow';
 
-/** The fields of a form that edits one memory of `child`. `children` go above the story. */
-const EditFields = ({ form, child, children }) => {
+/** The fields of a `useMemoryFields` form. `children` go above the story. */
+const EditFields = ({ form, children }) => {
   const today = useToday();
-  const { values, errors, changeField } = form;
+  const { values, errors, savedType, child, itemCount, changeField } = form;
+  const becomesNote = savedType !== 'note' && itemCount === 0 && !errors.items;
 
   const getFieldProps = (name) => ({
     value: values[name],
@@ -20,19 +21,18 @@ const EditFields = ({ form, child, children }) => {
   return (
     <>
       <DraftNotices form={form} />
-      {values.type !== 'note' && (
-        <ItemsField
-          type={values.type}
-          items={values.items}
-          itemCount={form.itemCount}
-          canAdd={child.can_add}
-          onPick={form.pickItems}
-          onRemove={form.removeItem}
-        />
-      )}
+      <ItemsField
+        type={savedType}
+        items={values.items}
+        itemCount={itemCount}
+        canAdd={child.can_add}
+        onPick={form.pickItems}
+        onRemove={form.removeItem}
+      />
       {children}
       <StoryField
-        type={values.type}
+        type={itemCount === 0 ? savedType : values.type}
+        hint={becomesNote && 'With only words, this becomes a note.'}
         value={values.story}
         error={errors.story}
         onChangeText={(story) => changeField('story', story)}

@@ -9,6 +9,7 @@ import {
 } from '../../constants/mediaSources';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import Button from '../Button';
 import OptionSheet from '../OptionSheet';
 import AddItemTile from './AddItemTile';
 import ItemTile from './ItemTile';
@@ -29,7 +30,10 @@ const ItemsField = ({ type, items, itemCount = items.length, canAdd = true, onPi
   const cellStyle = [styles.cell, isCompact ? styles.quarterWidth : styles.thirdWidth];
   const tileStyle = isCompact ? styles.compactTile : styles.tile;
 
-  if (canAdd && itemCount === 0) {
+  if (!canAdd && items.length === 0) {
+    return null;
+  }
+  if (itemCount === 0 && type !== 'note') {
     return (
       <View style={styles.sources}>
         {FIRST_SOURCES_BY_TYPE[type].map((mediaSource) => (
@@ -52,7 +56,18 @@ const ItemsField = ({ type, items, itemCount = items.length, canAdd = true, onPi
           <ItemTile item={item} index={index} onRemove={onRemove} style={tileStyle} />
         </View>
       ))}
-      {canAdd && itemCount < MAX_ITEMS_PER_MEMORY && (
+      {itemCount === 0 && (
+        <View style={[styles.cell, styles.fullWidth]}>
+          <Button
+            compact
+            variant="secondary"
+            icon="camera-plus-outline"
+            label="Add photos or videos"
+            onPress={sourceSheet.open}
+          />
+        </View>
+      )}
+      {canAdd && itemCount > 0 && itemCount < MAX_ITEMS_PER_MEMORY && (
         <View style={cellStyle}>
           <AddItemTile
             icon="camera-plus-outline"
@@ -90,6 +105,7 @@ const styles = StyleSheet.create({
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
   cell: { padding: 5 },
+  fullWidth: { width: '100%' },
   thirdWidth: { width: '33.33%' },
   quarterWidth: { width: '24.99%' },
   tile: { aspectRatio: 0.8, borderRadius: RADIUS.card },

@@ -41,7 +41,7 @@ const EditMemoryScreen = ({ navigation, route }) => {
   return (
     <QueueBoundary title={TITLE} leading="close" skeleton={<MemoryFormSkeleton />}>
       {entryChild ? (
-        <QueuedMemoryForm title={TITLE} entry={entry} child={entryChild} onSaved={handleSaved} />
+        <QueuedMemoryForm title={TITLE} entry={entry} onSaved={handleSaved} />
       ) : (
         <SentMemoryEditor memoryId={memoryId} onSaved={handleSaved} />
       )}

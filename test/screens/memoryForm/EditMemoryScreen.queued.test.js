@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import EditMemoryScreen from '../../../src/screens/memoryForm/EditMemoryScreen';
 import { listSendableEntries } from '../../../src/uploads/entryEdit';
 import { apiMock } from '../../support/apiMock';
+import { buildChild } from '../../support/builders/accounts';
 import { buildMemory } from '../../support/builders/memories';
 import { createFakeDevice } from '../../support/fakes';
 import { buildPickedPhoto, buildPickedVideo } from '../../support/fakes/media';
@@ -22,14 +23,14 @@ const PHOTOS = [buildPickedPhoto(), buildPickedPhoto()];
 let device;
 let queue;
 
-const renderQueuedMemory = async ({ assets, itemValues } = {}) => {
+const renderQueuedMemory = async ({ assets, itemValues, children } = {}) => {
   device = createFakeDevice();
   queue = await openSharedQueue(device);
   const entry = await enqueueMemory(queue, { story: 'Dcuk', assets });
   await queue.updateEntry(entry.id, ({ items }) => ({
     items: items.map((item) => ({ ...item, ...itemValues })),
   }));
-  await renderScreen(EditMemoryScreen, { device, params: { memoryId: entry.memory.id } });
+  await renderScreen(EditMemoryScreen, { device, children, params: { memoryId: entry.memory.id } });
   return entry;
 };
 
@@ -89,6 +90,38 @@ test('removes and adds items', async () => {
   await pickFromLibrary(device, [buildPickedVideo()]);
 
   expect(await saveChanges()).toMatchObject([{ items: [{ id: items[1].id }, { kind: 'video' }] }]);
+});
+
+test('moves the entry to another child', async () => {
+  await renderQueuedMemory({
+    children: [buildChild(), buildChild({ id: 'child-2', name: 'Leo' })],
+  });
+
+  await pressButton('Save to Mia');
+  await pressControl('radio', 'Leo');
+
+  expect(await saveChanges('Move and share with Leo’s Family')).toMatchObject([
+    { childName: 'Leo', memory: { child_id: 'child-2' } },
+  ]);
+});
+
+test('adding a photo to a note makes it a photo memory', async () => {
+  await renderQueuedMemory();
+
+  await pressButton('Add photos or videos');
+  await pickFromLibrary(device, [buildPickedPhoto()]);
+
+  expect(await saveChanges()).toMatchObject([
+    { memory: { type: 'photo' }, items: [{ kind: 'image' }] },
+  ]);
+});
+
+test('removing the last item makes it a note', async () => {
+  await renderQueuedMemory({ assets: [buildPickedPhoto()] });
+
+  await pressButton('Remove photo 1');
+
+  expect(await saveChanges()).toMatchObject([{ memory: { type: 'note' }, items: [] }]);
 });
 
 test('keeps an item that may have reached the server', async () => {

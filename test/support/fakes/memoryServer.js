@@ -6,13 +6,15 @@ const updateUploadState = (memory) => {
   if (memory.media.length >= memory.media_count && memory.upload_state !== 'ready') {
     memory.upload_state = 'ready';
     memory.firstVisibility = memory.visibility;
+    memory.firstChildId = memory.child_id;
+    memory.type = memory.media.length === 0 ? 'note' : memory.type;
   }
 };
 
 /**
  * Answers the upload routes as the API does, through `apiMock` and `device.uploader`.
  * A stored item's `content` is the uri that its file was picked from. A memory's
- * `firstVisibility` is the one with which it became ready.
+ * `firstVisibility` and `firstChildId` are those with which it became ready.
  *
  * Replace `intercept(request, respond)` to fail a request before or after it is committed.
  * `request.name` is 'create', 'update', 'get', 'upload' or 'delete'; a response is `[status, body]`.
@@ -44,7 +46,7 @@ export const startFakeMemoryServer = (device) => {
 
   const deleteItem = (memory, mediaId) => {
     const remainingMedia = memory.media.filter(({ id }) => id !== mediaId);
-    if (remainingMedia.length === 0) {
+    if (remainingMedia.length === 0 && memory.story === '') {
       return [409, { code: 'last_media_item' }];
     }
     memory.media = remainingMedia;
