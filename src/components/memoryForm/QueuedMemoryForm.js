@@ -22,7 +22,7 @@ const QueuedMemoryForm = ({ title, entry, onSaved }) => {
       <Notice
         icon="clock-outline"
         message={
-          hasSeveralChildren
+          hasSeveralChildren && !form.isMoved
             ? `${HOLD_MESSAGE} Changes are for ${form.child.name}’s album only.`
             : HOLD_MESSAGE
         }
