@@ -6,6 +6,7 @@ import MediaViewer from '../../components/memoryDetail/MediaViewer';
 import QueryBoundary from '../../components/QueryBoundary';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
+import UnavailableState from '../../components/UnavailableState';
 import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useMemoryQuery } from '../../hooks/useMemories';
 
@@ -14,10 +15,13 @@ const MediaViewerScreen = ({ navigation, route }) => {
   const memoryQuery = useMemoryQuery(memoryId);
   const isFocused = useIsFocused();
 
-  if (!memoryQuery.data) {
+  // An edit on another phone can make the memory a note while the viewer is open.
+  if (!memoryQuery.data || memoryQuery.data.media.length === 0) {
     return (
       <Screen offlineMessage={OFFLINE_MESSAGES.onlineOnly} leading="close">
-        <QueryBoundary query={memoryQuery} skeleton={<Skeleton style={styles.skeleton} />} />
+        <QueryBoundary query={memoryQuery} skeleton={<Skeleton style={styles.skeleton} />}>
+          {() => <UnavailableState message="This has been taken out of the memory." />}
+        </QueryBoundary>
       </Screen>
     );
   }

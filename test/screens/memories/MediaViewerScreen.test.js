@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { storeMemory } from '../../../src/hooks/memoryCache';
 import MediaViewerScreen from '../../../src/screens/memories/MediaViewerScreen';
@@ -24,6 +24,14 @@ test('Next moves from a photo to a playing video', async () => {
     uri: `${TEST_API_URL}${VIDEO.url}`,
     isActive: true,
   });
+});
+
+test('shows that the item is gone when the memory becomes a note', async () => {
+  await renderViewer(0);
+
+  await act(async () => storeMemory(buildMemory({ type: 'note', media: [] })));
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 test('Previous stops the video', async () => {
