@@ -19,7 +19,10 @@ const setColorScheme = async (page, colorScheme) => {
   await page.emulateMedia({ colorScheme });
   // The next frame reports the change to the app, which has rendered it by the following idle period.
   await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+      ),
   );
 };
 
