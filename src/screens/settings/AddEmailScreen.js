@@ -69,7 +69,7 @@ const AddEmailScreen = ({ navigation }) => {
     <AccountFormScreen
       illustration="permission"
       title="Add an email"
-      message="So you can still sign in if you lose your number. We’ll text you first, to check that it’s you."
+      message="A second way to sign in, in case you lose your number. We’ll text you first, to check that it’s you."
       submitLabel="Text me a code"
       mutation={requestMutation}
       onSubmit={submitForm}
