@@ -39,12 +39,8 @@ async def require_parent(db: AsyncSession, *, child_id: UUID) -> Membership:
     return membership
 
 
-def validate_can_add(membership: Membership) -> None:
-    if membership.role != Role.PARENT and not membership.can_add:
-        raise CannotAddError(f"the caller has can_add=false for child_id={membership.child_id}")
-
-
 async def require_can_add(db: AsyncSession, *, child_id: UUID) -> Membership:
     membership = await require_member(db, child_id=child_id)
-    validate_can_add(membership)
+    if membership.role != Role.PARENT and not membership.can_add:
+        raise CannotAddError(f"the caller has can_add=false for child_id={child_id}")
     return membership
