@@ -17,3 +17,9 @@ export const uploadMediaItem = (device, memoryId, { id, position, uri, onProgres
 export const deleteMediaItem = async (memoryId, mediaId) => {
   await apiClient.delete(`/memories/${memoryId}/media/${mediaId}`);
 };
+
+/** @returns {Promise<Schemas['PublishedMediaRead'][]>} */
+export const listPublishedMedia = async (mediaIds) => {
+  const response = await apiClient.post('/media-lookups', { media_ids: mediaIds });
+  return response.data.items;
+};

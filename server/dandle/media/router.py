@@ -8,10 +8,11 @@ from dandle.media import service
 from dandle.media.dependencies import DeletesFiles, Storage, UrlSigner
 from dandle.media.download_router import router as download_router
 from dandle.media.processing import store_image_or_video
-from dandle.media.schemas import MediaItemForm, MediaItemRead
+from dandle.media.schemas import MediaItemForm, MediaItemRead, MediaLookup, PublishedMediaRead
 from dandle.media.serialization import build_media_item_read
 from dandle.media.storage import parse_file_id
 from dandle.media.uploads import MAX_UPLOAD_REQUEST_BYTES, describe_upload_body, receive_upload
+from dandle.pagination import ItemList
 
 router = APIRouter(tags=["media"])
 router.include_router(download_router)
@@ -49,3 +50,11 @@ async def upload_media_item(
 async def delete_media_item(memory_id: UUID, media_id: UUID, db: UserDbSession) -> None:
     """Removing the last item makes the memory a note, and is refused if it has no story."""
     await service.delete_media_item(db, memory_id=memory_id, media_id=media_id)
+
+
+@router.post("/media-lookups")
+async def list_published_media(
+    payload: MediaLookup, db: UserDbSession
+) -> ItemList[PublishedMediaRead]:
+    """Returns those of `media_ids` whose memory is ready, not deleted and visible to the caller."""
+    return ItemList(items=await service.list_published_media(db, media_ids=payload.media_ids))

@@ -3,9 +3,11 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import BaseModel, Field
 
-from dandle.fields import OMITTED
+from dandle.fields import OMITTED, ReadModel
 from dandle.idempotency import CreateModel
 from dandle.media.models import MediaKind
+
+MAX_LOOKUP_ID_COUNT = 5000
 
 
 class UploadForm(BaseModel):
@@ -36,3 +38,12 @@ class MediaItemRead(CoverMediaRead):
     width: int
     height: int
     position: int
+
+
+class MediaLookup(BaseModel):
+    media_ids: list[UUID] = Field(max_length=MAX_LOOKUP_ID_COUNT)
+
+
+class PublishedMediaRead(ReadModel):
+    id: UUID
+    child_id: UUID

@@ -1,4 +1,4 @@
-"""Adds media items to a memory and removes them."""
+"""Adds, finds and removes the media items of memories."""
 
 from uuid import UUID
 
@@ -9,8 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dandle.errors import ForbiddenError
 from dandle.media.models import MediaItem, MediaKind
 from dandle.media.processing import StoredMedia
+from dandle.media.schemas import PublishedMediaRead
 from dandle.memberships.access import require_can_add
 from dandle.memories.access import lock_editable_memory
+from dandle.memories.models import IS_PUBLISHED, Memory
 from dandle.memories.upload_state import reconcile_with_media_items
 
 NEXT_POSITION = (
@@ -41,6 +43,17 @@ async def get_media_item(db: AsyncSession, *, media_id: UUID) -> MediaItem:
     if media_item is None:
         raise ForbiddenError(f"media_id={media_id} is not visible to the caller")
     return media_item
+
+
+async def list_published_media(
+    db: AsyncSession, *, media_ids: list[UUID]
+) -> list[PublishedMediaRead]:
+    rows = await db.execute(
+        select(MediaItem.id, Memory.child_id)
+        .join_from(MediaItem, Memory)
+        .where(MediaItem.id.in_(media_ids), IS_PUBLISHED)
+    )
+    return [PublishedMediaRead.model_validate(row) for row in rows]
 
 
 async def add_media_item(

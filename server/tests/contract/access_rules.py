@@ -126,6 +126,7 @@ MEMORY_SAMPLES = {
     "DELETE /deleted-memories/{memory_id}": Sample(PARENTS, path_values=DELETED_MEMORY),
     "POST /memories/{memory_id}/media": Sample(PARENTS, upload_fields=MEDIA_FIELDS),
     "DELETE /memories/{memory_id}/media/{media_id}": Sample(PARENTS),
+    "POST /media-lookups": Sample(SIGNED_IN, {"media_ids": [MEDIA_FIELDS["id"]]}),
     "GET /media/{media_id}": MEDIA_DOWNLOAD,
     "GET /media/{media_id}/thumbnail": MEDIA_DOWNLOAD,
     "GET /children/{child_id}/albums": Sample(MEMBERS),
