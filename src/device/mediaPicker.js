@@ -15,9 +15,13 @@ const MEDIA_TYPE_BY_KIND = { image: 'images', video: 'videos' };
  * @property {string | null} fingerprint Equal for two picks of the same library item.
  */
 
-// assetId can be null on both platforms, and File.md5 reads the file on the JavaScript thread.
-const getFingerprint = ({ fileName, fileSize }) =>
-  fileName && fileSize ? `${fileName}:${fileSize}` : null;
+// assetId can be null on both platforms and outlasts an edit, and File.md5 reads the file on the
+// JavaScript thread. A name and a size alone can be equal for two different photos.
+const getFingerprint = ({ assetId, fileName, fileSize, exif, duration }) => {
+  const dateOrDuration = exif?.DateTimeOriginal || duration;
+  const isIdentifiable = fileSize && (assetId || (fileName && dateOrDuration));
+  return isIdentifiable ? [assetId, fileName, fileSize, dateOrDuration].join('|') : null;
+};
 
 /** @returns {PickedAsset[]} empty for a cancelled, failed or missing result */
 const getPickedAssets = (result) =>

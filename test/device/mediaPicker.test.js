@@ -92,14 +92,38 @@ test.each([
   expect(await mediaPicker.getPendingAssets()).toHaveLength(expectedCount);
 });
 
-test.each([
-  ['IMG_0001.heic', 880703, 'IMG_0001.heic:880703'],
-  [null, 880703, null],
-  ['IMG_0001.heic', null, null],
-])('fileName=%p and fileSize=%p give fingerprint=%p', async (fileName, fileSize, fingerprint) => {
-  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
-    assets: [{ ...PHOTO, fileName, fileSize }],
+describe('fingerprint', () => {
+  const FILE = { fileName: 'IMG_0001', fileSize: 880703, assetId: null };
+
+  const pickFingerprints = async (...assets) => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+      assets: assets.map((asset) => ({ ...FILE, ...asset })),
+    });
+    return (await pickFromLibrary()).map(({ fingerprint }) => fingerprint);
+  };
+
+  test('is equal for two picks of one item', async () => {
+    const fingerprints = await pickFingerprints(PHOTO, { ...PHOTO, uri: 'file:///copy.heic' });
+
+    expect(fingerprints).toEqual([expect.any(String), fingerprints[0]]);
   });
 
-  expect(await pickFromLibrary()).toMatchObject([{ fingerprint }]);
+  test.each([
+    ['asset id', { ...PHOTO, assetId: 'A' }, { assetId: 'B' }],
+    ['size, as after an edit', { ...PHOTO, assetId: 'A' }, { fileSize: 5 }],
+    ['EXIF date', PHOTO, { exif: { DateTimeOriginal: '2024:03:01 10:00:00' } }],
+    ['duration', VIDEO, { duration: 5000 }],
+  ])('differs with the %s', async (_description, asset, changes) => {
+    const [first, second] = await pickFingerprints(asset, { ...asset, ...changes });
+
+    expect(first).not.toBe(second);
+  });
+
+  test.each([
+    ['only a name and a size', { exif: null }],
+    ['no size', { assetId: 'A', fileSize: null }],
+    ['no name or asset id', { fileName: null }],
+  ])('is null with %s', async (_description, changes) => {
+    expect(await pickFingerprints({ ...PHOTO, ...changes })).toEqual([null]);
+  });
 });
