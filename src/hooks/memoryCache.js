@@ -1,6 +1,8 @@
 import { queryClient } from '../api/queryClient';
 import { throttleInvalidation } from '../api/throttleInvalidation';
 import { getMemory } from '../services/memoryService';
+import { refreshCommentDraftChild } from '../stores/commentDraftStore';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { listTiles, removeTile, upsertTile } from '../utils/tilePages';
 import { matchesFilters, toTile } from '../utils/tiles';
 import { albumKeys } from './useAlbums';
@@ -41,6 +43,7 @@ export const findCachedTile = (memoryId) =>
 /** Writes a MemoryRead to its detail query and to its tile in every cached list. */
 export const storeMemory = (memory) => {
   queryClient.setQueryData(memoryKeys.detail(memory.id), memory);
+  refreshCommentDraftChild(memory).catch(showStorageErrorToast);
   if (memory.upload_state !== 'ready') {
     return;
   }

@@ -6,6 +6,8 @@ import {
   listMonthCounts,
   listOnThisDayMemories,
 } from '../services/memoryService';
+import { refreshCommentDraftChild } from '../stores/commentDraftStore';
+import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { childKeys } from './useChildren';
 
 export const memoryKeys = {
@@ -24,10 +26,16 @@ export const memoryKeys = {
   likers: (memoryId) => [...memoryKeys.detail(memoryId), 'likers'],
 };
 
+const fetchMemory = async (memoryId) => {
+  const memory = await getMemory(memoryId);
+  refreshCommentDraftChild(memory).catch(showStorageErrorToast);
+  return memory;
+};
+
 export const useMemoryQuery = (memoryId) =>
   useQuery({
     queryKey: memoryKeys.detail(memoryId),
-    queryFn: () => getMemory(memoryId),
+    queryFn: () => fetchMemory(memoryId),
     meta: { persist: true },
   });
 

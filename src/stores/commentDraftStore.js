@@ -40,3 +40,13 @@ export const setCommentDraftId = (key, commentId) =>
   updateDrafts((drafts) =>
     drafts.map((draft) => (hasKey(draft, key) ? { ...draft, commentId } : draft)),
   );
+
+/** Gives the drafts on `memory` its current child, which a move changes. */
+export const refreshCommentDraftChild = async (memory) => {
+  const isStale = (draft) => draft.memoryId === memory.id && draft.childId !== memory.child_id;
+  if (useCommentDraftStore.getState().drafts.some(isStale)) {
+    await updateDrafts((drafts) =>
+      drafts.map((draft) => (isStale(draft) ? { ...draft, childId: memory.child_id } : draft)),
+    );
+  }
+};

@@ -3,11 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { refreshMemory } from '../../../src/hooks/memoryCache';
 import { apiMock, getRequestBodies } from '../../support/apiMock';
 import { killApp } from '../../support/appLifecycle';
-import { buildComment } from '../../support/builders/memories';
+import { buildComment, buildMemory } from '../../support/builders/memories';
 import { listStoredDrafts, writeCommentDraft } from '../../support/drafts';
 import { fillField, pressButton } from '../../support/interactions';
 import {
   COMMENTS_PATH,
+  MEMORY_PATH,
   mockComments,
   renderMemoryDetail,
   sendComment,
@@ -36,6 +37,24 @@ test('going back keeps an unsent comment', async () => {
 
   await waitUntilClosed();
   expect(listStoredDrafts()).toMatchObject([{ childId: 'child-1', text: 'Half a thought' }]);
+});
+
+describe('a draft follows its memory to another child', () => {
+  beforeEach(() => writeCommentDraft({ childId: 'previous-child' }));
+
+  test('when the memory is opened', async () => {
+    await renderMemoryDetail({ child_id: 'child-1' });
+
+    expect(listStoredDrafts()).toMatchObject([{ childId: 'child-1' }]);
+  });
+
+  test('on a live update', async () => {
+    apiMock.onGet(MEMORY_PATH).reply(200, buildMemory({ child_id: 'child-1' }));
+
+    await refreshMemory({ memoryId: 'memory-1', childId: 'child-1' });
+
+    expect(listStoredDrafts()).toMatchObject([{ childId: 'child-1' }]);
+  });
 });
 
 test.each([{ userId: 'user-2' }, { memoryId: 'memory-2' }])(
