@@ -157,6 +157,28 @@ test('a draft and its photo survive an expired session and a restart', async ({ 
   await expect(getButton(page, TILE_NAME)).toBeVisible();
 });
 
+test('an import adds a photo again once another phone has deleted its memory', async ({
+  openApp,
+}) => {
+  const junePhoto = await getSamplePhoto({ captured_at: '2024-06-01T09:00:00' });
+  const page = await openApp(parent);
+  await saveNewMemory(page, { files: [photo] });
+  await expectStoredMemories(parent, child, [{ taken_on: '2024-05-10' }]);
+  await expect(page.getByText('Uploading 1 memory')).toBeHidden();
+  await openScreen(page, 'Settings', 'Import from camera roll');
+  await chooseFiles(page, [photo, junePhoto]);
+  await page.getByText('You’ve added 1 of these before').waitFor();
+
+  const { items } = await callApi(parent, 'GET', `/children/${child.id}/memories`);
+  await callApi(parent, 'DELETE', `/memories/${items[0].id}`);
+  await pressSave(page);
+
+  await expectStoredMemories(parent, child, [
+    { taken_on: '2024-06-01' },
+    { taken_on: '2024-05-10' },
+  ]);
+});
+
 test('an import is grouped by day and finishes after a restart', async ({ openApp }) => {
   const eveningPhoto = await getSamplePhoto({ captured_at: '2024-05-10T19:00:00' });
   const junePhoto = await getSamplePhoto({ captured_at: '2024-06-01T09:00:00' });

@@ -16,7 +16,6 @@ import {
   getButton,
   openScreen,
   pressButton,
-  runSteps,
 } from '../support/controls';
 import { LONG_CHILD_NAME, setCanAdd } from '../support/families';
 import { test } from '../support/fixtures';
@@ -151,7 +150,12 @@ test('Edit Memory before the upload', async ({ openApp }) => {
   await captureWithText(page, '2 of 20', 'edit-memory-queued');
 
   await fillField(page, 'Story', 'It was an oak leaf.');
-  await runSteps(page, ['Close', 'Keep as a draft', '1 draft to finish']);
+  await pressButton(page, 'Close');
+  await captureWithText(page, 'upload on hold', 'edit-memory-queued-leaving');
+  await pressButton(page, 'Keep as a draft');
+  await page.getByText('Finish this later?').waitFor({ state: 'detached' });
+  await captureWithText(page, 'On hold', 'timeline-upload-on-hold');
+  await pressButton(page, '1 draft to finish');
   await captureWithText(page, 'Being edited', 'uploads-being-edited');
 });
 

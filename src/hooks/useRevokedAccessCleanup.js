@@ -5,6 +5,7 @@ import { queryClient } from '../api/queryClient';
 import { useDevice } from '../context/DeviceContext';
 import { dismissRevokedAlerts } from '../push/alerts';
 import { redactOrphanedAnswerDrafts } from '../stores/answerDraftStore';
+import { pruneHistory } from '../uploads/importHistory';
 import { showStorageErrorToast } from '../uploads/showStorageErrorToast';
 import { childKeys, useChildrenQuery } from './useChildren';
 import { useCurrentUser } from './useUser';
@@ -59,6 +60,7 @@ export const useRevokedAccessCleanup = () => {
   useEffect(() => {
     if (isListCurrent) {
       redactOrphanedAnswerDrafts({ userId, children }).catch(showStorageErrorToast);
+      pruneHistory(userId, children).catch(showStorageErrorToast);
     }
   }, [isListCurrent, userId, children]);
 };

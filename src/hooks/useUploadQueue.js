@@ -21,10 +21,10 @@ export const useQueueState = (selector) => useStore(useUploadQueue().store, sele
 export const useQueuedMemories = (childId) => {
   const { files } = useDevice();
   return useQueueState(
-    useShallow(({ entries, activeEntryId }) =>
-      entries
+    useShallow((state) =>
+      state.entries
         .filter((entry) => entry.action === 'create' && entry.memory.child_id === childId)
-        .map((entry) => getQueuedTile(files, entry, activeEntryId)),
+        .map((entry) => getQueuedTile(files, state, entry)),
     ),
   );
 };

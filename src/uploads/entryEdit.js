@@ -1,5 +1,6 @@
 // An unsent memory is edited through the same draft as a sent one, so the draft stays valid if the
 // upload ends first.
+import { mergeTexts } from '../utils/text';
 import { FORM_KEYS, hasDraftContent } from './drafts';
 import { getMemoryType } from './entryTemplates';
 
@@ -30,6 +31,21 @@ export const buildEditedEntry = (entry, draft) => {
     memory: { ...memory, type: getMemoryType(items), story: memory.story.trim() },
     items,
     unsentChanges: { ...entry.unsentChanges, ...draft.changes },
+    replacedStories: [...new Set([...entry.replacedStories, entry.memory.story])],
     failure: null,
+  };
+};
+
+/** Whether sending the entry's edit would overwrite a `serverStory` that someone else wrote. */
+export const overwritesStory = ({ memory, unsentChanges, replacedStories }, serverStory) =>
+  'story' in unsentChanges && ![memory.story, ...replacedStories].includes(serverStory);
+
+/** Returns the changes with which an entry keeps both `serverStory` and its own story. */
+export const buildStoryMerge = ({ memory, unsentChanges, replacedStories }, serverStory) => {
+  const story = mergeTexts(serverStory, memory.story);
+  return {
+    memory: { ...memory, story },
+    unsentChanges: { ...unsentChanges, story },
+    replacedStories: [...replacedStories, serverStory],
   };
 };

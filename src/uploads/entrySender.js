@@ -3,6 +3,7 @@ import { deleteMediaItem, uploadMediaItem } from '../services/mediaService';
 import { createMemory, getMemory, updateMemory } from '../services/memoryService';
 import { getFullSizeCacheKey, getThumbnailCacheKey } from '../utils/imageCacheKeys';
 import { compressItem } from './compressItem';
+import { buildStoryMerge, overwritesStory } from './entryEdit';
 import { attributeToItem } from './failures';
 
 // The part of an item's progress that compression takes; uploading takes the rest.
@@ -28,18 +29,34 @@ const sendWithAlbumFallback = async (sendRequest, body, signal) => {
   }
 };
 
+/** Returns the fields to update. A merge is stored first, so that a retry does not merge again. */
+const prepareChanges = async (queue, entry, serverStory) => {
+  let { unsentChanges } = entry;
+  if (overwritesStory(entry, serverStory)) {
+    const merge = buildStoryMerge(entry, serverStory);
+    await queue.updateEntry(entry.id, () => merge);
+    unsentChanges = merge.unsentChanges;
+  }
+  return 'story' in unsentChanges
+    ? { ...unsentChanges, expected_story: serverStory }
+    : unsentChanges;
+};
+
 /**
  * An earlier attempt may have created the row, and a repeated create changes none of its fields but
  * can lower its media_count, which could publish it to the old audience. So the create sends the
  * highest count, and one update then sets the fields and the real count together.
  */
-const createEditedMemory = async ({ memory, items, unsentChanges }, signal) => {
+const createEditedMemory = async (queue, entry, signal) => {
+  const { memory, items } = entry;
   // A note cannot be created with that count. The update's count of 0 makes the row a note.
   const type = memory.type === 'note' ? 'photo' : memory.type;
   const unfinishedMemory = { ...memory, type, media_count: MAX_ITEMS_PER_MEMORY };
-  await sendWithAlbumFallback(createMemory, unfinishedMemory, signal);
+  const row = await sendWithAlbumFallback(createMemory, unfinishedMemory, signal);
   throwIfAborted(signal);
-  const changes = { ...unsentChanges, media_count: items.length };
+  const fields = await prepareChanges(queue, entry, row.story);
+  throwIfAborted(signal);
+  const changes = { ...fields, media_count: items.length };
   return sendWithAlbumFallback((body) => updateMemory(memory.id, body), changes, signal);
 };
 
@@ -52,9 +69,9 @@ const prepareMemory = async (queue, entry, signal) => {
     const body = { ...entry.memory, media_count: entry.items.length };
     return sendWithAlbumFallback(createMemory, body, signal);
   }
-  const memory = await createEditedMemory(entry, signal);
+  const memory = await createEditedMemory(queue, entry, signal);
   throwIfAborted(signal);
-  await queue.updateEntry(entry.id, () => ({ unsentChanges: null }));
+  await queue.updateEntry(entry.id, () => ({ unsentChanges: null, replacedStories: [] }));
   return memory;
 };
 
@@ -86,6 +103,10 @@ export const createEntrySender = ({ device, queue, onSent }) => {
       items: items.map((other) => (other.id === item.id ? { ...other, ...changes } : other)),
     }));
 
+  // A full disk must not stop the upload, which frees space.
+  const markMayBePublished = (entry) =>
+    queue.updateEntry(entry.id, () => ({ mayBePublished: true })).catch(() => {});
+
   /** Keeps the compressed file, so that a retry does not encode a video again. */
   const storeCompressedFile = async (entry, item, { signal, onProgress }) => {
     const uri = await compressItem(device, item, onProgress);
@@ -106,6 +127,9 @@ export const createEntrySender = ({ device, queue, onSent }) => {
         signal,
         onProgress: (fraction) => onProgress(fraction * compressionFraction),
       }));
+    if (item === entry.items.at(-1)) {
+      await markMayBePublished(entry);
+    }
     throwIfAborted(signal);
     await uploadMediaItem(device, entry.memory.id, {
       id: item.id,
@@ -123,6 +147,11 @@ export const createEntrySender = ({ device, queue, onSent }) => {
   };
 
   return async (entry, { signal, onProgress }) => {
+    // With no item left to upload, as for a note, the first requests make the memory ready.
+    if (entry.items.every((item) => item.compressedPath !== null)) {
+      await markMayBePublished(entry);
+      throwIfAborted(signal);
+    }
     const memory = await prepareMemory(queue, entry, signal);
     let position = getNextPosition(memory);
 

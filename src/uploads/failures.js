@@ -18,7 +18,9 @@ export const attributeToItem = (error, itemId) =>
     ? new ItemError({ itemId, code: error.code, status: error.status, cause: error })
     : error;
 
-export const isPermanentFailure = (error) => PERMANENT_STATUSES.includes(error.status);
+// After story_changed, the next attempt merges the two stories.
+export const isPermanentFailure = (error) =>
+  PERMANENT_STATUSES.includes(error.status) && error.code !== 'story_changed';
 
 export const hasFailedInOutage = (entry) => OUTAGE_CODES.includes(entry.failure?.code);
 

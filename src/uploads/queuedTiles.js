@@ -1,13 +1,17 @@
+import { isEntryHeld } from './entryEdit';
 import { getPreviewUri } from './itemFiles';
 
 // Sending an item replaces its entry but not `entry.memory`.
 const tilesByMemory = new WeakMap();
 
-export const getUploadState = (entry, activeEntryId) => {
+export const getUploadState = (queueState, entry) => {
+  if (isEntryHeld(queueState, entry)) {
+    return 'held';
+  }
   if (entry.failure) {
     return 'failed';
   }
-  return entry.id === activeEntryId ? 'uploading' : 'pending';
+  return entry.id === queueState.activeEntryId ? 'uploading' : 'pending';
 };
 
 const buildCoverMedia = (files, item) => ({
@@ -18,9 +22,9 @@ const buildCoverMedia = (files, item) => ({
 });
 
 /** Returns the grid tile of an entry: the same object for as long as it looks the same. */
-export const getQueuedTile = (files, entry, activeEntryId) => {
+export const getQueuedTile = (files, queueState, entry) => {
   const { memory, items } = entry;
-  const uploadState = getUploadState(entry, activeEntryId);
+  const uploadState = getUploadState(queueState, entry);
   const cachedTile = tilesByMemory.get(memory);
   if (cachedTile?.upload_state !== uploadState || cachedTile.media_count !== items.length) {
     tilesByMemory.set(memory, {

@@ -43,6 +43,10 @@ const entrySchema = z.object({
   memory: memorySchema,
   // The fields of an edit that the server's row, if there is one, may lack. null without an edit.
   unsentChanges: memorySchema.partial().nullable(),
+  // The stories that `unsentChanges` may overwrite. Any other story in the row is someone else's.
+  replacedStories: z.array(z.string()),
+  // Set before the first request that can make the memory ready, because its response can be lost.
+  mayBePublished: z.boolean(),
   childName: z.string(),
   items: z.array(itemSchema),
   // A memory without a story keeps its last item, so the removal waits until a new item is stored.
@@ -50,13 +54,9 @@ const entrySchema = z.object({
   failure: z.object({ code: z.string(), itemId: z.string().nullable() }).nullable(),
 });
 
-// The items that this phone has sent for the child `id`, oldest first.
-const historySchema = z.object({ id: z.string(), fingerprints: z.array(z.string()) });
-
 const recordSchema = z.union([
   z.object({ version: z.literal(FORMAT_VERSION), draft: draftSchema }),
   z.object({ version: z.literal(FORMAT_VERSION), entry: entrySchema }),
-  z.object({ version: z.literal(FORMAT_VERSION), history: historySchema }),
 ]);
 
 const getKeyPrefix = (userId) => `dandle.uploads.${userId}.`;
@@ -81,16 +81,15 @@ export const readRecords = async (userId) => {
     entries: records
       .flatMap((record) => record.entry ?? [])
       .sort((first, second) => first.queuedAt.localeCompare(second.queuedAt)),
-    histories: records.flatMap((record) => record.history ?? []),
     unreadableRecordCount: pairs.length - records.length,
   };
 };
 
-/** @param {({ draft } | { entry } | { history })[]} records written in one transaction */
+/** @param {({ draft } | { entry })[]} records written in one transaction */
 export const writeRecords = (userId, records) =>
   AsyncStorage.multiSet(
     records.map((record) => [
-      getKeyPrefix(userId) + (record.draft ?? record.entry ?? record.history).id,
+      getKeyPrefix(userId) + (record.draft ?? record.entry).id,
       JSON.stringify({ version: FORMAT_VERSION, ...record }),
     ]),
   );

@@ -1,16 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
 import { buildEditedEntry } from './entryEdit';
+import { appendToHistory, pruneHistory } from './importHistory';
 import { createItemFiles } from './itemFiles';
 import { readRecords, removeAllRecords, removeRecord, writeRecords } from './recordStorage';
-import { extendHistory } from './uploadHistory';
 
 const INITIAL_STATE = {
   isOpen: false,
   openError: null,
   drafts: [],
   entries: [],
-  histories: [],
   unreadableRecordCount: 0,
   // The fields below are not persisted.
   editedEntryId: null,
@@ -113,6 +112,8 @@ export const createUploadQueue = (device, userId) => {
       queuedAt: new Date(startTime + index).toISOString(),
       memory: { id: createUuid(), ...template.memory },
       unsentChanges: null,
+      replacedStories: [],
+      mayBePublished: false,
       items: itemLists[index],
       failure: null,
     }));
@@ -185,16 +186,10 @@ export const createUploadQueue = (device, userId) => {
       await itemFiles.deleteItems(entry.items);
     });
 
-  /** Removes an entry that the server holds in full, and adds its items to the child's history. */
+  /** Removes an entry that the server holds in full, and adds its items to the import history. */
   const completeEntry = async (entry) => {
-    await runExclusively(async () => {
-      const history = extendHistory(store.getState().histories, entry);
-      store.setState(({ histories }) => ({
-        histories: [...omitById(histories, history.id), history],
-      }));
-      // A full disk must not keep the entry, whose removal frees space.
-      await writeRecords(userId, [{ history }]).catch(() => {});
-    });
+    // A full disk must not keep the entry, whose removal frees space.
+    await runExclusively(() => appendToHistory(userId, entry)).catch(() => {});
     await removeEntry(entry.id);
   };
 
@@ -215,11 +210,13 @@ export const createUploadQueue = (device, userId) => {
   const erase = () =>
     runExclusively(async () => {
       await removeAllRecords(userId);
-      store.setState({ drafts: [], entries: [], histories: [], unreadableRecordCount: 0 });
+      store.setState({ drafts: [], entries: [], unreadableRecordCount: 0 });
       await itemFiles.deleteOrphans(await itemFiles.listStoredPaths(), []);
+      await pruneHistory(userId, []);
     });
 
   return {
+    userId,
     store,
     itemFiles,
     open,

@@ -10,6 +10,7 @@ import {
 const TYPE_LABELS = { photo: 'Photo', video: 'Video', note: 'Note' };
 const UPLOAD_STATE_LABELS = {
   pending: 'waiting to upload',
+  held: 'upload on hold until you finish editing',
   uploading: 'uploading',
   failed: 'upload failed',
 };

@@ -4,6 +4,7 @@ import { apiClient } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
 import { childKeys, refreshChildren } from '../../src/hooks/useChildren';
 import { useRevokedAccessCleanup } from '../../src/hooks/useRevokedAccessCleanup';
+import { appendToHistory, findSentFingerprints } from '../../src/uploads/importHistory';
 import { apiMock } from '../support/apiMock';
 import { buildChild } from '../support/builders/accounts';
 import { listStoredDrafts, writeAnswerDraft } from '../support/drafts';
@@ -54,6 +55,16 @@ test('removal dismisses only the alerts about that child', async () => {
   const device = await changeAccess([ownChild]);
 
   expect(device.notifications.shown).toMatchObject([{ id: 'own-alert' }]);
+});
+
+test('removal erases only the import history of that child', async () => {
+  const buildEntry = (id) => ({ memory: { child_id: id }, items: [{ id, fingerprint: 'leaf' }] });
+  await appendToHistory('user-1', buildEntry('own'));
+  await appendToHistory('user-1', buildEntry('followed'));
+
+  await changeAccess([ownChild]);
+
+  expect(await findSentFingerprints('user-1', ['leaf'])).toEqual(new Map([['own', 'leaf']]));
 });
 
 test('a role change drops the queries of that child', async () => {

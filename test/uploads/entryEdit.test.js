@@ -167,6 +167,75 @@ test('updates a note that the server already holds, without a duplicate', async 
   expect(listRows()).toMatchObject([{ story: 'Duck', visibility: 'parents' }]);
 });
 
+describe('an edited story of a memory that the server already holds', () => {
+  let entry;
+  let row;
+
+  beforeEach(async () => {
+    entry = await enqueueMemory(queue, { story: 'Dcuk' });
+    await runWithLostResponses('create');
+    await editEntry(entry, { changes: { story: 'Duck' } });
+    row = server.memories.get(entry.memory.id);
+  });
+
+  test('is merged with a co-parent’s story', async () => {
+    row.story = 'At the pond';
+
+    await runProcessor(device, await openQueue(device));
+
+    expect(row.story).toBe('At the pond\n\nDuck');
+  });
+
+  test('is merged with a story that is saved just before the update', async () => {
+    const { intercept } = server;
+    server.intercept = async ({ name }, respond) => {
+      if (name === 'update') {
+        row.story = 'At the pond';
+        server.intercept = intercept;
+      }
+      return respond();
+    };
+
+    await runProcessor(device, queue);
+
+    expect(row.story).toBe('At the pond\n\nDuck');
+  });
+
+  test('is merged only once when the update is repeated', async () => {
+    row.story = 'At the pond';
+
+    await runWithLostResponses('update');
+
+    expect(row.story).toBe('At the pond\n\nDuck');
+  });
+
+  test('replaces the user’s own unacknowledged edit', async () => {
+    await runWithLostResponses('update');
+    await editEntry(entry, { changes: { story: 'Goose' } });
+
+    await runProcessor(device, await openQueue(device));
+
+    expect(row.story).toBe('Goose');
+  });
+});
+
+test.each([
+  [0, 'create', true],
+  [1, 'create', false],
+  [1, 'upload', true],
+  [2, 'upload', false],
+])(
+  'an entry of %i items whose %s request times out has mayBePublished=%s',
+  async (itemCount, requestName, mayBePublished) => {
+    await enqueueMemory(queue, { story: 'Duck', assets: Array(itemCount).fill(LEAF) });
+    server.intercept = async ({ name }, respond) => (name === requestName ? [504] : respond());
+
+    await runProcessor(device, queue);
+
+    expect(listEntries(await openQueue(device))).toMatchObject([{ mayBePublished }]);
+  },
+);
+
 test('a retry does not repeat changes that the server has acknowledged', async () => {
   await editEntry(await enqueueMemory(queue, { assets: [LEAF] }), NARROWING);
 

@@ -9,10 +9,16 @@ import ProgressBar from '../ProgressBar';
 import Touchable from '../Touchable';
 
 const PENDING_MARKS = [{ icon: 'clock-outline', text: 'Pending' }];
+const HELD_MARKS = [{ icon: 'pencil-outline', text: 'On hold' }];
 
 const PendingMark = () => {
   const styles = useThemedStyles(createStyles);
-  return <MediaPill marks={PENDING_MARKS} style={styles.pending} />;
+  return <MediaPill marks={PENDING_MARKS} style={styles.pill} />;
+};
+
+const HeldMark = () => {
+  const styles = useThemedStyles(createStyles);
+  return <MediaPill marks={HELD_MARKS} style={styles.pill} />;
 };
 
 const UploadProgress = ({ memoryId }) => {
@@ -42,7 +48,12 @@ const RetryButton = ({ memoryId }) => {
   );
 };
 
-const STATE_COMPONENTS = { pending: PendingMark, uploading: UploadProgress, failed: RetryButton };
+const STATE_COMPONENTS = {
+  pending: PendingMark,
+  held: HeldMark,
+  uploading: UploadProgress,
+  failed: RetryButton,
+};
 
 /** The state of a queued memory, centred on its tile. It fits between the smallest tile's marks. */
 const UploadOverlay = ({ tile }) => {
@@ -59,7 +70,7 @@ const UploadOverlay = ({ tile }) => {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-    pending: { position: 'relative', minHeight: 28, paddingHorizontal: 10 },
+    pill: { position: 'relative', minHeight: 28, paddingHorizontal: 10 },
     progress: {
       width: 84,
       height: 28,

@@ -9,6 +9,9 @@ import ProgressBar from '../ProgressBar';
 import Screen from '../Screen';
 import DeleteCameraItemSheet from './DeleteCameraItemSheet';
 
+const DEFAULT_LEAVE_MESSAGE =
+  'A draft stays on this phone until you come back. Discarding it loses what you’ve written, and anything you took with the camera here.';
+
 const getSaveErrorMessage = (error) =>
   error instanceof ApiError ? getErrorMessage(error) : PHONE_STORAGE_ERROR_MESSAGE;
 
@@ -46,6 +49,7 @@ const DraftScreen = ({
   form,
   saveLabel,
   validationMessage,
+  leaveMessage = DEFAULT_LEAVE_MESSAGE,
   onSave = form.submitDraft,
   showFooter = true,
   children,
@@ -79,7 +83,7 @@ const DraftScreen = ({
       <ConfirmSheet
         {...leaveSheetProps}
         title="Finish this later?"
-        message="A draft stays on this phone until you come back. Discarding it loses what you’ve written, and anything you took with the camera here."
+        message={leaveMessage}
         confirmVariant="dangerTonal"
         onConfirm={handleDiscard}
       >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_ITEMS_PER_IMPORT } from '../../constants/media';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { listReviewGroups } from '../../uploads/dayGroups';
 import { formatMemoryCount, formatNameList } from '../../utils/counts';
 import { formatItemCounts } from '../../utils/uploadMessages';
@@ -16,6 +17,7 @@ import DraftNotices from './DraftNotices';
 
 /** The picked items of Import by day, grouped into the memories that they will become. */
 const ImportReview = ({ form, listRef, onAddMore }) => {
+  const isLargeText = useIsLargeText();
   const { draft, itemsToSave, addedItemCount } = form;
   const groups = listReviewGroups(itemsToSave);
   const childNames = formatNameList(form.chosenChildren.map((child) => child.name));
@@ -45,8 +47,8 @@ const ImportReview = ({ form, listRef, onAddMore }) => {
             </ListCard>
           )}
           <DestinationCard form={form} />
-          <View style={styles.summary}>
-            <View style={styles.counts}>
+          <View testID="import-summary" style={[styles.summary, !isLargeText && styles.summaryRow]}>
+            <View style={!isLargeText && styles.counts}>
               <AppText role="heading" variant="titleSmall">
                 {isEmpty ? 'Nothing new' : formatMemoryCount(groups.length)}
               </AppText>
@@ -56,7 +58,7 @@ const ImportReview = ({ form, listRef, onAddMore }) => {
                   : `${summary}. Tap one to change its day.`}
               </AppText>
             </View>
-            {draft.items.length < MAX_ITEMS_PER_IMPORT && (
+            {itemsToSave.length < MAX_ITEMS_PER_IMPORT && (
               <Button compact variant="tonal" icon="plus" label="Add more" onPress={onAddMore} />
             )}
           </View>
@@ -74,7 +76,8 @@ const ImportReview = ({ form, listRef, onAddMore }) => {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xs },
+  summary: { gap: SPACING.md, marginTop: SPACING.xs },
+  summaryRow: { flexDirection: 'row', alignItems: 'center' },
   counts: { flex: 1 },
   group: { paddingBottom: SPACING.md },
 });

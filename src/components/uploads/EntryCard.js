@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { useChild } from '../../hooks/useChildren';
 import { useQueueState, useUploadQueue } from '../../hooks/useUploadQueue';
 import { FORM_KEYS } from '../../uploads/drafts';
-import { isEntryHeld } from '../../uploads/entryEdit';
 import { getUploadState } from '../../uploads/queuedTiles';
 import { formatDate } from '../../utils/dates';
 import ProgressBar from '../ProgressBar';
@@ -29,9 +28,7 @@ const ActiveProgressBar = () => (
 const EntryCard = ({ entry }) => {
   const navigation = useNavigation();
   const queue = useUploadQueue();
-  const uploadState = useQueueState((state) =>
-    isEntryHeld(state, entry) ? 'held' : getUploadState(entry, state.activeEntryId),
-  );
+  const uploadState = useQueueState((state) => getUploadState(state, entry));
   const child = useChild(entry.memory.child_id);
   const isNewMemory = entry.action === 'create';
 

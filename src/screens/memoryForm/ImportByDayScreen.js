@@ -21,8 +21,9 @@ const ImportForm = ({ navigation, route }) => {
   });
   const listRef = useRef(null);
   const hasItems = form.draft.items.length > 0;
+  const skippedItemCount = form.draft.items.length - form.itemsToSave.length;
 
-  const handlePick = () => form.pickItems(MEDIA_LIBRARY, MAX_ITEMS_PER_IMPORT);
+  const handlePick = () => form.pickItems(MEDIA_LIBRARY, MAX_ITEMS_PER_IMPORT + skippedItemCount);
 
   const handleSave = () => {
     // The first group holds the items that need a date.

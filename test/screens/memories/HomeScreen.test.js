@@ -179,6 +179,15 @@ describe('a queued memory', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
+  test('that has an edit draft is marked as on hold', async () => {
+    const { device } = await renderHome([]);
+    const draft = { formKey: 'edit:queued-1', changes: { story: 'Duck' }, items: [] };
+
+    await setQueueState(device, { entries: [buildQueuedPhoto()], drafts: [draft] });
+
+    expect(await screen.findByText('On hold')).toBeOnTheScreen();
+  });
+
   test('keeps its one tile mounted when it becomes ready', async () => {
     const { device } = await renderHome([]);
     await setQueueState(device, { entries: [buildQueuedPhoto()] });

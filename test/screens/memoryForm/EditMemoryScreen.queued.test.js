@@ -23,11 +23,12 @@ const PHOTOS = [buildPickedPhoto(), buildPickedPhoto()];
 let device;
 let queue;
 
-const renderQueuedMemory = async ({ assets, itemValues, children } = {}) => {
+const renderQueuedMemory = async ({ assets, entryValues, itemValues, children } = {}) => {
   device = createFakeDevice();
   queue = await openSharedQueue(device);
   const entry = await enqueueMemory(queue, { story: 'Dcuk', assets });
   await queue.updateEntry(entry.id, ({ items }) => ({
+    ...entryValues,
     items: items.map((item) => ({ ...item, ...itemValues })),
   }));
   await renderScreen(EditMemoryScreen, { device, children, params: { memoryId: entry.memory.id } });
@@ -61,6 +62,24 @@ test('holds the entry back until the screen closes', async () => {
   await pressButton('Close');
 
   expect(listSendableEntries(queue.store.getState())).toHaveLength(1);
+});
+
+test.each([
+  [false, /Not uploaded yet/],
+  [true, /may already be uploaded and shared/],
+])('with mayBePublished=%s, says %s', async (mayBePublished, message) => {
+  await renderQueuedMemory({ entryValues: { mayBePublished } });
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('says on leaving that a draft holds the upload', async () => {
+  await renderQueuedMemory();
+  await fillField('Story', 'Duck');
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/upload on hold/)).toBeOnTheScreen();
 });
 
 test('closes without a question after a change is undone', async () => {

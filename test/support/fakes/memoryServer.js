@@ -17,7 +17,8 @@ const updateUploadState = (memory) => {
  * `firstVisibility` and `firstChildId` are those with which it became ready.
  *
  * Replace `intercept(request, respond)` to fail a request before or after it is committed.
- * `request.name` is 'create', 'update', 'get', 'upload' or 'delete'; a response is `[status, body]`.
+ * `request.name` is 'create', 'update', 'get', 'upload', 'delete' or 'lookup';
+ * a response is `[status, body]`.
  */
 export const startFakeMemoryServer = (device) => {
   const memories = new Map();
@@ -31,7 +32,10 @@ export const startFakeMemoryServer = (device) => {
     return [201, memory];
   };
 
-  const updateMemory = (memory, changes) => {
+  const updateMemory = (memory, { expected_story: expectedStory, ...changes }) => {
+    if (expectedStory !== undefined && !['', expectedStory, changes.story].includes(memory.story)) {
+      return [409, { code: 'story_changed', current_memory: memory }];
+    }
     updateUploadState(Object.assign(memory, changes));
     return [200, memory];
   };
@@ -53,6 +57,16 @@ export const startFakeMemoryServer = (device) => {
     return [204];
   };
 
+  const listPublishedMedia = (mediaIds) =>
+    [...memories.values()]
+      .filter((memory) => memory.upload_state === 'ready')
+      .flatMap(({ media, child_id }) => media.map(({ id }) => ({ id, child_id })))
+      .filter(({ id }) => mediaIds.includes(id));
+
+  apiMock.onPost('/media-lookups').reply(({ data }) => {
+    const items = listPublishedMedia(JSON.parse(data).media_ids);
+    return server.intercept({ name: 'lookup' }, () => [200, { items }]);
+  });
   apiMock.onPost('/memories').reply(({ data }) => {
     const body = JSON.parse(data);
     return server.intercept({ name: 'create', body }, () => createMemory(body));
