@@ -10,6 +10,7 @@ import {
   getDateFromToday,
   openHealthScreen,
 } from '../support/health';
+import { abortRequests } from '../support/states';
 
 const getReminderHours = (page) =>
   page.evaluate(() => window.dandleNotifications.scheduled.map(({ date }) => date.getHours()));
@@ -138,4 +139,19 @@ test('a schedule adds its doses once, with the ticked ones given', async ({ open
 
   await getButton(page, 'Add doses from a schedule').click();
   await expect(page.getByRole('button', { name: 'All doses added' })).toBeDisabled();
+});
+
+test('the dose form keeps Save in view after a failure on a small phone', async ({ openApp }) => {
+  const { parent } = await createParentWithToddler();
+  const page = await openApp(parent, { viewport: { width: 320, height: 568 } });
+  await openHealthScreen(page, 'Vaccinations');
+  await getButton(page, 'Add a dose').click();
+  await page.getByRole('textbox', { name: 'Vaccine' }).fill('Flu');
+  await chooseDate(page, 'Due on', getDateFromToday({ months: 1 }));
+  await abortRequests(page, '/children/*/vaccine-doses');
+
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('alert').waitFor();
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
 });

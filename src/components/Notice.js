@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
+import { SheetContext } from '../context/SheetContext';
 import AlertText from './AlertText';
 import AppText from './AppText';
 import Button from './Button';
@@ -10,11 +12,16 @@ import Icon from './Icon';
 /** A tinted inline hint with an optional action. The `error` tone reports a failed save. */
 const Notice = ({ tone = 'primary', icon, title, message, actionLabel, onAction, style }) => {
   const { foreground, background } = useTheme().tones[tone];
+  const sheet = useContext(SheetContext);
   const isError = tone === 'error';
   const MessageText = isError ? AlertText : AppText;
 
   return (
-    <View style={[styles.notice, { backgroundColor: background }, style]}>
+    <View
+      // In a full-height sheet, an error would push the button below it out of view.
+      onLayout={isError ? sheet?.scrollToEnd : undefined}
+      style={[styles.notice, { backgroundColor: background }, style]}
+    >
       <Icon
         name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
         size={20}

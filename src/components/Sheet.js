@@ -5,7 +5,6 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
-import { SheetContext } from '../context/SheetContext';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { dismissToast } from '../stores/toastStore';
 import AccessibilityLayer from './AccessibilityLayer';
@@ -130,7 +129,7 @@ const PresentedSheet = ({
           </View>
           <RoundIconButton icon="close" label="Dismiss" onPress={handleDismiss} />
         </View>
-        <SheetContext value={true}>{children}</SheetContext>
+        {children}
       </SheetScrollView>
     </BottomSheetModal>
   );

@@ -1,13 +1,18 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { SheetContext } from '../context/SheetContext';
 
 /** Scrolls a sheet's content, and keeps the focused input in view when the keyboard shortens it. */
 const SheetScrollView = (contentProps) => {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
+  const sheet = useMemo(
+    () => ({ scrollToEnd: () => scrollViewRef.current?.scrollToEnd({ animated: false }) }),
+    [],
+  );
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
     const focusedInput = TextInput.State.currentlyFocusedInput();
@@ -23,7 +28,9 @@ const SheetScrollView = (contentProps) => {
       keyboardShouldPersistTaps="handled"
       onLayout={handleLayout}
     >
-      <View ref={contentRef} {...contentProps} />
+      <SheetContext value={sheet}>
+        <View ref={contentRef} {...contentProps} />
+      </SheetContext>
     </BottomSheetScrollView>
   );
 };

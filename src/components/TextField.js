@@ -33,6 +33,7 @@ const TextField = ({
 }) => {
   const { colors, dark } = useTheme();
   const styles = useThemedStyles(createStyles);
+  // A sheet needs to know which of its inputs has the focus.
   const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a `Sheet`, where a text input must report its focus to the sheet. */
-export const SheetContext = createContext(false);
+/** `{ scrollToEnd }` inside a `Sheet`, and null elsewhere. */
+export const SheetContext = createContext(null);
