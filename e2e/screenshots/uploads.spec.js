@@ -115,7 +115,11 @@ test('Edit Memory after a co-parent has changed the story', async ({ openApp }) 
   await fillField(page, 'Story', 'The leaf now lives on the windowsill.');
 
   await callApi(parent, 'PATCH', path, { story: 'It was an oak leaf.' });
-  await captureWithText(page, 'Saved while you were writing', 'edit-memory-conflict');
+  await captureWithText(
+    page,
+    'Someone changed this while you were writing',
+    'edit-memory-conflict',
+  );
 });
 
 test('Import by day', async ({ openApp }) => {

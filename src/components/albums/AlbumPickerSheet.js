@@ -35,6 +35,11 @@ const AlbumPickerSheet = ({ visible, onDismiss, child, value, onSelect }) => {
         visible={visible}
         onDismiss={onDismiss}
         title="Album"
+        subtitle={
+          albumsQuery.data?.length === 0 &&
+          child.role !== 'parent' &&
+          'No albums have been shared with you yet.'
+        }
         options={[NO_ALBUM_OPTION, ...albums.map(toAlbumOption)]}
         value={value}
         onSelect={onSelect}

@@ -12,7 +12,10 @@ const ExportContents = ({ summary }) => (
       title={
         formatMediaCounts(summary.photo_count, summary.video_count) || 'No photos or videos yet'
       }
-      subtitle={`${formatByteCount(summary.media_bytes)}, sorted by year and month`}
+      subtitle={
+        summary.media_bytes > 0 &&
+        `${formatByteCount(summary.media_bytes)}, sorted by year and month`
+      }
     />
     <ListRow
       icon="format-quote-open"

@@ -89,7 +89,7 @@ const GrowthEntrySheet = ({ child, entry, hasBirthEntry, unitSystem, onDismiss }
           <Button
             compact
             variant="text"
-            label="These are from birth"
+            label="Use the birth date"
             onPress={() => setValue('measured_on', child.birth_date)}
             style={styles.birthDateButton}
           />

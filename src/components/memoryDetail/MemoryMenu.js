@@ -27,7 +27,7 @@ const MemoryMenu = ({ memory, child }) => {
       onPress: () => navigation.navigate('EditMemory', { memoryId: memory.id }),
     },
     memory.media.length > 0 && {
-      label: memory.media.length > 1 ? `Save all ${memory.media.length} to phone` : 'Save to phone',
+      label: memory.media.length > 1 ? 'Save all to phone' : 'Save to phone',
       icon: 'download',
       tone: 'success',
       onPress: handleSavePress,

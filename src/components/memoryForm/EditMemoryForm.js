@@ -41,7 +41,7 @@ const EditMemoryForm = ({ title, memory, child, onSaved }) => {
           <Notice
             tone="warning"
             icon="account-edit-outline"
-            title="Saved while you were writing"
+            title="Someone changed this while you were writing"
             message={`“${memory.story}”`}
             actionLabel="Keep both"
             onAction={form.mergeStories}

@@ -17,7 +17,7 @@ const MoveChildPicker = ({ options, chosenChild, onChange }) => {
         visible={sheet.visible}
         onDismiss={sheet.close}
         title="Whose album?"
-        subtitle="Likes and comments move too. People outside that album aren’t named."
+        subtitle="Likes and comments move too, without the names of people who aren’t in that album."
         options={options.map((child) => ({
           value: child.id,
           label: child.name,

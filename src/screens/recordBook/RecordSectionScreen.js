@@ -42,7 +42,7 @@ const RecordSectionScreen = ({ navigation, route }) => {
   return (
     <Screen
       headerLeft={<HeaderTitle title={section} subtitle={child.name} />}
-      offlineMessage="You’re offline. You can still write a draft."
+      offlineMessage="You’re offline. Drafts stay on this phone."
       onRefresh={recordBookQuery.refetch}
     >
       <QueryBoundary query={recordBookQuery}>

@@ -5,6 +5,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 
 const PRIVACY_ROWS = [
   {
@@ -41,7 +42,7 @@ const PRIVACY_ROWS = [
 ];
 
 const AboutScreen = () => (
-  <Screen title="About and privacy">
+  <Screen offlineMessage={OFFLINE_MESSAGES.local} title="About and privacy">
     <BrandHeading />
     <SectionTitle>Your privacy</SectionTitle>
     <ListCard>

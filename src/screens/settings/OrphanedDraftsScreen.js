@@ -3,6 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import UnsentCard from '../../components/uploads/UnsentCard';
+import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
 import { useDevice } from '../../context/DeviceContext';
 import { useOrphanedDrafts } from '../../hooks/useOrphanedDrafts';
 import { discardAnswerDraft } from '../../stores/answerDraftStore';
@@ -37,7 +38,7 @@ const OrphanedDraftsScreen = ({ navigation }) => {
 
   if (draftCount === 0) {
     return (
-      <Screen title={TITLE} scroll={false}>
+      <Screen offlineMessage={OFFLINE_MESSAGES.local} title={TITLE} scroll={false}>
         <EmptyState
           illustration="uploads"
           title="Nothing left here"
@@ -50,7 +51,7 @@ const OrphanedDraftsScreen = ({ navigation }) => {
   }
 
   return (
-    <Screen title={TITLE}>
+    <Screen offlineMessage={OFFLINE_MESSAGES.local} title={TITLE}>
       <Notice message="These were for an album that you’re no longer in. Copy or save what you’d like to keep." />
       {answerDrafts.map((draft) => (
         <AnswerDraftCard key={`${draft.childId}/${draft.questionId}`} draft={draft} />

@@ -105,7 +105,7 @@ test('a measurement from birth is saved with the birth date', async () => {
   await pressButton('Add a measurement');
   await fillField('Weight', '3.4');
 
-  await pressButton('These are from birth');
+  await pressButton('Use the birth date');
   await pressButton('Save');
 
   await waitFor(() =>

@@ -79,7 +79,7 @@ describe('the menu', () => {
     const { device } = await renderMemoryDetail({ media: TWO_ITEMS });
 
     await pressButton('More options');
-    await pressButton('Save all 2 to phone');
+    await pressButton('Save all to phone');
 
     await screen.findByText(/saved to your phone/);
     expect(device.mediaLibrary.saveFile).toHaveBeenCalledTimes(2);
