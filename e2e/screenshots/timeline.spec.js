@@ -1,10 +1,10 @@
 import { addCalendarDays, getToday } from '../../src/utils/dates';
-import { createMember, getDemoAccount, getSamplePhoto } from '../support/api';
+import { createChild, createMember, getDemoAccount, getSamplePhoto } from '../support/api';
 import { captureScreenshot } from '../support/captureScreenshot';
 import { chooseDate } from '../support/chooseDate';
 import { chooseFiles } from '../support/chooseFiles';
 import { chooseRadio, getButton, getSheetButton, openScreen } from '../support/controls';
-import { createParentWithChild } from '../support/families';
+import { createParentWithChild, LONG_CHILD_NAME } from '../support/families';
 import { test } from '../support/fixtures';
 import { getTiles, NONEMPTY_PERIOD_NAME, openMonthPicker } from '../support/memories';
 import { goOffline } from '../support/states';
@@ -87,6 +87,14 @@ test('Home with a failed, an uploading and a pending memory', async ({ openApp }
     await page.getByText('Nothing from this day').waitFor();
     await captureScreenshot(page, `date-view-${role}-empty`);
   });
+});
+
+test('Search among children with a long name', async ({ openApp }) => {
+  const { parent } = await createParentWithChild({ name: LONG_CHILD_NAME });
+  await createChild(parent);
+  const page = await openApp(parent);
+  await getButton(page, 'Search').click();
+  await captureScreenshot(page, 'search-children-long-names');
 });
 
 test('Search', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   textOnly: { paddingHorizontal: SPACING.sm },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });
 

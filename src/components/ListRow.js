@@ -13,6 +13,7 @@ import Touchable from './Touchable';
 const ListRow = ({
   title,
   subtitle,
+  subtitleLineCount,
   titleColor = 'text',
   titleVariant = 'bodyStrong',
   icon,
@@ -35,7 +36,7 @@ const ListRow = ({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="bodySmall" color="textSecondary">
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}

@@ -3,9 +3,10 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../constants/theme';
 
-/** A thin bar filled to `progress`, from 0 to 1. */
-const ProgressBar = ({ progress, label, tone = 'accent' }) => {
-  const { foreground, background } = useTheme().tones[tone];
+/** A thin bar filled to `progress`, from 0 to 1. `trackColor` names a theme colour. */
+const ProgressBar = ({ progress, label, tone = 'accent', trackColor }) => {
+  const { colors, tones } = useTheme();
+  const { foreground, background } = tones[tone];
   const percentage = Math.round(progress * 100);
 
   return (
@@ -16,7 +17,7 @@ const ProgressBar = ({ progress, label, tone = 'accent' }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: background }]}
+      style={[styles.track, { backgroundColor: colors[trackColor] ?? background }]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: foreground }]} />
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -55,7 +55,7 @@ const RoundIconButton = ({
 const createStyles = ({ colors, shadows }) =>
   StyleSheet.create({
     target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2 },
-    disabled: { opacity: 0.45 },
+    disabled: { opacity: DISABLED_OPACITY },
     disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
     raised: { backgroundColor: colors.surface, ...shadows.card },
     badge: {

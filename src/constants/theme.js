@@ -6,6 +6,8 @@ export const RADIUS = { control: 12, card: 20, round: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const DISABLED_OPACITY = 0.45;
+
 /** The bottom padding that keeps the end of a list clear of a floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
 

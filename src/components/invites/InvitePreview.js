@@ -10,6 +10,7 @@ import {
   useDeclineInviteMutation,
   useInvitePreviewQuery,
 } from '../../hooks/useInvites';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useOpenTimeline } from '../../hooks/useOpenTimeline';
 import Button from '../Button';
@@ -20,14 +21,18 @@ import Skeleton from '../Skeleton';
 import InviteError from './InviteError';
 import InvitePanel from './InvitePanel';
 
-const InviteSkeleton = () => (
-  <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-    <Skeleton width={160} height={130} />
-    <Skeleton width="80%" height={24} />
-    <Skeleton width="60%" height={16} />
-    <Skeleton width="100%" height={52} radius={RADIUS.round} />
-  </Card>
-);
+const InviteSkeleton = () => {
+  const isShortWindow = useIsShortWindow();
+
+  return (
+    <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {!isShortWindow && <Skeleton width={160} height={130} />}
+      <Skeleton width="80%" height={24} />
+      <Skeleton width="60%" height={16} />
+      <Skeleton width="100%" height={52} radius={RADIUS.round} />
+    </Card>
+  );
+};
 
 /** Shows who sent the invite `code` and for which child, with Accept and Decline. */
 const InvitePreview = ({ code, onChangeCode }) => {

@@ -67,7 +67,7 @@ const DeletedMemoryCard = ({ tile, today }) => {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
-  details: { flex: 1 },
+  details: { flex: 1, gap: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
 });
 

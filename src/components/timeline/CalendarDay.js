@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+} from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatDayLabel } from '../../utils/memoryLabels';
 import AppText from '../AppText';
@@ -56,7 +61,7 @@ const createStyles = ({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
-    disabled: { opacity: 0.45 },
+    disabled: { opacity: DISABLED_OPACITY },
     disc: {
       width: 39,
       height: 39,

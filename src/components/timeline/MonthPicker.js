@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
+import { COMPACT_FONT_SCALE, DISABLED_OPACITY, RADIUS, SPACING } from '../../constants/theme';
 import { useMonthCountsQuery } from '../../hooks/useMemories';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { formatMemoryCount } from '../../utils/counts';
@@ -24,7 +24,11 @@ const MonthButton = ({ month, memoryCount, isSelected, onPress }) => {
       aria-selected={isSelected}
       disabled={isEmpty}
       onPress={() => onPress(month)}
-      style={[styles.month, !isEmpty && styles.filledMonth, isSelected && styles.selectedMonth]}
+      style={[
+        styles.month,
+        isEmpty ? styles.emptyMonth : styles.filledMonth,
+        isSelected && styles.selectedMonth,
+      ]}
     >
       <AppText
         variant={isEmpty ? 'body' : 'bodyStrong'}
@@ -102,8 +106,9 @@ const createStyles = ({ colors, shadows }) =>
       justifyContent: 'center',
       borderRadius: RADIUS.control,
     },
+    emptyMonth: { opacity: DISABLED_OPACITY },
     filledMonth: { backgroundColor: colors.surface, ...shadows.card },
-    selectedMonth: { backgroundColor: colors.primary },
+    selectedMonth: { opacity: 1, backgroundColor: colors.primary },
   });
 
 export default MonthPicker;

@@ -56,9 +56,6 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
         <AppText variant="bodySmall">
           {schedule.description} It’s a starting point: always follow your clinic’s schedule.
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`Source: ${schedule.source} (${schedule.source_date})`}
-        </AppText>
       </Card>
       {pastDoseNames.length > 0 && (
         <Notice
@@ -76,7 +73,7 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
         </Fragment>
       ))}
       <AppText variant="caption" color="textSecondary" align="center">
-        Seasonal, catch-up and risk-group doses aren’t included.
+        {`Seasonal, catch-up and risk-group doses aren’t included.\nSource: ${schedule.source} (${schedule.source_date})`}
       </AppText>
     </>
   );

@@ -33,14 +33,16 @@ const AlbumCoverScreen = ({ navigation, route }) => {
       leading="close"
       title="Choose a cover"
       footer={
-        <SubmitButton
-          label="Use as cover"
-          disabled={!chosenTile}
-          mutation={updateMutation}
-          onPress={() =>
-            updateMutation.mutate({ cover_memory_id: chosenTile.id }, { onSuccess: handleSaved })
-          }
-        />
+        list.tiles.length > 0 && (
+          <SubmitButton
+            label="Use as cover"
+            disabled={!chosenTile}
+            mutation={updateMutation}
+            onPress={() =>
+              updateMutation.mutate({ cover_memory_id: chosenTile.id }, { onSuccess: handleSaved })
+            }
+          />
+        )
       }
     >
       <MemoryGrid

@@ -65,6 +65,7 @@ const AddChildScreen = ({ navigation, isFirstChild = false }) => {
       onLeadingPress={stepIndex > 0 ? goToPreviousStep : undefined}
       headerLeft={
         <ProgressBar
+          trackColor="surface"
           label={`Step ${stepIndex + 1} of ${ADD_CHILD_STEPS.length}`}
           progress={(stepIndex + 1) / ADD_CHILD_STEPS.length}
         />

@@ -48,7 +48,7 @@ const ImportForm = ({ navigation, route }) => {
           illustration="import"
           title="Bring in the camera roll"
           message={`Choose up to ${MAX_ITEMS_PER_IMPORT} photos and videos. We’ll make a memory of each day.`}
-          actionLabel="Choose from library"
+          actionLabel={form.pickProgress === null && 'Choose from library'}
           onAction={handlePick}
         >
           <DraftNotices form={form} />

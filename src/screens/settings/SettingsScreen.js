@@ -27,6 +27,7 @@ const SettingsScreen = ({ navigation }) => {
           title={user.display_name}
           titleVariant={isNarrowWindow ? 'bodyStrong' : 'titleSmall'}
           subtitle={user.email ?? user.phone}
+          subtitleLineCount={1}
           label={`${user.display_name}, edit your profile`}
           onPress={() => navigation.navigate('Profile')}
         />
