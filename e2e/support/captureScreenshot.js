@@ -26,16 +26,21 @@ const setColorScheme = async (page, colorScheme) => {
   );
 };
 
-/** Writes screenshots/<theme>-<width>/<name>.png once transitions have ended and images have loaded. */
+const writeScreenshot = (page, colorScheme, name) =>
+  page.screenshot({
+    path: `screenshots/${colorScheme}-${page.viewportSize().width}/${name}.png`,
+    animations: 'disabled',
+  });
+
+/** Captures both themes, once transitions have ended and images have loaded. */
 export const captureScreenshot = async (page, name) => {
   await waitForImages(page);
-  for (const colorScheme of ['light', 'dark']) {
-    await setColorScheme(page, colorScheme);
-    await page.screenshot({
-      path: `screenshots/${colorScheme}-${page.viewportSize().width}/${name}.png`,
-      animations: 'disabled',
-    });
-  }
+  // Starting with the current theme saves one render, during which a toast could expire.
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [currentScheme, otherScheme] = isDark ? ['dark', 'light'] : ['light', 'dark'];
+  await writeScreenshot(page, currentScheme, name);
+  await setColorScheme(page, otherScheme);
+  await writeScreenshot(page, otherScheme, name);
 };
 
 /** Waits until `text` is on the screen, then captures it. */
