@@ -1,9 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { Divider, useTheme } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 
 import { refreshMemory } from '../../hooks/memoryCache';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -18,11 +16,10 @@ import MemoryMenu from './MemoryMenu';
 import MemorySummary from './MemorySummary';
 import NoteHero from './NoteHero';
 import OverlayHeader, { useOverlayHeaderHeight } from './OverlayHeader';
+import StatusBarScrim from './StatusBarScrim';
 
 const MemoryDetail = ({ memory, child }) => {
-  const { colors } = useTheme();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const headerHeight = useOverlayHeaderHeight();
   const heroSize = useHeroSize(memory.media);
   const scrollViewRef = useRef(null);
@@ -45,7 +42,6 @@ const MemoryDetail = ({ memory, child }) => {
 
   return (
     <>
-      {isFocused && hasMedia && !isHeaderOpaque && <StatusBar style="light" />}
       <OverlayHeader
         title={formatDate(memory.taken_on)}
         isOpaque={isHeaderOpaque}
@@ -63,10 +59,7 @@ const MemoryDetail = ({ memory, child }) => {
         {hasMedia ? (
           <>
             <MediaCarousel media={memory.media} size={heroSize} onItemPress={handleMediaPress} />
-            <LinearGradient
-              colors={[colors.backdrop, 'transparent']}
-              style={[styles.statusBarScrim, { height: headerHeight }]}
-            />
+            <StatusBarScrim isCovered={isHeaderOpaque} />
           </>
         ) : (
           <NoteHero story={memory.story} />
@@ -85,7 +78,6 @@ const MemoryDetail = ({ memory, child }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });
 
 export default MemoryDetail;

@@ -9,6 +9,7 @@ import Skeleton from '../Skeleton';
 import DetailCard from './DetailCard';
 import { useHeroSize } from './heroLayout';
 import NoteHero from './NoteHero';
+import StatusBarScrim from './StatusBarScrim';
 
 const PlaceholderHero = ({ tile }) => {
   const size = useHeroSize();
@@ -19,7 +20,12 @@ const PlaceholderHero = ({ tile }) => {
   if (!tile.cover_media) {
     return <NoteHero story={tile.story_excerpt} />;
   }
-  return <MediaImage media={tile.cover_media} isFullSize style={size} />;
+  return (
+    <>
+      <MediaImage media={tile.cover_media} isFullSize style={size} />
+      <StatusBarScrim />
+    </>
+  );
 };
 
 /** Shows what the cached `tile` holds, if there is one, while the memory loads or cannot load. */
