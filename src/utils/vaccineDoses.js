@@ -57,6 +57,7 @@ const moveToEnd = (items, predicate) => [
 export const sortGivenLast = (groups) =>
   moveToEnd(groups, ({ doses }) => doses.every(isGiven)).map((group) => ({
     ...group,
+    isComplete: group.doses.every(isGiven),
     doses: moveToEnd(group.doses, isGiven),
   }));
 

@@ -57,7 +57,7 @@ const DoseOverview = ({ child, doses, onDosePress, onMarkGiven }) => {
       )}
       {groups.map((group) => (
         <Fragment key={group.age}>
-          <SectionTitle>{group.age}</SectionTitle>
+          <SectionTitle>{group.isComplete ? `${group.age} · all given` : group.age}</SectionTitle>
           <ListCard>
             {group.doses.map((dose) => (
               <DoseRow key={dose.id} dose={dose} today={today} onPress={() => onDosePress(dose)} />

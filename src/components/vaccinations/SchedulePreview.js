@@ -61,7 +61,7 @@ const SchedulePreview = ({ child, schedule, givenDoseNames, onGivenDoseNamesChan
         <Notice
           icon="checkbox-marked-outline"
           title={`Which has ${child.name} already had?`}
-          message="Ticked doses are saved as given on their due date. You can change the dates later."
+          message="Ticked doses are saved as given on their due date. Past doses left unticked will show as overdue."
           actionLabel={areAllGiven ? 'Untick all' : 'Tick all past doses'}
           onAction={() => onGivenDoseNamesChange(areAllGiven ? [] : pastDoseNames)}
         />
