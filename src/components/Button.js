@@ -9,6 +9,7 @@ import Touchable from './Touchable';
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surface', foreground: 'text', border: 'outline' },
+  outlined: { background: 'primaryContainer', foreground: 'onPrimaryContainer', border: 'primary' },
   tonal: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
   danger: { background: 'error', foreground: 'onError' },
   dangerTonal: { background: 'errorContainer', foreground: 'onErrorContainer' },

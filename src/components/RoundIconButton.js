@@ -60,8 +60,8 @@ const createStyles = ({ colors, shadows }) =>
     raised: { backgroundColor: colors.surface, ...shadows.card },
     badge: {
       position: 'absolute',
-      top: 0,
-      right: 0,
+      top: -2,
+      right: -4,
       minWidth: 18,
       height: 18,
       alignItems: 'center',

@@ -1,7 +1,4 @@
-import { StyleSheet } from 'react-native';
-
 import { OFFLINE_MESSAGES } from '../../constants/offlineMessages';
-import { SPACING } from '../../constants/theme';
 import Screen from '../Screen';
 import StepHeading from '../StepHeading';
 import SubmitButton from '../SubmitButton';
@@ -23,17 +20,11 @@ const AccountFormScreen = ({
     onLeadingPress={onBack}
     headerRight={headerRight}
     offlineMessage={OFFLINE_MESSAGES.onlineOnly}
-    contentStyle={styles.inset}
-    footerStyle={styles.inset}
     footer={<SubmitButton label={submitLabel} mutation={mutation} onPress={onSubmit} />}
   >
     <StepHeading illustration={illustration} title={title} message={message} />
     {children}
   </Screen>
 );
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: SPACING.xl },
-});
 
 export default AccountFormScreen;

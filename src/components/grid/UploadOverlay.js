@@ -27,9 +27,9 @@ const UploadProgress = ({ memoryId }) => {
 
   return (
     <View style={styles.progress}>
-      <Icon name="cloud-upload-outline" size={16} color="accent" />
+      <Icon name="cloud-upload-outline" size={16} color="primary" />
       <View style={styles.progressBar}>
-        <ProgressBar progress={progress} label="Upload progress" />
+        <ProgressBar tone="primary" progress={progress} label="Upload progress" />
       </View>
     </View>
   );

@@ -64,7 +64,7 @@ const SignInScreen = ({ navigation }) => {
         />
       )}
       <SubmitButton
-        variant={hasPendingInvite ? 'secondary' : 'primary'}
+        variant={hasPendingInvite ? 'outlined' : 'primary'}
         label="Sign in"
         mutation={signInMutation}
         onPress={submitForm}

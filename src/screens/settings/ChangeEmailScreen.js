@@ -19,7 +19,7 @@ const ChangeEmailScreen = () => {
     <EditFormScreen title="Change email" form={form}>
       <EmailField
         control={form.control}
-        hint="You’ll sign in with this address from now on."
+        hint="Enter the address you’ll sign in with from now on."
         {...form.getNextFieldProps('password')}
       />
       <PasswordField

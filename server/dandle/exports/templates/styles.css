@@ -166,6 +166,15 @@ nav a:hover {
   background: var(--surface);
   box-shadow: var(--shadow);
 }
+@media (max-width: 600px) {
+  .sections {
+    position: static;
+    flex-wrap: wrap;
+  }
+  .months b {
+    width: 100%;
+  }
+}
 
 .group-title {
   display: flex;
