@@ -5,8 +5,7 @@ import { API_URL } from './addresses';
 export const TEST_PASSWORD = 'correct horse battery';
 
 // Rate limits count per client address, and the suite makes more accounts than one household.
-const createClientAddress = () =>
-  `127.${randomInt(1, 255)}.${randomInt(255)}.${randomInt(1, 255)}`;
+const createClientAddress = () => `127.${randomInt(1, 255)}.${randomInt(255)}.${randomInt(1, 255)}`;
 
 /** Sends a request as `account` (null for none) and returns the JSON body. Throws on an error status. */
 export const callApi = async (account, method, path, body) => {
