@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { navigationRef } from '../navigation/navigationRef';
 import { dismissToast, useToastStore } from '../stores/toastStore';
 
@@ -12,6 +13,7 @@ const ACTION_DURATION_MS = 8000;
 
 /** Clears a footer button or the floating add button. */
 const BUTTON_CLEARANCE = 72;
+const LARGE_TEXT_BUTTON_CLEARANCE = 120;
 const TAB_BAR_CLEARANCE = 64;
 
 const subscribeToNavigation = (onChange) => navigationRef.addListener('state', onChange);
@@ -25,7 +27,8 @@ const ToastHost = () => {
     ? 0
     : TAB_BAR_CLEARANCE;
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const bottom = Math.max(keyboardHeight, tabBarClearance) + BUTTON_CLEARANCE;
+  const buttonClearance = useIsLargeText() ? LARGE_TEXT_BUTTON_CLEARANCE : BUTTON_CLEARANCE;
+  const bottom = Math.max(keyboardHeight, tabBarClearance) + buttonClearance;
 
   useEffect(() => {
     // Snackbar is a live region, which only Android announces.
