@@ -39,7 +39,10 @@ test('ages whose doses are all given are listed last', async () => {
 
   const headings = await screen.findAllByRole('heading', { name: /year|weeks/ });
 
-  expect(headings.map((heading) => heading.props.children)).toEqual(['1 year', '8 weeks']);
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    '1 year',
+    '8 weeks · all given',
+  ]);
 });
 
 test('a dose is marked as given on the chosen date', async () => {
